@@ -1,0 +1,17 @@
+import { fileURLToPath } from "node:url";
+import { defineConfig } from "vitest/config";
+
+const resolvePath = (relativePath: string) => fileURLToPath(new URL(relativePath, import.meta.url));
+
+export default defineConfig({
+  resolve: {
+    alias: { "@test": resolvePath("test/support"), "@": resolvePath("apps/mobile") },
+  },
+  test: {
+    include: ["{apps,backend,dev,packages,test}/**/*.test.ts"],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    // One test file opens up to 18 connections, and a stock PostgreSQL allows 100.
+    maxWorkers: 3,
+  },
+});
