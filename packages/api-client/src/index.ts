@@ -1,0 +1,2 @@
+export { createClient, type TsuzuriClient } from "./client";
+export { RequestFailure } from "./request-failure";

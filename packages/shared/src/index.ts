@@ -1,0 +1,7 @@
+export * from "./dates";
+export * from "./institution-types";
+export * from "./plan";
+export * from "./profile";
+export * from "./routes";
+export * from "./text";
+export * from "./yen";
