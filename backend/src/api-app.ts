@@ -1,0 +1,44 @@
+import type { ServiceInfo } from "@tsuzuri/shared";
+import express, { type Express, type RequestHandler } from "express";
+import helmet from "helmet";
+import { createAuthRoutes } from "./auth/routes";
+import { createSessionAuthenticator } from "./auth/sessions";
+import { NotFoundError } from "./common/http-error";
+import { createErrorHandler, createRequestLogger } from "./common/http-middleware";
+import { mountRoutes } from "./common/routing";
+import type { CoreServices } from "./common/services";
+import { createServiceRoutes } from "./service/routes";
+import { loadEntitlements } from "./subscriptions/entitlements";
+
+/** Everything that an entry point hands to the API. */
+export interface ApiServices extends CoreServices {
+  serviceInfo: ServiceInfo;
+  /** Runs before every route and decides which connections are accepted. */
+  transportPolicy: RequestHandler;
+  /** Addresses or subnets whose `X-Forwarded-*` headers are believed. */
+  trustedProxies: string[];
+}
+
+const disableCaching: RequestHandler = (_request, response, next) => {
+  response.set("Cache-Control", "no-store");
+  next();
+};
+
+export function createApiApp(services: ApiServices): Express {
+  const app = express();
+  app.set("trust proxy", services.trustedProxies);
+  app.set("etag", false);
+  app.use(createRequestLogger(services.logger), helmet(), disableCaching, services.transportPolicy);
+
+  const implementations = [
+    ...createServiceRoutes(services),
+    ...createAuthRoutes({ ...services, loadEntitlements }),
+  ];
+  mountRoutes(app, implementations, { user: createSessionAuthenticator(services) });
+
+  app.use(() => {
+    throw new NotFoundError("Route");
+  });
+  app.use(createErrorHandler(services.logger));
+  return app;
+}

@@ -1,0 +1,44 @@
+/** The production entry of the API. */
+import { createServer } from "node:http";
+import { createApiApp } from "./api-app";
+import { apiSettings } from "./api-settings";
+import { systemClock } from "./common/clock";
+import { connectDatabase } from "./common/database";
+import { requireHttps } from "./common/http-middleware";
+import { startHttpServer } from "./common/http-server";
+import { migrateDatabase } from "./common/migrate";
+import { runProcess } from "./common/process";
+import { parseSettings } from "./common/settings";
+
+const DRAIN_TIMEOUT_MS = 25_000;
+
+await runProcess(async (logger) => {
+  const settings = parseSettings(apiSettings, process.env);
+  const db = connectDatabase(settings.DATABASE_URL, logger, settings.DATABASE_POOL_SIZE);
+  await migrateDatabase(db);
+
+  const app = createApiApp({
+    db,
+    logger,
+    clock: systemClock,
+    serviceInfo: {
+      operatorName: settings.OPERATOR_NAME,
+      partnerBankName: settings.PARTNER_BANK_NAME,
+    },
+    transportPolicy: requireHttps,
+    trustedProxies: settings.TRUSTED_PROXIES,
+  });
+  const server = await startHttpServer(createServer(app), {
+    host: settings.HOST,
+    port: settings.PORT,
+    drainTimeoutMs: DRAIN_TIMEOUT_MS,
+  });
+  logger.info("api_started", { port: server.port });
+
+  return {
+    async stop() {
+      await server.stop();
+      await db.$client.end();
+    },
+  };
+});

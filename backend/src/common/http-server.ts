@@ -1,0 +1,27 @@
+import { once } from "node:events";
+import type { Server } from "node:http";
+import type { AddressInfo } from "node:net";
+import type { Stoppable } from "./process";
+
+interface ListenOptions {
+  /** 0 takes a free port. */
+  port: number;
+  host: string;
+  /** How long `stop` lets requests in progress finish. */
+  drainTimeoutMs: number;
+}
+
+export async function startHttpServer(
+  server: Server,
+  options: ListenOptions,
+): Promise<Stoppable & { port: number }> {
+  await once(server.listen(options.port, options.host), "listening");
+  return {
+    port: (server.address() as AddressInfo).port,
+    async stop() {
+      const timer = setTimeout(() => server.closeAllConnections(), options.drainTimeoutMs);
+      await once(server.close(), "close");
+      clearTimeout(timer);
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import nodemailer from "nodemailer";
+import { z } from "zod";
+import { portSetting } from "./settings";
+
+const IMPLICIT_TLS_PORT = 465;
+const SMTP_TIMEOUT_MS = 20_000;
+
+export interface MailMessage {
+  /** Becomes the Message-ID, so that a retry is recognisable as the same message. */
+  id: string;
+  to: string;
+  replyTo?: string;
+  subject: string;
+  text: string;
+  html?: string;
+  priority?: "high";
+}
+
+export type MailResult =
+  | { outcome: "sent" }
+  /**
+   * `deferred`: retry later. `rejected`: the recipient or the content was refused for good.
+   * `misconfigured`: our settings are wrong, so alert the operator and keep the message.
+   */
+  | { outcome: "deferred" | "rejected" | "misconfigured"; reason: string };
+
+export interface MailTransport {
+  send(message: MailMessage): Promise<MailResult>;
+  close(): void;
+}
+
+export const smtpSettings = {
+  SMTP_HOST: z.string(),
+  SMTP_PORT: portSetting.default(587),
+  SMTP_USER: z.string(),
+  SMTP_PASSWORD: z.string(),
+  MAIL_FROM: z.email(),
+};
+export type SmtpSettings = z.output<z.ZodObject<typeof smtpSettings>>;
+
+interface SmtpError {
+  code?: string;
+  command?: string;
+  responseCode?: number;
+}
+
+function classifyFailure({ code = "unknown", command, responseCode }: SmtpError): MailResult {
+  const reason = responseCode ? `${code} ${responseCode}` : code;
+  const isTemporary = responseCode !== undefined && responseCode < 500;
+  if (isTemporary) return { outcome: "deferred", reason };
+  if (code === "EAUTH" || code === "ETLS" || command === "MAIL FROM") {
+    return { outcome: "misconfigured", reason };
+  }
+  return { outcome: code === "EENVELOPE" || code === "EMESSAGE" ? "rejected" : "deferred", reason };
+}
+
+/** TLS is required. `certificateAuthority` replaces the system's trusted roots. */
+export function createSmtpTransport(
+  settings: SmtpSettings,
+  certificateAuthority?: string,
+): MailTransport {
+  const transporter = nodemailer.createTransport({
+    pool: true,
+    host: settings.SMTP_HOST,
+    port: settings.SMTP_PORT,
+    secure: settings.SMTP_PORT === IMPLICIT_TLS_PORT,
+    requireTLS: true,
+    tls: { ca: certificateAuthority },
+    auth: { user: settings.SMTP_USER, pass: settings.SMTP_PASSWORD },
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  const senderDomain = settings.MAIL_FROM.split("@")[1];
+
+  return {
+    async send({ id, ...message }) {
+      try {
+        await transporter.sendMail({
+          ...message,
+          from: { name: "Tsuzuri", address: settings.MAIL_FROM },
+          messageId: `<${id}@${senderDomain}>`,
+        });
+        return { outcome: "sent" };
+      } catch (error) {
+        return classifyFailure(error as SmtpError);
+      }
+    },
+    close: () => transporter.close(),
+  };
+}

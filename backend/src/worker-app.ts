@@ -1,0 +1,16 @@
+import { createAuthWorkerModule } from "./auth/jobs";
+import { startJobRunner, type JobRunner, type JobRunnerServices } from "./common/job-runner";
+import type { MailTransport } from "./common/mail";
+import { createRateLimitSweep } from "./common/rate-limit";
+
+/** Everything that an entry point hands to the worker. */
+export interface WorkerServices extends JobRunnerServices {
+  mail: MailTransport;
+}
+
+export function startWorker(services: WorkerServices): JobRunner {
+  return startJobRunner(services, [
+    { jobs: [], sweeps: [createRateLimitSweep(services)] },
+    createAuthWorkerModule(services),
+  ]);
+}

@@ -1,0 +1,7 @@
+import { smtpSettings } from "./common/mail";
+import { coreSettings } from "./common/settings";
+
+export const workerSettings = {
+  ...coreSettings,
+  ...smtpSettings,
+};

@@ -1,0 +1,33 @@
+/** The production entry of the worker. */
+import { systemClock } from "./common/clock";
+import { connectDatabase } from "./common/database";
+import { createSmtpTransport } from "./common/mail";
+import { migrateDatabase } from "./common/migrate";
+import { runProcess } from "./common/process";
+import { parseSettings } from "./common/settings";
+import { startWorker } from "./worker-app";
+import { workerSettings } from "./worker-settings";
+
+await runProcess(async (logger) => {
+  const settings = parseSettings(workerSettings, process.env);
+  const db = connectDatabase(settings.DATABASE_URL, logger, settings.DATABASE_POOL_SIZE);
+  await migrateDatabase(db);
+
+  const mail = createSmtpTransport(settings);
+  const worker = startWorker({
+    db,
+    logger,
+    clock: systemClock,
+    databaseUrl: settings.DATABASE_URL,
+    mail,
+  });
+  logger.info("worker_started");
+
+  return {
+    async stop() {
+      await worker.stop();
+      mail.close();
+      await db.$client.end();
+    },
+  };
+});
