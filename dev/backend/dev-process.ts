@@ -1,0 +1,36 @@
+import type { Stoppable } from "@tsuzuri/backend/common/process";
+import { parseSettings, portSetting, SettingsError } from "@tsuzuri/backend/common/settings";
+import { getDevDatabaseUrl, SetupError } from "./database-setup";
+
+export function readDevSettings() {
+  const settings = parseSettings(
+    { PORT: portSetting.default(4000), STAND_INS_PORT: portSetting.default(4100) },
+    process.env,
+  );
+  return {
+    databaseUrl: getDevDatabaseUrl(),
+    apiPort: settings.PORT,
+    controlPort: settings.STAND_INS_PORT,
+  };
+}
+
+function exitWithError(error: unknown): never {
+  const { code, port } = error as { code?: string; port?: number };
+  if (code === "EADDRINUSE") {
+    console.error(`Port ${port} is in use. Set PORT and STAND_INS_PORT to free ports.`);
+  } else {
+    console.error(
+      error instanceof SetupError || error instanceof SettingsError ? error.message : error,
+    );
+  }
+  process.exit(1);
+}
+
+/** Starts a dev command, prints a fixable problem as one line, and stops on SIGTERM or Ctrl-C. */
+export async function runDevProcess(start: () => Promise<Stoppable>): Promise<void> {
+  const service = await start().catch(exitWithError);
+  // npm forwards the terminal's signal, so one Ctrl-C can arrive twice.
+  await new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
+  await service.stop().catch(exitWithError);
+  process.exit(0);
+}

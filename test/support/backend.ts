@@ -1,0 +1,47 @@
+import { createLogger } from "@tsuzuri/backend/common/logger";
+import { startDevBackend } from "@tsuzuri/dev-backend/dev-backend";
+import { transientStateStore } from "@tsuzuri/dev-backend/state-store";
+import { createTestDatabase } from "./database";
+
+/**
+ * Starts the real API and worker, with the stand-ins, on free ports and a database of their own.
+ * Set `TEST_LOGS=1` to print the log.
+ */
+export async function startTestBackend(options: { startTime?: Date } = {}) {
+  const database = await createTestDatabase();
+  const logLines: string[] = [];
+  const backend = await startDevBackend({
+    databaseUrl: database.url,
+    apiPort: 0,
+    controlPort: 0,
+    state: transientStateStore,
+    logger: createLogger({
+      write(line) {
+        logLines.push(line);
+        if (process.env.TEST_LOGS) process.stdout.write(line);
+      },
+    }),
+    ...options,
+  });
+
+  return {
+    ...backend,
+    logLines,
+    /** Calls a stand-in control route and returns its JSON body. */
+    async sendControl<Result = unknown>(method: string, path: string, body?: unknown) {
+      const response = await fetch(backend.controlUrl + path, {
+        method,
+        headers: { "Content-Type": "application/json" },
+        body: JSON.stringify(body),
+      });
+      const text = await response.text();
+      if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
+      return (text ? JSON.parse(text) : undefined) as Result;
+    },
+    async stop() {
+      await backend.stop();
+      await database.drop();
+    },
+  };
+}
+export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>;
