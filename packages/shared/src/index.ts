@@ -1,3 +1,4 @@
+export * from "./categories";
 export * from "./dates";
 export * from "./institution-types";
 export * from "./plan";
@@ -5,4 +6,5 @@ export * from "./profile";
 export * from "./routes";
 export * from "./statement-codes";
 export * from "./text";
+export * from "./text-folding";
 export * from "./yen";
