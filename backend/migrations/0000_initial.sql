@@ -1,3 +1,76 @@
+CREATE TABLE "accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "accounts_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"institution_id" text NOT NULL,
+	"institution_type" text NOT NULL,
+	"display_name" text NOT NULL,
+	"is_preferred" boolean DEFAULT false NOT NULL,
+	"sync_state" text DEFAULT 'ok' NOT NULL,
+	"needs_action_reason" text,
+	"rejection_count" integer DEFAULT 0 NOT NULL,
+	"outage_count" integer DEFAULT 0 NOT NULL,
+	"last_sync_started_at" timestamp (3) with time zone,
+	"last_synced_at" timestamp (3) with time zone,
+	"next_sync_at" timestamp (3) with time zone,
+	"next_sync_trigger" text DEFAULT 'link' NOT NULL,
+	"silent_before_date" date,
+	"omissions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "balances" (
+	"sequence" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "balances_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"sub_account_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"amount" bigint NOT NULL,
+	"upload_id" uuid,
+	CONSTRAINT "balances_date_unique" UNIQUE NULLS NOT DISTINCT("sub_account_id","date","upload_id")
+);
+--> statement-breakpoint
+CREATE TABLE "login_uses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"account_id" uuid NOT NULL,
+	"used_at" timestamp (3) with time zone NOT NULL,
+	"trigger" text NOT NULL,
+	"outcome" text NOT NULL,
+	"needs_action_reason" text
+);
+--> statement-breakpoint
+CREATE TABLE "stored_logins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"key_id" text NOT NULL,
+	"envelope" jsonb NOT NULL,
+	"login_id_hash" text NOT NULL,
+	"is_verified" boolean DEFAULT false NOT NULL,
+	"fetched_through_date" date,
+	CONSTRAINT "stored_logins_account_id_unique" UNIQUE("account_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sub_accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "sub_accounts_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"account_id" uuid NOT NULL,
+	"key" text,
+	"name" text,
+	"kind" text NOT NULL,
+	CONSTRAINT "sub_accounts_key_unique" UNIQUE("account_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "uploads_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"account_id" uuid NOT NULL,
+	"sub_account_id" uuid NOT NULL,
+	"from_date" date,
+	"to_date" date,
+	"added" integer DEFAULT 0 NOT NULL,
+	"updated" integer DEFAULT 0 NOT NULL,
+	"unchanged" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "challenges" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -57,9 +130,25 @@ CREATE TABLE "subscriptions" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "accounts" ADD CONSTRAINT "accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "balances" ADD CONSTRAINT "balances_sub_account_id_sub_accounts_id_fk" FOREIGN KEY ("sub_account_id") REFERENCES "public"."sub_accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "balances" ADD CONSTRAINT "balances_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "login_uses" ADD CONSTRAINT "login_uses_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stored_logins" ADD CONSTRAINT "stored_logins_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sub_accounts" ADD CONSTRAINT "sub_accounts_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_sub_account_id_sub_accounts_id_fk" FOREIGN KEY ("sub_account_id") REFERENCES "public"."sub_accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "accounts_user_id_index" ON "accounts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "accounts_next_sync_at_institution_id_index" ON "accounts" USING btree ("next_sync_at","institution_id") WHERE "accounts"."next_sync_at" is not null;--> statement-breakpoint
+CREATE INDEX "balances_upload_id_index" ON "balances" USING btree ("upload_id") WHERE "balances"."upload_id" is not null;--> statement-breakpoint
+CREATE INDEX "login_uses_account_id_used_at_index" ON "login_uses" USING btree ("account_id","used_at");--> statement-breakpoint
+CREATE INDEX "login_uses_used_at_index" ON "login_uses" USING btree ("used_at");--> statement-breakpoint
+CREATE INDEX "stored_logins_key_id_index" ON "stored_logins" USING btree ("key_id");--> statement-breakpoint
+CREATE INDEX "uploads_account_id_index" ON "uploads" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "uploads_sub_account_id_index" ON "uploads" USING btree ("sub_account_id");--> statement-breakpoint
 CREATE INDEX "challenges_user_id_index" ON "challenges" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "challenges_resend_at_index" ON "challenges" USING btree ("resend_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint

@@ -1,3 +1,5 @@
+export * from "./account-schemas";
+export * from "./bank-login";
 export * from "./categories";
 export * from "./dates";
 export * from "./institution-types";
