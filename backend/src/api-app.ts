@@ -7,12 +7,15 @@ import { NotFoundError } from "./common/http-error";
 import { createErrorHandler, createRequestLogger } from "./common/http-middleware";
 import { mountRoutes } from "./common/routing";
 import type { CoreServices } from "./common/services";
+import type { InstitutionCatalog } from "./institutions/catalog";
+import { createInstitutionRoutes } from "./institutions/routes";
 import { createServiceRoutes } from "./service/routes";
 import { loadEntitlements } from "./subscriptions/entitlements";
 
 /** Everything that an entry point hands to the API. */
 export interface ApiServices extends CoreServices {
   serviceInfo: ServiceInfo;
+  catalog: InstitutionCatalog;
   /** Runs before every route and decides which connections are accepted. */
   transportPolicy: RequestHandler;
   /** Addresses or subnets whose `X-Forwarded-*` headers are believed. */
@@ -33,6 +36,7 @@ export function createApiApp(services: ApiServices): Express {
   const implementations = [
     ...createServiceRoutes(services),
     ...createAuthRoutes({ ...services, loadEntitlements }),
+    ...createInstitutionRoutes(services),
   ];
   mountRoutes(app, implementations, { user: createSessionAuthenticator(services) });
 

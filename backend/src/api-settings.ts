@@ -15,4 +15,5 @@ export const apiSettings = {
     .transform((list) => list.split(",").map((address) => address.trim()))
     .pipe(z.array(proxyAddressSchema)),
   PARTNER_BANK_NAME: z.string(),
+  PARTNER_INSTITUTION_ID: z.string(),
 };

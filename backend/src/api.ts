@@ -9,6 +9,7 @@ import { startHttpServer } from "./common/http-server";
 import { migrateDatabase } from "./common/migrate";
 import { runProcess } from "./common/process";
 import { parseSettings } from "./common/settings";
+import { createInstitutionCatalog } from "./institutions/catalog";
 
 const DRAIN_TIMEOUT_MS = 25_000;
 
@@ -25,6 +26,10 @@ await runProcess(async (logger) => {
       operatorName: settings.OPERATOR_NAME,
       partnerBankName: settings.PARTNER_BANK_NAME,
     },
+    catalog: createInstitutionCatalog({
+      partnerInstitutionId: settings.PARTNER_INSTITUTION_ID,
+      findLoginIdField: () => undefined,
+    }),
     transportPolicy: requireHttps,
     trustedProxies: settings.TRUSTED_PROXIES,
   });

@@ -1,5 +1,6 @@
 import { createApiApp } from "@tsuzuri/backend/api-app";
 import type { CoreServices } from "@tsuzuri/backend/common/services";
+import { createInstitutionCatalog } from "@tsuzuri/backend/institutions/catalog";
 import cors from "cors";
 import { createServer } from "node:http";
 import type { StandInEndpoints } from "./stand-ins";
@@ -16,6 +17,13 @@ export function startDevApi(core: CoreServices, _endpoints: StandInEndpoints, po
   const app = createApiApp({
     ...core,
     serviceInfo: { operatorName: "つづり株式会社", partnerBankName: "みなも銀行" },
+    catalog: createInstitutionCatalog({
+      partnerInstitutionId: "minamo-bank",
+      extraInstitutions: [
+        { id: "minamo-bank", name: "みなも銀行", type: "bank", aliases: ["ミナモギンコウ"] },
+      ],
+      findLoginIdField: () => ({ label: { ja: "ログインID", en: "Login ID" } }),
+    }),
     transportPolicy: allowLoopbackOrigins,
     trustedProxies: [],
   });

@@ -15,7 +15,6 @@ interface CatalogOptions {
 }
 
 export interface InstitutionCatalog {
-  partner: Institution;
   findInstitution(id: string): Institution | undefined;
   /** Best match first. Without `q`: the partner bank, the popular ones by type, then the rest. */
   searchInstitutions(filter: { q?: string; type?: InstitutionType }): Institution[];
@@ -33,7 +32,10 @@ function indexRecords(records: InstitutionRecord[], pinnedIds: string[]) {
   return recordsById;
 }
 
-function toInstitution({ id, name, type }: InstitutionRecord, options: CatalogOptions): Institution {
+function toInstitution(
+  { id, name, type }: InstitutionRecord,
+  options: CatalogOptions,
+): Institution {
   const loginIdField = options.findLoginIdField(id) ?? null;
   return {
     id,
@@ -46,10 +48,14 @@ function toInstitution({ id, name, type }: InstitutionRecord, options: CatalogOp
   };
 }
 
+export function loadBuiltInInstitutions(): InstitutionRecord[] {
+  return [...loadBankRecords(), ...loadNonBankRecords()];
+}
+
 export function createInstitutionCatalog(options: CatalogOptions): InstitutionCatalog {
   const { partnerInstitutionId, extraInstitutions = [] } = options;
   const recordsById = indexRecords(
-    [...loadBankRecords(), ...loadNonBankRecords(), ...extraInstitutions],
+    [...loadBuiltInInstitutions(), ...extraInstitutions],
     [partnerInstitutionId, ...Object.values(POPULAR_IDS_BY_TYPE).flat()],
   );
   const entries = [...recordsById.values()].map((record) => ({
@@ -60,13 +66,11 @@ export function createInstitutionCatalog(options: CatalogOptions): InstitutionCa
   const institutionsById = new Map(institutions.map((item) => [item.id, item]));
   const searchItems = createSearchIndex(entries);
 
-  const partner = institutionsById.get(partnerInstitutionId);
-  if (!partner) {
+  if (!institutionsById.has(partnerInstitutionId)) {
     throw new SettingsError("Setting PARTNER_INSTITUTION_ID is invalid: Not in the catalogue");
   }
 
   return {
-    partner,
     findInstitution: (id) => institutionsById.get(id),
     searchInstitutions({ q, type }) {
       const matches = q?.trim() ? searchItems(q.trim()) : institutions;
