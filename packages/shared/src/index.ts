@@ -9,4 +9,5 @@ export * from "./routes";
 export * from "./statement-codes";
 export * from "./text";
 export * from "./text-folding";
+export * from "./transaction-schemas";
 export * from "./yen";

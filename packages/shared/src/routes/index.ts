@@ -1,19 +1,28 @@
 import { accountRoutes } from "./accounts";
 import { authRoutes } from "./auth";
+import { categoryRoutes } from "./categories";
+import { insightRoutes } from "./insights";
 import { institutionRoutes } from "./institutions";
 import { serviceRoutes } from "./service";
+import { transactionRoutes } from "./transactions";
 
 export * from "./accounts";
 export * from "./auth";
+export * from "./categories";
 export * from "./definition";
+export * from "./insights";
 export * from "./institutions";
 export * from "./service";
+export * from "./transactions";
 
 /** Every route of the API, by operation name. */
 export const routes = {
   ...accountRoutes,
   ...authRoutes,
+  ...categoryRoutes,
+  ...insightRoutes,
   ...institutionRoutes,
   ...serviceRoutes,
+  ...transactionRoutes,
 };
 export type Routes = typeof routes;
