@@ -1,0 +1,92 @@
+import type { PropsWithChildren } from "react";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { opacities, radius, sizes, spacing } from "@/constants/theme";
+import { useColors } from "@/hooks/useColors";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+interface ChipProps {
+  label: string;
+  accessibilityLabel?: string;
+  onPress: () => void;
+  isSelected?: boolean;
+  icon?: IconName;
+  trailingIcon?: IconName;
+}
+
+export function Chip({
+  label,
+  accessibilityLabel = label,
+  onPress,
+  isSelected = false,
+  icon,
+  trailingIcon,
+}: ChipProps) {
+  const colors = useColors();
+  const { foreground, background } = isSelected
+    ? colors.tones.info
+    : { foreground: colors.text, background: colors.surface };
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.touchTarget, pressed && { opacity: opacities.pressed }]}
+    >
+      <View
+        style={[
+          styles.chip,
+          { backgroundColor: background, borderColor: isSelected ? colors.primary : colors.border },
+        ]}
+      >
+        {icon && <Icon name={icon} size={16} tint={foreground} />}
+        <Text
+          variant={isSelected ? "label" : "caption"}
+          numberOfLines={1}
+          style={[styles.label, { color: foreground }]}
+        >
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={14} tint={foreground} />}
+      </View>
+    </Pressable>
+  );
+}
+
+/** A single line of chips that scrolls horizontally. */
+export function ChipRow({ children }: PropsWithChildren) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: 240,
+    justifyContent: "center",
+  },
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+    minHeight: 34,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
+  label: { flexShrink: 1 },
+  row: { flexGrow: 0, flexShrink: 0 },
+  rowContent: { gap: spacing.sm },
+});

@@ -1,0 +1,46 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Field, type FieldProps } from "./Field";
+import { IconButton } from "./IconButton";
+import { InputBox, type InputBoxProps } from "./InputBox";
+
+export interface TextFieldProps extends FieldProps, Omit<InputBoxProps, "isInvalid"> {
+  /** Masks the text, adds a button that reveals it, and turns off keyboard corrections. */
+  isSecret?: boolean;
+}
+
+function SecretInputBox(props: InputBoxProps) {
+  const { t } = useTranslation();
+  const [isRevealed, setIsRevealed] = useState(false);
+  return (
+    <InputBox
+      secureTextEntry={!isRevealed}
+      autoCapitalize="none"
+      autoCorrect={false}
+      spellCheck={false}
+      trailing={
+        <IconButton
+          icon={isRevealed ? "eye-off-outline" : "eye-outline"}
+          label={t(isRevealed ? "common.hidePassword" : "common.showPassword")}
+          color="textMuted"
+          onPress={() => setIsRevealed(!isRevealed)}
+        />
+      }
+      {...props}
+    />
+  );
+}
+
+export function TextField({ label, hint, error, isSecret = false, ...props }: TextFieldProps) {
+  const Input = isSecret ? SecretInputBox : InputBox;
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <Input
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        isInvalid={error !== undefined}
+        {...props}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,21 @@
+import { toLedgerDate } from "@tsuzuri/shared";
+import { useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+import { useServices } from "@/context/runtime";
+
+const POLL_INTERVAL_MS = 30_000;
+
+function subscribeToTime(onChange: () => void) {
+  const timer = setInterval(onChange, POLL_INTERVAL_MS);
+  const subscription = AppState.addEventListener("change", onChange);
+  return () => {
+    clearInterval(timer);
+    subscription.remove();
+  };
+}
+
+/** Today's ledger date by the injected clock. The component re-renders when the date changes. */
+export function useToday(): string {
+  const { clock } = useServices();
+  return useSyncExternalStore(subscribeToTime, () => toLedgerDate(clock.now()));
+}

@@ -1,0 +1,23 @@
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { createApp } from "./create-app";
+import { parseApiUrl } from "./lib/api-url";
+import { openBrowser } from "./platform/browser";
+import { DateTimePicker } from "./platform/DateTimePicker";
+import { pickFile } from "./platform/file-picker";
+import { ScreenCaptureGuard } from "./platform/ScreenCaptureGuard";
+import { tokenStorage } from "./platform/token-storage";
+
+const { Root } = createApp({
+  apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL),
+  appVersion: Constants.expoConfig?.version ?? "",
+  deviceName: Constants.deviceName,
+  clock: { now: () => new Date() },
+  tokenStorage,
+  pickFile,
+  DateTimePicker,
+  ScreenCaptureGuard,
+  openBrowser,
+});
+
+registerRootComponent(Root);

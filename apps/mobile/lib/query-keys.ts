@@ -1,0 +1,20 @@
+/** A query key is `[scope, operation name, ...inputs]`. */
+import type { QueryClient } from "@tanstack/react-query";
+import type { Routes } from "@tsuzuri/shared";
+
+/** For anything that a sync, an upload, an edit or a plan change can alter. */
+export function createLedgerKey(operationName: keyof Routes, ...inputs: unknown[]) {
+  return ["ledger", operationName, ...inputs] as const;
+}
+
+/** For everything else, such as the profile or the institution catalogue. */
+export function createGeneralKey(operationName: keyof Routes, ...inputs: unknown[]) {
+  return ["general", operationName, ...inputs] as const;
+}
+
+export const CURRENT_USER_KEY = createGeneralKey("getMe");
+
+/** Refetches the mounted ledger queries and marks the others stale. Never rejects. */
+export function refreshLedger(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ["ledger"] });
+}

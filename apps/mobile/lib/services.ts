@@ -1,0 +1,43 @@
+import type { ComponentType } from "react";
+
+/** Holds one secret string: the serialised session. */
+export interface TokenStorage {
+  read: () => Promise<string | null>;
+  write: (value: string) => Promise<void>;
+  remove: () => Promise<void>;
+}
+
+export interface PickedFile {
+  name: string;
+  byteCount: number;
+  /** Call once. Separate from picking, so that an oversized file need not be loaded. */
+  readBytes: () => Promise<Uint8Array>;
+}
+
+export interface DateTimePickerProps {
+  mode: "date" | "time";
+  title: string;
+  /** `YYYY-MM-DD` in date mode and `HH:mm` in time mode. */
+  value: string;
+  minimumDate?: string;
+  maximumDate?: string;
+  onSelect: (value: string) => void;
+  onCancel: () => void;
+}
+
+/** Everything that the app needs from the device and the build. An entry point supplies it. */
+export interface AppServices {
+  apiUrl: string;
+  appVersion: string;
+  /** Shown in the list of signed-in devices. */
+  deviceName: string | undefined;
+  clock: { now: () => Date };
+  tokenStorage: TokenStorage;
+  /** Resolves to null when the user cancels. */
+  pickFile: () => Promise<PickedFile | null>;
+  /** Open for as long as it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Blocks screenshots and screen recording for as long as it is mounted. */
+  ScreenCaptureGuard: ComponentType;
+  openBrowser: (url: string) => Promise<void>;
+}

@@ -1,0 +1,17 @@
+import { combineSlices, configureStore } from "@reduxjs/toolkit";
+import { useDispatch, useSelector } from "react-redux";
+import { preferencesSlice } from "./preferences";
+import { sessionSlice } from "./session";
+
+export function createStore() {
+  return configureStore({
+    reducer: combineSlices(sessionSlice, preferencesSlice),
+    devTools: false,
+  });
+}
+
+export type AppStore = ReturnType<typeof createStore>;
+export type RootState = ReturnType<AppStore["getState"]>;
+
+export const useAppDispatch = useDispatch.withTypes<AppStore["dispatch"]>();
+export const useAppSelector = useSelector.withTypes<RootState>();

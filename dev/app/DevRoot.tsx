@@ -1,0 +1,18 @@
+import { useEffect, useState } from "react";
+import { synchronizeClock } from "./adapters/clock";
+import { devApp } from "./dev-app";
+import "./frame.css";
+
+const CLOCK_POLL_INTERVAL_MS = 15_000;
+
+export function DevRoot() {
+  const [isClockReady, setIsClockReady] = useState(false);
+
+  useEffect(() => {
+    void synchronizeClock().then(() => setIsClockReady(true));
+    const timer = setInterval(() => void synchronizeClock(), CLOCK_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return <div className="phone">{isClockReady && <devApp.Root />}</div>;
+}

@@ -1,0 +1,22 @@
+import appConfig from "@/app.json";
+import { createApp } from "@/create-app";
+import { openBrowser } from "./adapters/browser";
+import { clock } from "./adapters/clock";
+import { DateTimePicker } from "./adapters/DateTimePicker";
+import { pickFile } from "./adapters/file-picker";
+import { ScreenCaptureGuard } from "./adapters/ScreenCaptureGuard";
+import { tokenStorage } from "./adapters/token-storage";
+import { devConfig } from "./config";
+
+/** The real app with browser adapters in place of the device's. */
+export const devApp = createApp({
+  apiUrl: devConfig.apiUrl,
+  appVersion: appConfig.expo.version,
+  deviceName: "Web browser",
+  clock,
+  tokenStorage,
+  pickFile,
+  DateTimePicker,
+  ScreenCaptureGuard,
+  openBrowser,
+});
