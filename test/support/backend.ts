@@ -3,6 +3,9 @@ import { startDevBackend } from "@tsuzuri/dev-backend/dev-backend";
 import { transientStateStore } from "@tsuzuri/dev-backend/state-store";
 import { createTestDatabase } from "./database";
 
+/** 2027-01-07 12:00 in Tokyo. Fixed, so that literal dates in tests never leave the free history. */
+export const TEST_START_TIME = new Date("2027-01-07T03:00:00Z");
+
 /**
  * Starts the real API and worker, with the stand-ins, on free ports and a database of their own.
  * Set `TEST_LOGS=1` to print the log.
