@@ -1,0 +1,71 @@
+import type { DateRange } from "@tsuzuri/shared";
+import type { StatementDraft } from "../draft";
+import { type ReadOptions, type Statement, StatementError, type StatementRow } from "../statement";
+import { assertNoMissingAmounts, listDailyBalances, negateDebtBalances } from "./balances";
+import { assignYears, findFieldOrder, getProvisionalDate } from "./dates";
+import type { Entry } from "./entry";
+import { orientOldestFirst, sortChronologically } from "./order";
+import { collectSignEvidence, confirmSigns, getSignedAmount } from "./signs";
+
+function createEntries({ rows }: StatementDraft, { today, accountType }: ReadOptions): Entry[] {
+  const fieldOrder = findFieldOrder(rows, today);
+  const signEvidence = collectSignEvidence(rows, accountType);
+  return rows.map((row) => {
+    const { amount, signCertainty } = getSignedAmount(row, signEvidence);
+    const date = getProvisionalDate(row, fieldOrder);
+    return { row, date, amount, signCertainty, balance: row.balance };
+  });
+}
+
+/** A period can be requested up to a future date, which the file cannot cover. */
+function getDeclaredEnd({ declaredPeriod }: StatementDraft, today: string): string | undefined {
+  return declaredPeriod.to && declaredPeriod.to > today ? today : declaredPeriod.to;
+}
+
+function getEnclosingRange(dates: (string | undefined)[]): DateRange | null {
+  const sortedDates = dates.filter((date) => date !== undefined).sort();
+  const [from, to] = [sortedDates[0], sortedDates.at(-1)];
+  return from && to ? { from, to } : null;
+}
+
+function toStatementRow({ row, date, amount }: Entry): StatementRow {
+  return { rawId: row.rawId, date, amount, description: row.description, pending: row.pending };
+}
+
+/** Decides what depends on the file as a whole: field order, years, signs, row order and balances. */
+export function assembleStatement(draft: StatementDraft, options: ReadOptions): Statement {
+  if (draft.rows.length === 0 && draft.omissionCounts.has("foreign_currency")) {
+    throw new StatementError(
+      "statement_foreign_currency",
+      null,
+      "The statement is in a foreign currency. Only yen (JPY) statements can be read.",
+    );
+  }
+
+  const declaredEnd = getDeclaredEnd(draft, options.today);
+  const orientedEntries = orientOldestFirst(createEntries(draft, options), draft.isNewestFirst);
+  assignYears(orientedEntries, declaredEnd ?? options.today);
+  negateDebtBalances(orientedEntries, options.accountType);
+  const entries = sortChronologically(orientedEntries);
+  confirmSigns(entries);
+  assertNoMissingAmounts(entries);
+
+  const period = getEnclosingRange([
+    draft.declaredPeriod.from,
+    declaredEnd,
+    entries[0]?.date,
+    entries.at(-1)?.date,
+  ]);
+  const balances = listDailyBalances(entries);
+  const { amount, date } = draft.declaredBalance;
+  if (balances.length === 0 && amount !== undefined) {
+    balances.push({ date: date ?? period?.to ?? options.today, amount });
+  }
+  return {
+    rows: entries.filter(({ row }) => row.kind === "transaction").map(toStatementRow),
+    hasStableIds: draft.hasStableIds,
+    period,
+    balances,
+    omissions: Array.from(draft.omissionCounts, ([reason, rowCount]) => ({ reason, rowCount })),
+  };
+}

@@ -1,0 +1,98 @@
+import { isAmount } from "../cells/amount-cell";
+import { findAmountScheme } from "./amount-columns";
+import { Header } from "./header";
+import { HEADERLESS_LAYOUTS, LAYOUT_OVERRIDES, type LayoutOverride } from "./known-layouts";
+import {
+  type Columns,
+  type Layout,
+  listAmountColumns,
+  matchesCellPatterns,
+  NO_COLUMNS,
+} from "./layout";
+
+const DATE_WORD = /日|da(te|y)|time/i;
+
+function findDateColumns(header: Header): number[] {
+  const [date] = header.findByTerm("usageDate", "date");
+  const [year] = header.findByTerm("year");
+  const [month] = header.findByTerm("month");
+  // In 取引年,取引月,取引日 the last name alone would be a whole date.
+  const isDateSplit = year !== undefined && month === year + 1 && date === month + 1;
+  if (isDateSplit) return [year, month, date];
+  if (date !== undefined) return [date];
+
+  const [day] = header.findByTerm("day");
+  if (day !== undefined) return [year, month, day].filter((index) => index !== undefined);
+  const isTransactionTable =
+    header.findByTerm("description", "secondaryDescription", "balance").length > 0;
+  return isTransactionTable ? header.findByTerm("secondaryDate").slice(0, 1) : [];
+}
+
+function findDescriptionColumns(header: Header): number[] {
+  const candidates = [
+    header.findByTerm("description"),
+    header.findByTerm("secondaryDescription"),
+    header.findByTerm("note").slice(0, 1),
+    header.findUnknown(/./).slice(0, 1),
+  ];
+  return candidates.find((indexes) => indexes.length > 0) ?? [];
+}
+
+function findOverriddenColumns(header: Header, override: LayoutOverride): Partial<Columns> {
+  const columns: Partial<Columns> = {};
+  for (const role of ["description", "amount", "direction"] as const) {
+    const names = override.columns?.[role];
+    if (names) columns[role] = names.flatMap((name) => header.findByName(name));
+  }
+  if (override.directionAndAmount) {
+    columns.direction = header.findByName(override.directionAndAmount).slice(0, 1);
+    columns.amount = columns.direction.map((index) => index + 1);
+  }
+  return columns;
+}
+
+function parseHeader(cells: string[]): Layout | null {
+  if (!cells.some((cell) => DATE_WORD.test(cell)) || cells.some(isAmount)) return null;
+  const header = new Header(cells);
+  const date = findDateColumns(header);
+  if (date.length === 0) return null;
+
+  const scheme = findAmountScheme(header);
+  const override = LAYOUT_OVERRIDES.find(({ signature }) =>
+    signature.every((name) => header.findByName(name).length > 0),
+  );
+  const columns: Columns = {
+    ...NO_COLUMNS,
+    date,
+    description: findDescriptionColumns(header),
+    direction: header.findByTerm("direction"),
+    balance: header.findByTerm("balance")[0],
+    id: header.findByTerm("stableId", "exportId")[0],
+    status: header.findByTerm("status")[0],
+    account: header.findByTerm("account")[0],
+    installmentNumber: header.findByTerm("installmentNumber")[0],
+    ...scheme?.columns,
+    ...(override && findOverriddenColumns(header, override)),
+  };
+  const amountIndexes = listAmountColumns(columns);
+  if (amountIndexes.length === 0) return null;
+  columns.description.sort((a, b) => a - b);
+  if (!header.impliesYen(amountIndexes)) columns.currency = header.findByTerm("currency")[0];
+
+  return {
+    columns,
+    columnCount: cells.length,
+    signConvention: scheme?.signConvention ?? "unspecified",
+    hasStableIds: header.findByTerm("stableId").length > 0,
+    isForeign: [...amountIndexes, columns.balance ?? -1].some((index) => header.isForeign(index)),
+    ...override?.traits,
+  };
+}
+
+/** Returns the layout that `cells` starts, as a header or as the first record of a headerless file. */
+export function detectLayout(cells: string[]): Layout | null {
+  const headerless = HEADERLESS_LAYOUTS.find(({ signatures }) =>
+    signatures.some((signature) => matchesCellPatterns(cells, signature)),
+  );
+  return headerless?.layout ?? parseHeader(cells);
+}
