@@ -1,6 +1,20 @@
-import { Screen, type ScreenProps } from "@/components/ui";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { IconButton, Screen, type ScreenProps } from "@/components/ui";
 
-/** The frame of every tab. */
-export function TabScreen(props: Omit<ScreenProps, "isTab" | "footer">) {
-  return <Screen {...props} isTab />;
+/** The frame of every tab. The tab's own `headerActions` come before the shared ones. */
+export function TabScreen({ headerActions, ...props }: Omit<ScreenProps, "isTab" | "footer">) {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      {...props}
+      isTab
+      headerActions={
+        <>
+          {headerActions}
+          <IconButton icon="settings-outline" label={t("settings.title")} onPress={() => router.navigate("/settings")} />
+        </>
+      }
+    />
+  );
 }

@@ -25,6 +25,7 @@ export { SegmentedControl } from "./SegmentedControl";
 export { SelectField } from "./SelectField";
 export { SelectSheet, type SelectOption } from "./SelectSheet";
 export { Skeleton, SkeletonList } from "./Skeleton";
+export { SubmitButton } from "./SubmitButton";
 export { SwitchRow } from "./SwitchRow";
 export { Text } from "./Text";
 export { TextField } from "./TextField";
