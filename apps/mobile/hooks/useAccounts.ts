@@ -1,8 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
+import type { LinkedAccount } from "@tsuzuri/shared";
 import { useApi } from "@/context/runtime";
 import { createLedgerKey } from "@/lib/query-keys";
 
-export function useAccounts() {
+export function useAccounts(getPollIntervalMs?: (accounts: LinkedAccount[]) => number) {
   const api = useApi();
-  return useQuery({ queryKey: createLedgerKey("listAccounts"), queryFn: () => api.listAccounts() });
+  return useQuery({
+    queryKey: createLedgerKey("listAccounts"),
+    queryFn: () => api.listAccounts(),
+    refetchInterval: ({ state }) => getPollIntervalMs?.(state.data?.items ?? []),
+  });
 }

@@ -15,6 +15,8 @@ export function createGeneralKey(operationName: keyof Routes, ...inputs: unknown
 export const CURRENT_USER_KEY = createGeneralKey("getMe");
 
 /** Refetches the mounted ledger queries and marks the others stale. Never rejects. */
-export function refreshLedger(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: ["ledger"] });
+export async function refreshLedger(queryClient: QueryClient): Promise<void> {
+  // Invalidation alone would reuse a first fetch that started before the change.
+  await queryClient.cancelQueries({ queryKey: ["ledger"] });
+  await queryClient.invalidateQueries({ queryKey: ["ledger"] });
 }

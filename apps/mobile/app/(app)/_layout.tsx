@@ -1,8 +1,10 @@
 import { Stack } from "expo-router";
+import { useSyncWatcher } from "@/hooks/useSyncWatcher";
 
 /** A screen that is opened by a link or a notification has the tabs beneath it. */
 export const unstable_settings = { anchor: "(tabs)" };
 
 export default function SignedInLayout() {
+  useSyncWatcher();
   return <Stack screenOptions={{ headerShown: false }} />;
 }

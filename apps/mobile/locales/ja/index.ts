@@ -1,1 +1,4 @@
+export { auth } from "./auth";
 export { common } from "./common";
+export { home } from "./home";
+export { settings } from "./settings";
