@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { coreSettings, portSetting } from "./common/settings";
+import { siteProfileSettings } from "./connectors/profiles/loading";
 
 const proxyAddressSchema = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(["loopback", "uniquelocal"])],
@@ -8,6 +9,7 @@ const proxyAddressSchema = z.union(
 
 export const apiSettings = {
   ...coreSettings,
+  ...siteProfileSettings,
   HOST: z.string().default("127.0.0.1"),
   PORT: portSetting.default(4000),
   TRUSTED_PROXIES: z

@@ -9,12 +9,14 @@ import { startHttpServer } from "./common/http-server";
 import { migrateDatabase } from "./common/migrate";
 import { runProcess } from "./common/process";
 import { parseSettings } from "./common/settings";
+import { loadSiteProfiles } from "./connectors/profiles/loading";
 import { createInstitutionCatalog } from "./institutions/catalog";
 
 const DRAIN_TIMEOUT_MS = 25_000;
 
 await runProcess(async (logger) => {
   const settings = parseSettings(apiSettings, process.env);
+  const profiles = loadSiteProfiles(settings.SITE_PROFILES_DIRECTORY);
   const db = connectDatabase(settings.DATABASE_URL, logger, settings.DATABASE_POOL_SIZE);
   await migrateDatabase(db);
 
@@ -28,7 +30,7 @@ await runProcess(async (logger) => {
     },
     catalog: createInstitutionCatalog({
       partnerInstitutionId: settings.PARTNER_INSTITUTION_ID,
-      findLoginIdField: () => undefined,
+      findLoginIdField: (institutionId) => profiles.get(institutionId)?.loginIdField,
     }),
     transportPolicy: requireHttps,
     trustedProxies: settings.TRUSTED_PROXIES,

@@ -1,7 +1,9 @@
 import { smtpSettings } from "./common/mail";
 import { coreSettings } from "./common/settings";
+import { siteProfileSettings } from "./connectors/profiles/loading";
 
 export const workerSettings = {
   ...coreSettings,
+  ...siteProfileSettings,
   ...smtpSettings,
 };

@@ -5,27 +5,33 @@ import { createSmtpTransport } from "./common/mail";
 import { migrateDatabase } from "./common/migrate";
 import { runProcess } from "./common/process";
 import { parseSettings } from "./common/settings";
+import { loadSiteProfiles } from "./connectors/profiles/loading";
+import { createSiteConnector } from "./connectors/site-connector";
 import { startWorker } from "./worker-app";
 import { workerSettings } from "./worker-settings";
 
 await runProcess(async (logger) => {
   const settings = parseSettings(workerSettings, process.env);
+  const profiles = loadSiteProfiles(settings.SITE_PROFILES_DIRECTORY);
   const db = connectDatabase(settings.DATABASE_URL, logger, settings.DATABASE_POOL_SIZE);
   await migrateDatabase(db);
 
   const mail = createSmtpTransport(settings);
+  const connector = createSiteConnector({ profiles });
   const worker = startWorker({
     db,
     logger,
     clock: systemClock,
     databaseUrl: settings.DATABASE_URL,
     mail,
+    connector,
   });
   logger.info("worker_started");
 
   return {
     async stop() {
       await worker.stop();
+      await connector.stop();
       mail.close();
       await db.$client.end();
     },

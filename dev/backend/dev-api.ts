@@ -4,6 +4,8 @@ import { createInstitutionCatalog } from "@tsuzuri/backend/institutions/catalog"
 import cors from "cors";
 import { createServer } from "node:http";
 import type { StandInEndpoints } from "./stand-ins";
+import { FICTIONAL_INSTITUTIONS, PARTNER_BANK } from "./stand-ins/bank/institutions";
+import { createDevSiteProfiles } from "./stand-ins/bank/profiles";
 import { listenOnLoopback } from "./stand-ins/stand-in";
 
 /** The browser build is served from another loopback port than the API and the controls. */
@@ -13,16 +15,15 @@ export const allowLoopbackOrigins = cors({
 });
 
 /** Starts the real API over plain HTTP on loopback, wired to the stand-ins. */
-export function startDevApi(core: CoreServices, _endpoints: StandInEndpoints, port: number) {
+export function startDevApi(core: CoreServices, endpoints: StandInEndpoints, port: number) {
+  const profiles = createDevSiteProfiles(endpoints.bankOrigins);
   const app = createApiApp({
     ...core,
-    serviceInfo: { operatorName: "つづり株式会社", partnerBankName: "みなも銀行" },
+    serviceInfo: { operatorName: "つづり株式会社", partnerBankName: PARTNER_BANK.name },
     catalog: createInstitutionCatalog({
-      partnerInstitutionId: "minamo-bank",
-      extraInstitutions: [
-        { id: "minamo-bank", name: "みなも銀行", type: "bank", aliases: ["ミナモギンコウ"] },
-      ],
-      findLoginIdField: () => ({ label: { ja: "ログインID", en: "Login ID" } }),
+      partnerInstitutionId: PARTNER_BANK.id,
+      extraInstitutions: FICTIONAL_INSTITUTIONS,
+      findLoginIdField: (institutionId) => profiles.get(institutionId)?.loginIdField,
     }),
     transportPolicy: allowLoopbackOrigins,
     trustedProxies: [],

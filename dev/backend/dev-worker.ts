@@ -1,19 +1,27 @@
 import type { JobRunner, JobRunnerServices } from "@tsuzuri/backend/common/job-runner";
 import { createSmtpTransport } from "@tsuzuri/backend/common/mail";
+import { createSiteConnector } from "@tsuzuri/backend/connectors/site-connector";
 import { startWorker } from "@tsuzuri/backend/worker-app";
 import type { StandInEndpoints } from "./stand-ins";
+import { createDevSiteProfiles } from "./stand-ins/bank/profiles";
 
 /** Starts the real worker, wired to the stand-ins. */
 export function startDevWorker(core: JobRunnerServices, endpoints: StandInEndpoints): JobRunner {
   const mail = createSmtpTransport(endpoints.smtp, endpoints.certificateAuthority);
+  const connector = createSiteConnector({
+    profiles: createDevSiteProfiles(endpoints.bankOrigins),
+    certificateAuthority: endpoints.certificateAuthority,
+  });
   const worker = startWorker({
     ...core,
     mail,
+    connector,
   });
   return {
     sweeps: worker.sweeps,
     async stop() {
       await worker.stop();
+      await connector.stop();
       mail.close();
     },
   };

@@ -1,9 +1,14 @@
-import type { InstitutionType, NeedsActionReason, SubAccountKind } from "@tsuzuri/shared";
+import type {
+  BankLogin,
+  InstitutionType,
+  NeedsActionReason,
+  SubAccountKind,
+} from "@tsuzuri/shared";
 import type { Statement } from "../statements/statement";
 
 export interface FetchRequest {
   institution: { id: string; type: InstitutionType };
-  login: { loginId: string; password: string };
+  login: BankLogin;
   /** The earliest ledger date needed. Absent at the first sync, which takes all history. */
   since?: string;
   today: string;
@@ -25,6 +30,7 @@ export interface FetchedSubAccount {
 /** Why a fetch stopped, for the operator's log. A fixed word, so it holds nothing from a page. */
 export type FailureCause =
   | "maintenance"
+  | "session_in_use"
   | "network_error"
   | "timeout"
   | "http_error"
@@ -32,7 +38,8 @@ export type FailureCause =
   | "untrusted_target"
   | "unrecognized_page"
   | "unreadable_statement"
-  | "missing_profile";
+  | "missing_profile"
+  | "unexpected_error";
 
 export type FetchResult =
   | { outcome: "ok"; subAccounts: FetchedSubAccount[] }
@@ -44,4 +51,6 @@ export type FetchResult =
 export interface Connector {
   /** Logs in, reads every sub-account and logs out. Sends the password at most once. */
   fetchStatements(request: FetchRequest): Promise<FetchResult>;
+  /** How many logins the institution may be sent at once, across all workers. */
+  getSessionLimit(institutionId: string): number;
 }

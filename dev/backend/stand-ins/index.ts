@@ -1,8 +1,10 @@
+import { startBankStandIn } from "./bank";
 import { startSmtpStandIn } from "./smtp";
 import type { StandInContext } from "./stand-in";
 
 export async function startStandIns(context: StandInContext) {
   return {
+    bank: await startBankStandIn(context),
     smtp: await startSmtpStandIn(context),
   };
 }
@@ -12,6 +14,7 @@ export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
 export function getStandInEndpoints(standIns: StandIns, { tls }: StandInContext) {
   return {
     certificateAuthority: tls.cert,
+    bankOrigins: standIns.bank.origins,
     smtp: standIns.smtp.settings,
   };
 }

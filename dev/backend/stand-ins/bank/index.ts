@@ -1,0 +1,40 @@
+import express from "express";
+import { createServer } from "node:https";
+import { listenOnLoopback, LOOPBACK_ADDRESS, type StandInContext } from "../stand-in";
+import { createBankControls } from "./controls";
+import { createLoginStore } from "./logins";
+import type { BankOrigins } from "./profiles";
+import { createSessionStore } from "./sessions";
+import { createSiteServices } from "./site-services";
+import { createStandardSite } from "./sites/standard";
+
+/** Starts the HTTPS websites that stand in for every institution. */
+export async function startBankStandIn({ clock, state, tls }: StandInContext) {
+  const logins = createLoginStore(state);
+  const sessions = createSessionStore();
+  const services = createSiteServices(logins, sessions, clock);
+
+  const app = express();
+  // The client closes idle connections. If the server did, a busy event loop could lose a request.
+  const startListener = () => listenOnLoopback(createServer({ ...tls, keepAliveTimeout: 0 }, app));
+  const [primary, secondary] = await Promise.all([startListener(), startListener()]);
+  const origins: BankOrigins = {
+    primary: `https://${LOOPBACK_ADDRESS}:${primary.port}`,
+    secondary: `https://${LOOPBACK_ADDRESS}:${secondary.port}`,
+  };
+
+  app.use(express.text({ type: "application/x-www-form-urlencoded" }));
+  app.use("/standard", createStandardSite(services));
+
+  return {
+    ...logins,
+    origins,
+    controls: createBankControls(logins, clock),
+    /** Sessions that logged in and have not logged out. */
+    countOpenSessions: (loginId: string) => sessions.countOpenSessions(loginId),
+    async stop() {
+      await Promise.all([primary.stop(), secondary.stop()]);
+    },
+  };
+}
+export type BankStandIn = Awaited<ReturnType<typeof startBankStandIn>>;
