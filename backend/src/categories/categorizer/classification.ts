@@ -1,0 +1,79 @@
+import { type BuiltInCategoryId, findBuiltInCategory, type InstitutionType } from "@tsuzuri/shared";
+import type { DescriptionScan } from "./description-scan";
+import {
+  type AccountScope,
+  type Categorization,
+  type Direction,
+  type Keyword,
+  UNCATEGORISED,
+} from "./keyword";
+import { isPayeeMatch, isPossiblyPerson, selectMatch } from "./match-selection";
+import { findTruncatedName, findTruncatedWord } from "./truncation";
+
+export const OWN_TRANSFER: Categorization = { categoryId: "own_transfer", subcategoryId: null };
+const OTHER_INCOME: Categorization = { categoryId: "other_income", subcategoryId: null };
+const PAYOUT: Categorization = {
+  categoryId: "other_income",
+  subcategoryId: "other_income.refunds",
+};
+const TRADE: Categorization = { categoryId: "investment", subcategoryId: "investment.securities" };
+
+const SCOPES_BY_ACCOUNT_TYPE: Record<InstitutionType, AccountScope> = {
+  bank: "bank",
+  securities: "securities",
+  credit_card: "card",
+  debit_card: "card",
+  mobile: "card",
+  other: "card",
+  emoney: "emoney",
+  points: "emoney",
+};
+
+/** Money from an insurer or a tax office is a payout, not a returned purchase. */
+const PAYOUT_CATEGORY_IDS = new Set<BuiltInCategoryId>(["insurance", "tax_social"]);
+
+function isApplicable(keyword: Keyword, direction: Direction, scope: AccountScope): boolean {
+  if (keyword.direction !== undefined && keyword.direction !== direction) return false;
+  const { accountScopes } = keyword;
+  return accountScopes.length === 0 ? scope !== "securities" : accountScopes.includes(scope);
+}
+
+function findDecidingKeyword(scan: DescriptionScan, direction: Direction, scope: AccountScope) {
+  const truncatedName = findTruncatedName(scan);
+  const matches = (truncatedName ? [...scan.matches, truncatedName] : scan.matches).filter(
+    (match) => isApplicable(match.keyword, direction, scope) && isPayeeMatch(match, scan),
+  );
+  const keyword = selectMatch(matches)?.keyword;
+  if (keyword || isPossiblyPerson(scan)) return keyword;
+  // A description that ends in a known location or ignored word is complete.
+  if (matches.some((match) => match.end === scan.text.length)) return undefined;
+  const truncatedWord = findTruncatedWord(scan);
+  return truncatedWord && isApplicable(truncatedWord, direction, scope) ? truncatedWord : undefined;
+}
+
+/** Classifies money that reaches a bank account from a party that is normally paid. */
+function classifyBankInflow({ category, role }: Keyword, scan: DescriptionScan): Categorization {
+  if (category.categoryId === "top_up") return OWN_TRANSFER;
+  if (PAYOUT_CATEGORY_IDS.has(category.categoryId)) return PAYOUT;
+  if (scan.matches.some((match) => match.keyword.role === "refund")) return category;
+  // A clinic or a restaurant that pays in may be an employer.
+  if (role !== "name") return UNCATEGORISED;
+  // A debit card's refund repeats the merchant's name as the purchase printed it.
+  return scan.isTransfer || scan.hasCompanyMark ? OTHER_INCOME : category;
+}
+
+/** Says what kind of payment a description is, given its direction and account type. */
+export function classifyDescription(
+  scan: DescriptionScan,
+  direction: Direction,
+  accountType: InstitutionType,
+): Categorization {
+  const scope = SCOPES_BY_ACCOUNT_TYPE[accountType];
+  const keyword = findDecidingKeyword(scan, direction, scope);
+  if (!keyword) return scope === "securities" ? TRADE : UNCATEGORISED;
+  const isReversedExpense =
+    direction === "in" && findBuiltInCategory(keyword.category.categoryId)?.kind === "expense";
+  return isReversedExpense && scope === "bank"
+    ? classifyBankInflow(keyword, scan)
+    : keyword.category;
+}

@@ -1,0 +1,60 @@
+import type { DescriptionScan } from "./description-scan";
+import { CATEGORY_ROLES, type KeywordMatch } from "./keyword";
+import { getScript } from "./segmentation";
+import { isInsideLongerMatch } from "./word-boundaries";
+
+/** Below these kana lengths, a keyword may be part of a person's name. */
+const MIN_NAME_LENGTH_IN_TRANSFER = 6;
+const MIN_WORD_LENGTH_IN_TRANSFER = 5;
+
+/** A transfer without a company mark is usually to or from a person. */
+export function isPossiblyPerson(scan: DescriptionScan): boolean {
+  return scan.isTransfer && !scan.hasCompanyMark;
+}
+
+function coversPayee({ begin, end }: KeywordMatch, scan: DescriptionScan): boolean {
+  return begin === scan.payeeStart && end >= scan.payeeEnd;
+}
+
+function isUnlikePersonalName(match: KeywordMatch, scan: DescriptionScan): boolean {
+  const { role, kanaLength, text } = match.keyword;
+  if (role === "name" || role === "fallback") {
+    return kanaLength >= MIN_NAME_LENGTH_IN_TRANSFER || coversPayee(match, scan);
+  }
+  if (role !== "word") return true;
+  return kanaLength >= MIN_WORD_LENGTH_IN_TRANSFER || getScript(text.charCodeAt(1)) === "kanji";
+}
+
+/** Checks that a match lies in the payee, where its position rule allows it. */
+export function isPayeeMatch(match: KeywordMatch, scan: DescriptionScan): boolean {
+  if (match.end <= scan.payeeStart) return false;
+  if (isPossiblyPerson(scan) && !isUnlikePersonalName(match, scan)) return false;
+  const { positionRule } = match.keyword;
+  if (positionRule === "whole") return coversPayee(match, scan);
+  return positionRule === "anywhere" || match.begin === scan.payeeStart;
+}
+
+/** In a Japanese compound the last noun is the head: イオン薬局 is a pharmacy. */
+function findCompoundHead(match: KeywordMatch, matches: KeywordMatch[]): KeywordMatch {
+  const nextWord = matches.find(
+    ({ keyword, begin, end }) =>
+      keyword.role === "word" && begin > match.begin && begin <= match.end && end > match.end,
+  );
+  if (!nextWord) return match;
+  const head = findCompoundHead(nextWord, matches);
+  return head.keyword.category.categoryId === match.keyword.category.categoryId ? match : head;
+}
+
+/**
+ * Selects the match that decides the category: the strongest role, and within it the leftmost
+ * match, because a branch or a host store is named after the merchant.
+ */
+export function selectMatch(matches: KeywordMatch[]): KeywordMatch | undefined {
+  // No outer match contains another, so their order by end index is their order by begin index.
+  const outerMatches = matches.filter((match) => !isInsideLongerMatch(match, matches));
+  for (const role of CATEGORY_ROLES) {
+    const match = outerMatches.find(({ keyword }) => keyword.role === role);
+    if (match) return role === "override" ? match : findCompoundHead(match, outerMatches);
+  }
+  return undefined;
+}
