@@ -1,0 +1,1 @@
+export { ReenterLoginScreen as default } from "@/components/linking/ReenterLoginScreen";

@@ -1,0 +1,1 @@
+export { LinkProgressScreen as default } from "@/components/linking/LinkProgressScreen";

@@ -1,0 +1,1 @@
+export { LinkInstitutionScreen as default } from "@/components/linking/LinkInstitutionScreen";

@@ -1,0 +1,1 @@
+export { InstitutionSearchScreen as default } from "@/components/linking/InstitutionSearchScreen";

@@ -1,0 +1,68 @@
+import { groupDigits, type UploadResult } from "@tsuzuri/shared";
+import type { PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Amount, Card, Divider, IconCircle, Text } from "@/components/ui";
+import { spacing } from "@/constants/theme";
+import { useUploadPeriod } from "./useUploadPeriod";
+
+function SummaryLine({ label, children }: PropsWithChildren<{ label: string }>) {
+  return (
+    <View style={styles.line}>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+export function UploadSummary({ fileName, result }: { fileName: string; result: UploadResult }) {
+  const { t } = useTranslation();
+  const period = useUploadPeriod(result);
+  const hasChanges = result.added + result.updated > 0;
+
+  return (
+    <Card testID="upload-summary" aria-live="polite">
+      <View style={styles.header}>
+        <IconCircle name="checkmark" tone="success" />
+        <View style={styles.titles}>
+          <Text variant="bodyBold">
+            {t(hasChanges ? "uploads.result.title" : "uploads.result.nothingNewTitle")}
+          </Text>
+          <Text variant="small" color="textMuted" numberOfLines={1}>
+            {fileName}
+          </Text>
+        </View>
+      </View>
+      <Divider />
+      <SummaryLine label={t("uploads.result.period")}>
+        <Text>{period}</Text>
+      </SummaryLine>
+      {(["added", "updated", "unchanged"] as const).map((name) => (
+        <SummaryLine key={name} label={t(`uploads.result.${name}`)}>
+          <Text>
+            {t("uploads.result.rowCount", { count: result[name], total: groupDigits(result[name]) })}
+          </Text>
+        </SummaryLine>
+      ))}
+      {result.balance !== null && (
+        <SummaryLine label={t("uploads.result.balance")}>
+          <Amount value={result.balance} />
+        </SummaryLine>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  titles: { flex: 1 },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+  },
+});

@@ -1,0 +1,40 @@
+import { useMutation } from "@tanstack/react-query";
+import { RequestFailure } from "@tsuzuri/api-client";
+import { MAX_STATEMENT_BYTES } from "@tsuzuri/shared";
+import { useToast } from "@/components/ui";
+import { useApi, useServices } from "@/context/runtime";
+import { useErrorText } from "@/hooks/useErrorText";
+import { useRefreshLedger } from "@/hooks/useRefreshLedger";
+import type { PickedFile } from "@/lib/services";
+
+export function useStatementUpload(accountId: string, subAccountId: string | undefined) {
+  const api = useApi();
+  const { pickFile } = useServices();
+  const showToast = useToast();
+  const getErrorText = useErrorText();
+  const refreshLedger = useRefreshLedger();
+
+  const upload = useMutation({
+    mutationFn: async (file: PickedFile) => {
+      if (file.byteCount > MAX_STATEMENT_BYTES) {
+        const message = `byteCount ${file.byteCount} exceeds ${MAX_STATEMENT_BYTES}.`;
+        throw new RequestFailure(null, { code: "statement_too_large", message });
+      }
+      const body = await file.readBytes();
+      return api.uploadStatement({ params: { id: accountId }, query: { subAccountId }, body });
+    },
+    // After a timeout the server may still have stored the file.
+    onSettled: () => refreshLedger(),
+  });
+
+  async function chooseFile(): Promise<void> {
+    try {
+      const file = await pickFile();
+      if (file) upload.mutate(file);
+    } catch (error) {
+      showToast(getErrorText(error), "danger");
+    }
+  }
+
+  return { upload, chooseFile };
+}
