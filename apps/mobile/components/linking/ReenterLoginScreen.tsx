@@ -62,7 +62,13 @@ function ReenterLoginForm({ account, loginIdField }: ReenterLoginFormProps) {
   return (
     <Screen
       title={t(hasLogin ? "accounts.actions.reenterLogin" : "linking.login.addTitle")}
-      footer={<SubmitButton label={t("linking.login.resubmit")} submission={form.submission} isDisabled={!isOnline} />}
+      footer={
+        <SubmitButton
+          label={t("linking.login.resubmit")}
+          submission={form.submission}
+          isDisabled={!isOnline}
+        />
+      }
     >
       {rejectionCount >= LOCKOUT_WARNING_REJECTION_COUNT ? (
         <Banner
@@ -73,7 +79,7 @@ function ReenterLoginForm({ account, loginIdField }: ReenterLoginFormProps) {
       ) : (
         hasLogin && <Banner tone="neutral" message={t("linking.login.replaceNote")} />
       )}
-      <BankLoginFields form={form} institutionName={account.institutionName} onSubmit={saveLogin} />
+      <BankLoginFields form={form} institutionName={account.institutionName} />
     </Screen>
   );
 }

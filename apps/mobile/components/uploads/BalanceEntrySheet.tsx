@@ -45,9 +45,10 @@ export function BalanceEntrySheet({ account, subAccount, onClose }: BalanceEntry
   const api = useApi();
   const showToast = useToast();
   const cacheAccounts = useCacheAccounts();
+  const defaultKind = balanceKindSchema.enum[isLikelyDebt(account, subAccount) ? "debt" : "asset"];
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(balanceFormSchema),
-    defaultValues: { kind: isLikelyDebt(account, subAccount) ? "debt" : "asset", amount: "" },
+    defaultValues: { kind: defaultKind, amount: "" },
   });
   const { value: kind, onChange: setKind } = useController({ control, name: "kind" }).field;
   const update = useMutation({

@@ -3,7 +3,10 @@ import { useTranslation } from "react-i18next";
 import { TabBar } from "@/components/navigation/TabBar";
 import { Icon } from "@/components/ui";
 
-const TABS = [{ routeName: "index", titleKey: "common.tabs.home", icon: "home" }] as const;
+const TABS = [
+  { routeName: "index", titleKey: "common.tabs.home", icon: "home" },
+  { routeName: "accounts", titleKey: "common.tabs.accounts", icon: "wallet" },
+] as const;
 
 export default function TabsLayout() {
   const { t } = useTranslation();
