@@ -1,7 +1,9 @@
 export { accounts } from "./accounts";
 export { auth } from "./auth";
+export { categories } from "./categories";
 export { common } from "./common";
 export { home } from "./home";
+export { ledger } from "./ledger";
 export { linking } from "./linking";
 export { settings } from "./settings";
 export { uploads } from "./uploads";

@@ -1,0 +1,111 @@
+import { formatDescription, type Transaction } from "@tsuzuri/shared";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View } from "react-native";
+import { CategoryIcon } from "@/components/categories/CategoryIcon";
+import { Amount, Badge, Text } from "@/components/ui";
+import { spacing } from "@/constants/theme";
+import { useCategories } from "@/hooks/useCategories";
+import { useColors } from "@/hooks/useColors";
+import { useDateFormatter } from "@/hooks/useDateFormatter";
+import { LEDGER_BADGE_TONES, listLedgerBadges } from "@/lib/ledger-badges";
+
+interface LedgerRowProps {
+  transaction: Transaction;
+  /** For a list without day headings. The date replaces the subcategory. */
+  hasDate?: boolean;
+  hasAccountName?: boolean;
+}
+
+/** A transaction's summary, for use where it is not pressable. */
+export function LedgerRowContent({
+  transaction,
+  hasDate = false,
+  hasAccountName = true,
+}: LedgerRowProps) {
+  const { t } = useTranslation();
+  const { getCategoryName } = useCategories();
+  const { formatShortDate } = useDateFormatter();
+  const { categoryId, subcategoryId, memo } = transaction;
+  const categoryName = getCategoryName(categoryId);
+  const categoryPath = subcategoryId
+    ? `${categoryName} › ${getCategoryName(subcategoryId)}`
+    : categoryName;
+  const badges = listLedgerBadges(transaction);
+
+  return (
+    <View style={styles.row}>
+      <CategoryIcon categoryId={categoryId} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text numberOfLines={1} style={styles.fill}>
+            {formatDescription(transaction.description) || categoryName}
+          </Text>
+          <Amount
+            kind="movement"
+            value={transaction.amount}
+            color={transaction.notCounted ? "textMuted" : undefined}
+            style={styles.amount}
+          />
+        </View>
+        <View style={styles.line}>
+          <Text variant="small" color="textMuted" numberOfLines={1} style={styles.fill}>
+            {hasDate ? `${formatShortDate(transaction.date)} · ${categoryName}` : categoryPath}
+          </Text>
+          {hasAccountName && (
+            <Text variant="small" color="textMuted" numberOfLines={1} style={styles.accountName}>
+              {transaction.accountName ?? t(`ledger.sources.${transaction.source}`)}
+            </Text>
+          )}
+        </View>
+        {(badges.length > 0 || memo !== "") && (
+          <View style={styles.annotations}>
+            {badges.map((badge) => (
+              <Badge
+                key={badge}
+                label={t(`ledger.badges.${badge}`)}
+                tone={LEDGER_BADGE_TONES[badge]}
+              />
+            ))}
+            <Text variant="small" color="textMuted" numberOfLines={1} style={styles.fill}>
+              {memo}
+            </Text>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** An edge-to-edge row that opens the transaction. */
+export function LedgerRow(props: LedgerRowProps) {
+  const colors = useColors();
+  return (
+    <Pressable
+      role="button"
+      testID="ledger-row"
+      onPress={() => router.navigate(`/transactions/${props.transaction.id}`)}
+      style={({ pressed }) => ({
+        backgroundColor: pressed ? colors.surfacePressed : colors.surface,
+      })}
+    >
+      <LedgerRowContent {...props} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  lines: { flex: 1, gap: spacing.xxs },
+  line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  annotations: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.xs },
+  fill: { flex: 1 },
+  amount: { maxWidth: "65%" },
+  accountName: { maxWidth: "45%" },
+});
