@@ -9,7 +9,7 @@ CREATE TABLE "accounts" (
 	"sync_state" text DEFAULT 'ok' NOT NULL,
 	"needs_action_reason" text,
 	"rejection_count" integer DEFAULT 0 NOT NULL,
-	"outage_count" integer DEFAULT 0 NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
 	"last_sync_started_at" timestamp (3) with time zone,
 	"last_synced_at" timestamp (3) with time zone,
 	"next_sync_at" timestamp (3) with time zone,
@@ -31,6 +31,7 @@ CREATE TABLE "balances" (
 CREATE TABLE "login_uses" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"account_id" uuid NOT NULL,
+	"stored_login_id" uuid NOT NULL,
 	"used_at" timestamp (3) with time zone NOT NULL,
 	"trigger" text NOT NULL,
 	"outcome" text NOT NULL,
@@ -142,7 +143,8 @@ ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "accounts_user_id_index" ON "accounts" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "accounts_next_sync_at_institution_id_index" ON "accounts" USING btree ("next_sync_at","institution_id") WHERE "accounts"."next_sync_at" is not null;--> statement-breakpoint
+CREATE INDEX "accounts_next_sync_at_index" ON "accounts" USING btree ("next_sync_at");--> statement-breakpoint
+CREATE INDEX "accounts_institution_id_next_sync_at_index" ON "accounts" USING btree ("institution_id","next_sync_at");--> statement-breakpoint
 CREATE INDEX "balances_upload_id_index" ON "balances" USING btree ("upload_id") WHERE "balances"."upload_id" is not null;--> statement-breakpoint
 CREATE INDEX "login_uses_account_id_used_at_index" ON "login_uses" USING btree ("account_id","used_at");--> statement-breakpoint
 CREATE INDEX "login_uses_used_at_index" ON "login_uses" USING btree ("used_at");--> statement-breakpoint

@@ -1,12 +1,14 @@
 import type { ServiceInfo } from "@tsuzuri/shared";
 import express, { type Express, type RequestHandler } from "express";
 import helmet from "helmet";
+import { createAccountRoutes } from "./accounts/routes";
 import { createAuthRoutes } from "./auth/routes";
 import { createSessionAuthenticator } from "./auth/sessions";
 import { NotFoundError } from "./common/http-error";
 import { createErrorHandler, createRequestLogger } from "./common/http-middleware";
 import { mountRoutes } from "./common/routing";
 import type { CoreServices } from "./common/services";
+import type { SealingKeys } from "./credentials/sealing-keys";
 import type { InstitutionCatalog } from "./institutions/catalog";
 import { createInstitutionRoutes } from "./institutions/routes";
 import { createServiceRoutes } from "./service/routes";
@@ -16,6 +18,7 @@ import { loadEntitlements } from "./subscriptions/entitlements";
 export interface ApiServices extends CoreServices {
   serviceInfo: ServiceInfo;
   catalog: InstitutionCatalog;
+  sealingKeys: SealingKeys;
   /** Runs before every route and decides which connections are accepted. */
   transportPolicy: RequestHandler;
   /** Addresses or subnets whose `X-Forwarded-*` headers are believed. */
@@ -37,6 +40,7 @@ export function createApiApp(services: ApiServices): Express {
     ...createServiceRoutes(services),
     ...createAuthRoutes({ ...services, loadEntitlements }),
     ...createInstitutionRoutes(services),
+    ...createAccountRoutes(services),
   ];
   mountRoutes(app, implementations, { user: createSessionAuthenticator(services) });
 

@@ -32,6 +32,7 @@ await runProcess(async (logger) => {
       partnerInstitutionId: settings.PARTNER_INSTITUTION_ID,
       findLoginIdField: (institutionId) => profiles.get(institutionId)?.loginIdField,
     }),
+    sealingKeys: settings,
     transportPolicy: requireHttps,
     trustedProxies: settings.TRUSTED_PROXIES,
   });

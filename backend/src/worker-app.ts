@@ -3,11 +3,13 @@ import { startJobRunner, type JobRunner, type JobRunnerServices } from "./common
 import type { MailTransport } from "./common/mail";
 import { createRateLimitSweep } from "./common/rate-limit";
 import type { Connector } from "./connectors/connector";
+import type { Vault } from "./credentials/worker/vault";
 
 /** Everything that an entry point hands to the worker. */
 export interface WorkerServices extends JobRunnerServices {
   mail: MailTransport;
   connector: Connector;
+  vault: Vault;
 }
 
 export function startWorker(services: WorkerServices): JobRunner {

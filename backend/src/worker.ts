@@ -7,6 +7,7 @@ import { runProcess } from "./common/process";
 import { parseSettings } from "./common/settings";
 import { loadSiteProfiles } from "./connectors/profiles/loading";
 import { createSiteConnector } from "./connectors/site-connector";
+import { createVault } from "./credentials/worker/vault";
 import { startWorker } from "./worker-app";
 import { workerSettings } from "./worker-settings";
 
@@ -25,6 +26,7 @@ await runProcess(async (logger) => {
     databaseUrl: settings.DATABASE_URL,
     mail,
     connector,
+    vault: createVault(settings),
   });
   logger.info("worker_started");
 

@@ -3,6 +3,7 @@ import type { CoreServices } from "@tsuzuri/backend/common/services";
 import { createInstitutionCatalog } from "@tsuzuri/backend/institutions/catalog";
 import cors from "cors";
 import { createServer } from "node:http";
+import { devSealingKeys } from "./dev-keys";
 import type { StandInEndpoints } from "./stand-ins";
 import { FICTIONAL_INSTITUTIONS, PARTNER_BANK } from "./stand-ins/bank/institutions";
 import { createDevSiteProfiles } from "./stand-ins/bank/profiles";
@@ -25,6 +26,7 @@ export function startDevApi(core: CoreServices, endpoints: StandInEndpoints, por
       extraInstitutions: FICTIONAL_INSTITUTIONS,
       findLoginIdField: (institutionId) => profiles.get(institutionId)?.loginIdField,
     }),
+    sealingKeys: devSealingKeys,
     transportPolicy: allowLoopbackOrigins,
     trustedProxies: [],
   });

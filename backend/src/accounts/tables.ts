@@ -42,8 +42,8 @@ export const accounts = pgTable(
     syncState: text().$type<SyncState>().notNull().default("ok"),
     needsActionReason: text().$type<NeedsActionReason>(),
     rejectionCount: integer().notNull().default(0),
-    /** Consecutive syncs that ended in an outage. Decides the backoff. */
-    outageCount: integer().notNull().default(0),
+    /** Consecutive syncs that met an outage or were interrupted. Decides the backoff. */
+    failureCount: integer().notNull().default(0),
     /** Starts the minimum interval between manual syncs. */
     lastSyncStartedAt: instantColumn(),
     lastSyncedAt: instantColumn(),
@@ -60,9 +60,8 @@ export const accounts = pgTable(
   },
   (table) => [
     index().on(table.userId),
-    index()
-      .on(table.nextSyncAt, table.institutionId)
-      .where(sql`${table.nextSyncAt} is not null`),
+    index().on(table.nextSyncAt),
+    index().on(table.institutionId, table.nextSyncAt),
   ],
 );
 export type AccountRecord = typeof accounts.$inferSelect;
@@ -95,8 +94,11 @@ export type StoredLoginRecord = typeof storedLogins.$inferSelect;
 export const loginUses = pgTable(
   "login_uses",
   {
+    /** The id of the sync. */
     id: uuid().primaryKey(),
     accountId: accountIdColumn(),
+    /** Not a foreign key, because the history outlives a replaced login. */
+    storedLoginId: uuid().notNull(),
     usedAt: instantColumn().notNull(),
     trigger: text().$type<SyncTrigger>().notNull(),
     outcome: text().$type<LoginUse["outcome"]>().notNull(),

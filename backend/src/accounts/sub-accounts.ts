@@ -1,0 +1,46 @@
+import type { InstitutionType, SubAccountKind } from "@tsuzuri/shared";
+import { eq } from "drizzle-orm";
+import type { DatabaseTransaction, Queryable } from "../common/database";
+import { NotFoundError } from "../common/http-error";
+import { subAccounts, type AccountRecord, type SubAccountRecord } from "./tables";
+
+const DEFAULT_KINDS: Record<InstitutionType, SubAccountKind> = {
+  bank: "deposit",
+  securities: "securities",
+  credit_card: "card",
+  debit_card: "card",
+  emoney: "wallet",
+  points: "points",
+  mobile: "other",
+  other: "other",
+};
+
+/** Returns the account's sub-accounts, oldest first. */
+export function loadSubAccounts(db: Queryable, accountId: string): Promise<SubAccountRecord[]> {
+  return db
+    .select()
+    .from(subAccounts)
+    .where(eq(subAccounts.accountId, accountId))
+    .orderBy(subAccounts.sequence);
+}
+
+/**
+ * Returns the sub-account `requestedId`, or throws a 404. Without `requestedId` it returns the
+ * first one, which is created if the account has none.
+ */
+export async function resolveSubAccount(
+  tx: DatabaseTransaction,
+  account: AccountRecord,
+  requestedId?: string,
+): Promise<SubAccountRecord> {
+  let candidates = await loadSubAccounts(tx, account.id);
+  if (requestedId) {
+    candidates = candidates.filter(({ id }) => id === requestedId.toLowerCase());
+  } else if (candidates.length === 0) {
+    const kind = DEFAULT_KINDS[account.institutionType];
+    candidates = await tx.insert(subAccounts).values({ accountId: account.id, kind }).returning();
+  }
+  const [subAccount] = candidates;
+  if (!subAccount) throw new NotFoundError("Sub-account");
+  return subAccount;
+}
