@@ -5,13 +5,23 @@ export const auth: Translation<typeof source> = {
   genericOperatorName: "its operator",
   genericPartnerBankName: "the partner bank",
   operatorNotice: "Tsuzuri is run by {{operatorName}}, not by {{partnerBankName}}.",
-  noMergeNotice: "Accounts on the operator’s general ledger service cannot be viewed, migrated or merged here. Please register anew.",
+  noMergeNotice:
+    "Accounts on the operator’s general ledger service cannot be viewed, migrated or merged here. Please register anew.",
   welcome: {
-    tagline: "The household ledger for customers of {{partnerBankName}}",
+    tagline: "The household ledger\nfor customers of {{partnerBankName}}",
     signUp: "Sign up",
-    automatic: { title: "A ledger that writes itself", description: "Link banks, cards and e-money, and your spending is sorted for you." },
-    countedOnce: { title: "Every yen counted once", description: "Card bills and transfers between your accounts aren’t counted twice." },
-    secure: { title: "Only your login is stored", description: "We never ask for transfer codes, one-time passwords or card numbers." },
+    automatic: {
+      title: "A ledger that writes itself",
+      description: "Link banks, cards and e-money, and your spending is sorted for you.",
+    },
+    countedOnce: {
+      title: "Every yen counted once",
+      description: "Card bills and transfers between your accounts aren’t counted twice.",
+    },
+    secure: {
+      title: "Only your login is stored",
+      description: "We never ask for transfer codes, one-time passwords or card numbers.",
+    },
   },
   fields: {
     email: "Email address",
@@ -27,10 +37,14 @@ export const auth: Translation<typeof source> = {
   consents: {
     allRequired: "All three consents are required to sign up.",
     terms: { label: "I agree to the Terms of Use", required: "Consent to the terms is required" },
-    privacy: { label: "I agree to the Privacy Policy", required: "Consent to the privacy policy is required" },
+    privacy: {
+      label: "I agree to the Privacy Policy",
+      required: "Consent to the privacy policy is required",
+    },
     bankSharing: {
       label: "I agree to data sharing with {{partnerBankName}}",
-      description: "To send you offers, the bank receives your age band, region, income band and monthly category totals. It never receives your logins or individual transactions.",
+      description:
+        "To send you offers, the bank receives your age band, region, income band and monthly category totals. It never receives your logins or individual transactions.",
       required: "Consent to data sharing with the bank is required",
     },
   },

@@ -1,7 +1,1 @@
-import { useTranslation } from "react-i18next";
-import { TabScreen } from "@/components/navigation/TabScreen";
-
-export default function HomeScreen() {
-  const { t } = useTranslation();
-  return <TabScreen title={t("common.tabs.home")} />;
-}
+export { HomeScreen as default } from "@/components/home/HomeScreen";

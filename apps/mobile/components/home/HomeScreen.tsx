@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import { useSyncAccounts } from "@/components/accounts/useSyncAccounts";
+import { TabScreen } from "@/components/navigation/TabScreen";
+import { useAccounts } from "@/hooks/useAccounts";
+import { AssetsCard } from "./AssetsCard";
+import { LatestTransactions } from "./LatestTransactions";
+import { MonthSpendingCard } from "./MonthSpendingCard";
+import { StoppedAccountsBanner } from "./StoppedAccountsBanner";
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const accounts = useAccounts().data?.items ?? [];
+  const { syncAccounts } = useSyncAccounts();
+  return (
+    <TabScreen title={t("common.tabs.home")} onRefresh={() => syncAccounts(accounts)}>
+      <StoppedAccountsBanner />
+      <AssetsCard />
+      <MonthSpendingCard />
+      <LatestTransactions />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import { toMonth } from "@tsuzuri/shared";
+import { useTranslation } from "react-i18next";
+import { openTransactions } from "@/components/transactions/open-transactions";
+import { Amount, QueryContent } from "@/components/ui";
+import { useSpending } from "@/hooks/useSpending";
+import { useToday } from "@/hooks/useToday";
+import { SummaryCard, SummaryCardSkeleton } from "./SummaryCard";
+
+export function MonthSpendingCard() {
+  const { t } = useTranslation();
+  const month = toMonth(useToday());
+  const spendingQuery = useSpending({ month });
+  return (
+    <QueryContent query={spendingQuery} skeleton={<SummaryCardSkeleton />}>
+      {({ total, income }) => (
+        <SummaryCard
+          title={t("home.spending.title")}
+          amount={total}
+          details={[
+            { label: t("home.spending.income"), amount: <Amount value={income} kind="movement" /> },
+            {
+              label: t("home.spending.balance"),
+              amount: <Amount value={income - total} kind="movement" />,
+            },
+          ]}
+          onPress={() => openTransactions({ month })}
+        />
+      )}
+    </QueryContent>
+  );
+}
