@@ -1,5 +1,5 @@
 import { shiftMonth, toMonth } from "@tsuzuri/shared";
-import { matchesPage, type Page } from "./browser/page";
+import { matchesPage, readSource, type Page } from "./browser/page";
 import type { SiteVisit } from "./browser/site-visit";
 import { buildStepRequest, describeStep, type StepContext } from "./browser/steps";
 import { SiteError } from "./errors";
@@ -22,8 +22,8 @@ async function fetchPageContent(
 ): Promise<Buffer | null> {
   const { download, table = "table" } = source;
   if (!download) {
-    const tables = context.page.root.find(table);
-    if (tables.length > 0) return Buffer.from(tables.toString());
+    const tableHtml = readSource(context.page, table);
+    if (tableHtml !== "") return Buffer.from(tableHtml);
     assertNoRowsPage(visit, source, context.page, table);
     return null;
   }

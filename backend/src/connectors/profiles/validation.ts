@@ -7,19 +7,16 @@ import {
   type Step,
 } from "./site-profile";
 
-/** Names and labels of one-time passwords, transfer codes and card details, without separators. */
+/** Names and labels of one-time passwords, transfer codes and card details. */
 const FORBIDDEN_FIELD_PATTERNS = [
-  /otp|onetime|ワンタイム|認証コード|確認コード/,
-  /transfer(code|pin|pass)|乱数表|確認番号|(取引|振込|確認用|第[2二])(暗証|パスワード)/,
-  /card(no|num)|ccnum|cvv|cvc|securitycode|カード番号|セキュリティー?コード/,
+  /(?<![a-z])otp|Otp|OTP/,
+  /one.?time|ワンタイム|認証コード|確認コード/i,
+  /transfer.?(code|pin|pass)|乱数表|確認番号|(取引|振込|確認用|第[2二])(暗証|パスワード)/i,
+  /card.?(no|num)|cc.?num|cvv|cvc|security.?code|カード ?番号|セキュリティー?コード/i,
 ];
 
 function isForbiddenFieldName(name: string): boolean {
-  const foldedName = name
-    .normalize("NFKC")
-    .toLowerCase()
-    .replace(/[\s_.-]/g, "");
-  return FORBIDDEN_FIELD_PATTERNS.some((pattern) => pattern.test(foldedName));
+  return FORBIDDEN_FIELD_PATTERNS.some((pattern) => pattern.test(name.normalize("NFKC")));
 }
 
 /** Returns null if `pattern` is not a regular expression. */
@@ -110,7 +107,7 @@ function* findSubAccountProblems({ subAccounts, accountList }: SiteProfile) {
   }
 }
 
-export class SiteProfileError extends Error {}
+class SiteProfileError extends Error {}
 
 /** Validates a profile's shape and then the rules that span fields. The error lists each problem. */
 export function parseSiteProfile(input: unknown): SiteProfile {

@@ -1,4 +1,5 @@
-import { institutionTypeSchema } from "@tsuzuri/shared";
+import { institutionTypeSchema, shiftDate } from "@tsuzuri/shared";
+import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { startStandInBank, TODAY } from "./stand-in-connector";
 
@@ -61,6 +62,50 @@ describe("rows", () => {
     const { rows } = await createLogin({ balance: 1, transactions }).fetchStatement();
     expect(rows).toHaveLength(100_000);
   });
+});
+
+test("any ledger at the bank arrives unchanged", async () => {
+  const dateArbitrary = fc.integer({ min: -4, max: 1 }).map((offset) => shiftDate(TODAY, offset));
+  const amountArbitrary = fc.oneof(fc.constantFrom(-100, 0, 100), fc.integer());
+  const transactionArbitrary = fc.record({
+    date: dateArbitrary,
+    amount: amountArbitrary,
+    description: fc.constantFrom(
+      "返品",
+      "取消",
+      "チャージ",
+      "ポイント獲得",
+      "小計",
+      "USD",
+      "日付",
+      "※",
+      "〃",
+      "a",
+    ),
+    pending: fc.boolean(),
+  });
+  const caseArbitrary = fc.record({
+    transactions: fc.array(transactionArbitrary, { maxLength: 5 }),
+    balance: fc.option(amountArbitrary, { nil: undefined }),
+    type: fc.constantFrom(...institutionTypeSchema.options),
+    since: fc.constantFrom("2027-01-01", "2027-01-05"),
+  });
+  const serializeRows = (rows) =>
+    rows.map((row) => [row.date, row.amount, row.description, row.pending].join()).sort();
+
+  await fc.assert(
+    fc.asyncProperty(caseArbitrary, async ({ transactions, balance, type, since }) => {
+      const institution = { id: "minamo-bank", type };
+      const statement = await createLogin({ transactions, balance }).fetchStatement({
+        institution,
+        since,
+      });
+      const expectedRows = transactions.filter(({ date, pending }) => pending || date >= since);
+      expect(serializeRows(statement.rows)).toEqual(serializeRows(expectedRows));
+      expect(statement.balances.at(-1)?.amount).toBe(balance);
+    }),
+    { numRuns: 60 },
+  );
 });
 
 describe("balances", () => {
