@@ -31,9 +31,8 @@ export type StatementErrorCode = z.infer<typeof statementErrorCodeSchema>;
 export const statementOmissionSchema = z.object({
   reason: z.enum([
     "foreign_currency",
-    /** Points granted or spent, in a statement of money. */
-    "points",
-    /** Declined, failed or voided, so no money moved. */
+
+    /** Declined, failed, voided or printed without an amount, so no money moved. */
     "not_completed",
   ]),
   rowCount: z.int(),

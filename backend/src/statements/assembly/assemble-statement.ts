@@ -1,7 +1,7 @@
 import type { DateRange } from "@tsuzuri/shared";
 import type { StatementDraft } from "../draft";
 import { type ReadOptions, type Statement, StatementError, type StatementRow } from "../statement";
-import { assertNoMissingAmounts, listDailyBalances, negateDebtBalances } from "./balances";
+import { assertNoMissingAmounts, listDailyBalances, interpretCardBalances } from "./balances";
 import { assignYears, findFieldOrder, getProvisionalDate } from "./dates";
 import type { Entry } from "./entry";
 import { orientOldestFirst, sortChronologically } from "./order";
@@ -45,7 +45,7 @@ export function assembleStatement(draft: StatementDraft, options: ReadOptions): 
   const declaredEnd = getDeclaredEnd(draft, options.today);
   const orientedEntries = orientOldestFirst(createEntries(draft, options), draft.isNewestFirst);
   assignYears(orientedEntries, declaredEnd ?? options.today);
-  negateDebtBalances(orientedEntries, options.accountType);
+  interpretCardBalances(orientedEntries, options.accountType);
   const entries = sortChronologically(orientedEntries);
   confirmSigns(entries);
   assertNoMissingAmounts(entries);

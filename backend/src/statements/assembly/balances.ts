@@ -3,19 +3,24 @@ import { negateYen } from "../cells/amount-cell";
 import { type DatedBalance, StatementError } from "../statement";
 import { countBalanceLinks, type Entry, getBalanceChange } from "./entry";
 
-/** Negates a card's running balance if it is printed as the amount owed, rising with purchases. */
-export function negateDebtBalances(entries: Entry[], accountType: InstitutionType): void {
+/**
+ * A card's balance column may be the amount owed, which rises with purchases and is negated here,
+ * or the unpaid part of each purchase, which is no running balance and is discarded.
+ */
+export function interpretCardBalances(entries: Entry[], accountType: InstitutionType): void {
   const signConvention = entries[0]?.row.signConvention;
   const isCardLayout = signConvention === "charge";
   const isCardAccount = accountType === "credit_card";
   if (signConvention === "signed" || !(isCardLayout || isCardAccount)) return;
 
-  const { matchingCount, oppositeCount } = countBalanceLinks(entries);
+  const { pairCount, matchingCount, oppositeCount } = countBalanceLinks(entries);
+  const isUnrelated =
+    isCardLayout && isCardAccount && (matchingCount + oppositeCount) * 2 < pairCount;
   const isDebt =
     oppositeCount === matchingCount ? isCardLayout && isCardAccount : oppositeCount > matchingCount;
-  if (!isDebt) return;
   for (const entry of entries) {
-    if (entry.balance !== null) entry.balance = negateYen(entry.balance);
+    if (isUnrelated) entry.balance = null;
+    else if (isDebt && entry.balance !== null) entry.balance = negateYen(entry.balance);
   }
 }
 

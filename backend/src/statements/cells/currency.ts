@@ -1,6 +1,6 @@
 import { foldWording, isBlank } from "./wording";
 
-const YEN = /^(jpy|yen|japaneseyen|日本円|円貨?|[¥\\]|392|[()/])+$/;
+const YEN = /^(jpy|yen|japaneseyen|日本円|円貨?|[¥\\]|392|[()/.])+$/;
 const FOREIGN_CODE =
   /(?<![a-z])(usd|eur|gbp|aud|nzd|cad|chf|hkd|sgd|cny|cnh|rmb|krw|twd|thb|zar|brl|mxn|sek|nok|inr|idr|vnd)(?![a-z])/i;
 const FOREIGN_NAME =

@@ -26,8 +26,8 @@ const DIRECTION_RULES: [RegExp, Direction][] = [
 ];
 
 /** Descriptions hold merchants' names, so only words that cannot be part of one count there. */
-const INFLOW_DESCRIPTION = /入金|預入|給与|給料|賞与|返金|salary|refund/;
-const OUTFLOW_DESCRIPTION = /出金|引き?[出落]|支払|手数料|口座振替|withdrawal/;
+const INFLOW_DESCRIPTION = /入金|預入|給与|給料|賞与|返金|配当|獲得|付与|salary|refund/;
+const OUTFLOW_DESCRIPTION = /出金|引き?[出落]|支払|手数料|口座振替|ポイント利用|withdrawal/;
 
 export function parseDirectionCell(text: string): Direction | null {
   const wording = foldWording(text);

@@ -62,7 +62,7 @@ export function readCsv(source: string, draft: StatementDraft): void {
           "A quoted cell is not closed properly. The file may be truncated.",
         );
       }
-      tableReader.addRecord(cells, lineNumber);
+      tableReader.addRecord(cells, lineNumber, text[meta.cursor - 1] !== "\n");
       recordOffset = meta.cursor;
     },
   });

@@ -1,3 +1,4 @@
+/// <reference lib="es2024.string" />
 import { StatementError } from "../statement";
 
 /** The leading bytes, in hexadecimal, of files that people mistake for a readable statement. */
@@ -29,7 +30,9 @@ export function assertNotBinary(bytes: Uint8Array): void {
 export function identifyFormat(text: string): "csv" | "html" | "ofx" {
   const prolog = text.trimStart().slice(0, PROLOG_LENGTH);
   if (prolog === "") throw new StatementError("statement_empty", null, "The file is empty.");
-  if (/[\0\p{Surrogate}]/u.test(text)) throw createFormatError("not text");
+  if (text.includes("\0") || !text.isWellFormed()) {
+    throw createFormatError("binary data, or text with a NUL or an invalid character");
+  }
 
   if (/^OFXHEADER/i.test(prolog)) return "ofx";
   if (!/^<[a-z!?]/i.test(prolog)) return "csv";

@@ -1,7 +1,7 @@
 import { DITTO_MARK } from "../cells/wording";
 import type { StatementDraft } from "../draft";
 import { StatementError } from "../statement";
-import { assertColumnCount, MAX_COLUMN_COUNT } from "../table/record";
+import { assertColumnCount } from "../table/record";
 import { TableReader } from "../table/table-reader";
 import { type MarkupHandler, parseMarkup } from "./markup";
 
@@ -12,6 +12,7 @@ const LINE_BREAKING_ELEMENT = /^(br|p|div|li)$/;
 const MAX_INLINE_TABLE_ROWS = 3;
 /** Longer text is page content inside a layout table, so it is truncated rather than refused. */
 const MAX_CELL_LENGTH = 5000;
+const MAX_COLUMN_SPAN = 32;
 
 interface OpenTable {
   /** The line of the current row. */
@@ -49,7 +50,7 @@ class HtmlTableHandler implements MarkupHandler {
       this.closeCell(table);
       fillSpannedCells(table);
       table.rowSpanEnds[table.cells.length] = table.rowIndex + parseSpan(attributes.rowspan);
-      const columnSpan = Math.min(parseSpan(attributes.colspan), MAX_COLUMN_COUNT / 2);
+      const columnSpan = Math.min(parseSpan(attributes.colspan), MAX_COLUMN_SPAN);
       table.openCell = { text: "", columnSpan };
     } else if (table && name === "tr") {
       this.closeRow(table);

@@ -1,7 +1,8 @@
 import { isAmount } from "../cells/amount-cell";
 import { findAmountScheme } from "./amount-columns";
 import { Header } from "./header";
-import { HEADERLESS_LAYOUTS, LAYOUT_OVERRIDES, type LayoutOverride } from "./known-layouts";
+import { HEADERLESS_LAYOUTS } from "./headerless-layouts";
+import { LAYOUT_OVERRIDES, type LayoutOverride } from "./layout-overrides";
 import {
   type Columns,
   type Layout,
@@ -24,7 +25,7 @@ function findDateColumns(header: Header): number[] {
   const [day] = header.findByTerm("day");
   if (day !== undefined) return [year, month, day].filter((index) => index !== undefined);
   const isTransactionTable =
-    header.findByTerm("description", "secondaryDescription", "balance").length > 0;
+    header.findByTerm("description", "secondaryDescription", "inflow").length > 0;
   return isTransactionTable ? header.findByTerm("secondaryDate").slice(0, 1) : [];
 }
 
@@ -44,11 +45,24 @@ function findOverriddenColumns(header: Header, override: LayoutOverride): Partia
     const names = override.columns?.[role];
     if (names) columns[role] = names.flatMap((name) => header.findByName(name));
   }
+  columns.description?.sort((a, b) => a - b);
   if (override.directionAndAmount) {
     columns.direction = header.findByName(override.directionAndAmount).slice(0, 1);
     columns.amount = columns.direction.map((index) => index + 1);
   }
   return columns;
+}
+
+function isForeignTable(header: Header, columns: Columns): boolean {
+  const amountIndexes = listAmountColumns(columns);
+  if (amountIndexes.some((index) => header.isForeign(index))) return true;
+  if (columns.balance === undefined) return false;
+  // A deposit account has an exchange rate only if it is held in another currency.
+  const hasUnexplainedRate =
+    header.findByTerm("exchangeRate").length > 0 &&
+    columns.currency === undefined &&
+    !header.impliesYen(amountIndexes);
+  return hasUnexplainedRate || header.isForeign(columns.balance);
 }
 
 function parseHeader(cells: string[]): Layout | null {
@@ -76,7 +90,7 @@ function parseHeader(cells: string[]): Layout | null {
   };
   const amountIndexes = listAmountColumns(columns);
   if (amountIndexes.length === 0) return null;
-  columns.description.sort((a, b) => a - b);
+
   if (!header.impliesYen(amountIndexes)) columns.currency = header.findByTerm("currency")[0];
 
   return {
@@ -84,7 +98,7 @@ function parseHeader(cells: string[]): Layout | null {
     columnCount: cells.length,
     signConvention: scheme?.signConvention ?? "unspecified",
     hasStableIds: header.findByTerm("stableId").length > 0,
-    isForeign: [...amountIndexes, columns.balance ?? -1].some((index) => header.isForeign(index)),
+    isForeign: isForeignTable(header, columns),
     ...override?.traits,
   };
 }

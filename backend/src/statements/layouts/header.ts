@@ -47,7 +47,7 @@ export class Header {
   private readonly columns: HeaderColumn[];
 
   constructor(cells: string[]) {
-    this.columns = cells.map(parseColumn);
+    this.columns = cells.flatMap((text, index) => (text === "" ? [] : parseColumn(text, index)));
   }
 
   /** Returns the matching columns, best first. Foreign amounts are returned only if all are. */
@@ -71,7 +71,7 @@ export class Header {
   }
 
   isForeign(index: number): boolean {
-    return this.columns[index]?.isForeign ?? false;
+    return this.columns.some((column) => column.index === index && column.isForeign);
   }
 
   /** True if a currency column would describe some other amount than those in `amountIndexes`. */

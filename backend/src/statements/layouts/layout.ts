@@ -13,7 +13,7 @@ export interface Columns {
   refund: number[];
   /** Columns whose words can give the direction of `amount`. */
   direction: number[];
-  /** The price before `refund` is subtracted. */
+  /** The `amount` column that holds the full price, before refunds and instalments. */
   price?: number;
   balance?: number;
   id?: number;
@@ -40,11 +40,12 @@ export interface Layout extends LayoutTraits {
   hasStableIds?: boolean;
   /** The header names a currency other than yen for its amounts. */
   isForeign?: boolean;
-  /** In a layout without a header, the patterns that a dated row's cells match, by index. */
+  /** In a layout without a header, the patterns that a dated row's cells match. */
   rowShape?: CellPatterns;
 }
 
-export type CellPatterns = [columnIndex: number, pattern: RegExp][];
+/** One pattern for each leading cell of a record. */
+export type CellPatterns = RegExp[];
 
 export const NO_COLUMNS: Columns = {
   date: [],
@@ -57,7 +58,7 @@ export const NO_COLUMNS: Columns = {
 };
 
 export function matchesCellPatterns(cells: string[], patterns: CellPatterns): boolean {
-  return patterns.every(([columnIndex, pattern]) => pattern.test(cells[columnIndex] ?? ""));
+  return patterns.every((pattern, columnIndex) => pattern.test(cells[columnIndex] ?? ""));
 }
 
 export function listAmountColumns({ amount, outflow, inflow, refund }: Columns): number[] {

@@ -29,7 +29,7 @@ export const VOCABULARY = {
     ...combineNames("利用 購入 売上 買上 使用 注文", DATE_SUFFIXES),
     ...listNames("利用日キャンセル日 purchasedate"),
   ],
-  /** Also found in summary tables, so it dates rows only beside a description or a balance. */
+  /** Also found in summary tables, so it dates rows only beside a description or an inflow. */
   secondaryDate: [
     ...combineNames(
       "記帳 計上 処理 決済 発生 獲得 付与 反映 振替 振込 受渡 起算 支払",
@@ -134,6 +134,7 @@ export const VOCABULARY = {
     "決済通貨 通貨 通貨コード 通貨名 通貨単位 通貨種類 取引通貨 currency currencycode ccy",
   ),
   account: listNames("口座番号 accountnumber"),
+  exchangeRate: listNames("為替レート 適用レート 適用相場 為替相場 exchangerate"),
   installmentNumber: listNames("今回回数 何回目"),
 } satisfies Record<string, string[]>;
 
@@ -142,7 +143,7 @@ export type Term = keyof typeof VOCABULARY;
 /** Tried in order on a name that the vocabulary lacks. A null term ignores the column. */
 export const NAME_PATTERNS: [RegExp, Term | null][] = [
   [
-    /合計|累計|手数料|税|繰越|可能|限度|リボ|番号|コード|名義|氏名|利用者|会員|支店|total|fee|limit|number/,
+    /合計|累計|手数料|税|繰越|可能|限度|リボ|(支払|請求|分割).*残高|番号|コード|名義|氏名|利用者|会員|支店|total|fee|limit|number/,
     null,
   ],
   [/(日|日付|日時|date)$/, "secondaryDate"],

@@ -2,7 +2,13 @@ import type { StatementOmission } from "@tsuzuri/shared";
 import { isYen } from "../cells/currency";
 import type { DateCell } from "../cells/date-cell";
 import { parseIdCell } from "../cells/id-cell";
-import { isBlank, isCarriedBalanceLabel, isTotalLabel, parseStatusCell } from "../cells/wording";
+import {
+  hasConversionWord,
+  isBlank,
+  isCarriedBalanceLabel,
+  isTotalLabel,
+  parseStatusCell,
+} from "../cells/wording";
 import type { DraftRow } from "../draft";
 import { type Columns, type Layout, listAmountColumns } from "../layouts/layout";
 import { StatementError } from "../statement";
@@ -11,6 +17,8 @@ import { readRowAmount, readRowBalance } from "./row-amount";
 
 /** A row, the reason for omitting it, or null if it only repeats other rows. */
 type RowResult = DraftRow | StatementOmission["reason"] | null;
+
+const COMBINING_MARK = /[\u0300-\u036f]|\u3099|\u309a/;
 
 function joinCells(record: TableRecord, columnIndexes: number[]): string {
   if (columnIndexes.length === 1) return getCell(record, columnIndexes[0]);
@@ -23,7 +31,9 @@ function joinCells(record: TableRecord, columnIndexes: number[]): string {
 export function readDescription(record: TableRecord, layout: Layout): string {
   const { columns, provisionalPrefix } = layout;
   const text = joinCells(record, columns.description) || joinCells(record, columns.direction);
-  return provisionalPrefix ? text.replace(provisionalPrefix, "") : text;
+  // macOS may save ビ as ヒ and a combining mark. Normalising all text would alter rare kanji.
+  const composedText = COMBINING_MARK.test(text) ? text.normalize("NFC") : text;
+  return provisionalPrefix ? composedText.replace(provisionalPrefix, "") : composedText;
 }
 
 /** True for a second or later instalment that shows only this month's part of the price. */
@@ -56,6 +66,7 @@ export function readRow(record: TableRecord, dateCell: DateCell, layout: Layout)
 
   const amount = readRowAmount(record, columns);
   if (amount === "foreign") return "foreign_currency";
+  if (amount === "blank" && record.cells.some(hasConversionWord)) return null;
   const balance = readRowBalance(record, columns);
   if (balance === "foreign") return "foreign_currency";
 

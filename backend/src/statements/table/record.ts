@@ -1,6 +1,6 @@
 import { StatementError } from "../statement";
 
-export const MAX_COLUMN_COUNT = 256;
+const MAX_COLUMN_COUNT = 256;
 
 /** One line of a CSV file or one row of an HTML table, with trimmed cells. */
 export interface TableRecord {

@@ -86,7 +86,12 @@ function readSingleAmount(record: TableRecord, columns: Columns): RowAmountResul
     return { printedAmount: positivePrice - Math.abs(refund), direction: null };
   }
   if (amount === "blank") return amount;
-  return { printedAmount: amount, direction: readDirection(record, columns) };
+  const hasPlusSign =
+    columns.price === undefined && getCell(record, columns.amount[0]).startsWith("+");
+  return {
+    printedAmount: amount,
+    direction: hasPlusSign ? "inflow" : readDirection(record, columns),
+  };
 }
 
 export function readRowAmount(record: TableRecord, columns: Columns): RowAmountResult {

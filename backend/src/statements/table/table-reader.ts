@@ -1,21 +1,18 @@
-import { MAX_STATEMENT_ROWS } from "@tsuzuri/shared";
 import { isAmount } from "../cells/amount-cell";
 import { type DateCell, parseDateCell } from "../cells/date-cell";
-import { createMultipleAccountsError, createRowLimitError, type StatementDraft } from "../draft";
+import { createMultipleAccountsError, type StatementDraft } from "../draft";
 import { detectLayout } from "../layouts/detect-layout";
 import type { Layout } from "../layouts/layout";
 import { StatementError } from "../statement";
 import { alignRecord } from "./align-record";
 import { readRow } from "./read-row";
-import { assertColumnCount, getCell, type TableRecord } from "./record";
+import { getCell, type TableRecord } from "./record";
+import { RecordLimits } from "./record-limits";
 import { createSectionRule, keepRow, parseSectionHeading, skipRow } from "./section";
 import { declaresForeignCurrency, readTitleRecord } from "./title-record";
 import { classifyUndatedRecord, createDateError, resemblesTransaction } from "./undated-record";
 
-/** Leaves room for a continuation row and an empty row after each transaction. */
-const MAX_RECORD_COUNT = MAX_STATEMENT_ROWS * 3;
-/** Cells outside transactions are the slowest to classify, so they have a limit of their own. */
-const MAX_UNDATED_CELL_COUNT = MAX_STATEMENT_ROWS;
+const MAX_TITLE_RECORD_COUNT = 1000;
 
 /** Adds the transactions among the records of one CSV file or HTML page to a draft. */
 export class TableReader {
@@ -28,26 +25,25 @@ export class TableReader {
   private unreadLineNumber: number | null = null;
   /** Consecutive rows usually share a date, so the last one is not parsed again. */
   private lastDate: { text: string; cell: DateCell } | null = null;
-  private recordCount = 0;
-  private undatedCellCount = 0;
+  private titleRecordCount = 0;
+  private narrowestRowWidth: number | null = null;
+  private readonly limits = new RecordLimits();
 
   constructor(private readonly draft: StatementDraft) {}
 
-  addRecord(rawCells: string[], lineNumber: number): void {
-    this.recordCount += 1;
-    if (this.recordCount > MAX_RECORD_COUNT) throw createRowLimitError(lineNumber);
+  /** `isUnterminated` is true for a last line that has no line break. */
+  addRecord(rawCells: string[], lineNumber: number, isUnterminated = false): void {
     const record = { cells: rawCells.map((cell) => cell.trim()), lineNumber };
-    assertColumnCount(record);
-    if (!record.cells.some(Boolean) || this.addIfDated(record)) return;
+    this.limits.countRecord(record);
+    if (this.addIfDated(record)) return this.checkRowWidth(record, isUnterminated);
 
-    this.undatedCellCount += record.cells.filter(Boolean).length;
-    if (this.undatedCellCount > MAX_UNDATED_CELL_COUNT) {
-      this.assertHeaderFound();
-      throw createRowLimitError(lineNumber);
+    const filledCellCount = record.cells.filter(Boolean).length;
+    if (filledCellCount > 1) {
+      this.limits.countHeaderCandidate(record);
+      const layout = detectLayout(record.cells);
+      if (layout) return this.startTable(layout, record);
     }
-    const layout = detectLayout(record.cells);
-    if (layout) this.startTable(layout, record);
-    else this.addUndatedRecord(record);
+    if (filledCellCount > 0) this.addUndatedRecord(record);
   }
 
   /** Ends an HTML table. A later table of the same width continues it without a header. */
@@ -73,6 +69,21 @@ export class TableReader {
     this.position = "in_table";
     this.addRow(alignRecord(record, layout), this.lastDate.cell, layout);
     return true;
+  }
+
+  /** An interrupted download can end inside an amount, which would still parse. */
+  private checkRowWidth({ cells, lineNumber }: TableRecord, isUnterminated: boolean): void {
+    if (
+      isUnterminated &&
+      cells.length < Math.min(this.narrowestRowWidth ?? 0, this.layout?.columnCount ?? 0)
+    ) {
+      throw new StatementError(
+        "statement_malformed",
+        lineNumber,
+        "The last row has fewer cells than the others. The file may be truncated.",
+      );
+    }
+    this.narrowestRowWidth = Math.min(cells.length, this.narrowestRowWidth ?? Infinity);
   }
 
   private addRow(record: TableRecord, dateCell: DateCell, layout: Layout): void {
@@ -112,18 +123,23 @@ export class TableReader {
     this.section = { rule, firstRowIndex: rows.length, hasRecords: false };
   }
 
+  private addTitleRecord(record: TableRecord): void {
+    this.hasForeignTitle ||= declaresForeignCurrency(record);
+    readTitleRecord(record, this.draft);
+    if (this.layout) return;
+    if (resemblesTransaction(record)) this.unreadLineNumber ??= record.lineNumber;
+    this.titleRecordCount += 1;
+    if (this.titleRecordCount > MAX_TITLE_RECORD_COUNT) this.assertHeaderFound();
+  }
+
   private addUndatedRecord(record: TableRecord): void {
     const { layout, position } = this;
-    const heading = layout && parseSectionHeading(record);
+    const heading = layout && parseSectionHeading(record, layout);
     if (heading) {
       this.hasForeignTitle = declaresForeignCurrency(record);
       this.startSection(heading);
     } else if (!layout || position === "outside_table") {
-      this.hasForeignTitle ||= declaresForeignCurrency(record);
-      if (!layout && this.unreadLineNumber === null && resemblesTransaction(record)) {
-        this.unreadLineNumber = record.lineNumber;
-      }
-      readTitleRecord(record, this.draft);
+      this.addTitleRecord(record);
     } else if (this.section.rule === skipRow) {
       this.section.hasRecords = true;
     } else if (position === "in_unknown_table") {

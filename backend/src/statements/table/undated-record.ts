@@ -1,6 +1,13 @@
-import { isAmount } from "../cells/amount-cell";
+import { isAmount, parseAmountCell } from "../cells/amount-cell";
 import { parseDateCell } from "../cells/date-cell";
-import { DITTO_MARK, hasAdjustmentWord, hasSummaryWord, isBlank } from "../cells/wording";
+import {
+  DITTO_MARK,
+  hasAdjustmentWord,
+  hasSummaryWord,
+  isBlank,
+  isCarriedBalanceLabel,
+  isTotalLabel,
+} from "../cells/wording";
 import { type Layout, listAmountColumns } from "../layouts/layout";
 import { StatementError } from "../statement";
 import { readDescription } from "./read-row";
@@ -19,7 +26,7 @@ const UNSPLIT_ROW = /(^|[,;\t|])"?(\d{8}|[HR]?\d{2,4}[/.年-]\d\d?[/.月-]\d\d?�
 const PARTIAL_DATE = /^[\d/.-]+$/;
 /** Outside a date column, `46328` and `12.25` are numbers rather than dates. */
 const SHORT_NUMBER = /^\d{1,6}(\.\d+)?$/;
-const TOTAL_WORD = /[合小]\s*計|total/i;
+const TOTAL_WORD = /[合小]\s*計/;
 
 export function resemblesTransaction({ cells }: TableRecord): boolean {
   const dateIndex = cells.findIndex((cell) => !SHORT_NUMBER.test(cell) && parseDateCell(cell));
@@ -34,45 +41,59 @@ export function createDateError(record: TableRecord, { columns }: Layout): State
   );
 }
 
+function isCredit(text: string): boolean {
+  const amount = parseAmountCell(text);
+  return typeof amount === "number" && amount < 0;
+}
+
 function classifyRecordWithAmount(
   record: TableRecord,
   dateText: string,
   layout: Layout,
 ): UndatedRecordKind {
-  const description = readDescription(record, layout);
-  const isDateOmitted = isBlank(dateText);
-  if (record.cells.some((cell) => TOTAL_WORD.test(cell))) return "annotation";
   if (dateText === DITTO_MARK) return "same_date";
-  if (isDateOmitted && layout.signConvention === "charge" && hasAdjustmentWord(description)) {
-    return "same_date";
+  if (!record.cells.some(isAmount)) {
+    return record.cells.filter(Boolean).length > 2 ? "unknown_header" : "annotation";
   }
+  if (hasSummaryWord(dateText)) return "annotation";
+  const description = readDescription(record, layout);
   const hasBalance = isAmount(getCell(record, layout.columns.balance));
-  const isUnlabeledTotal = isDateOmitted && description === "" && !hasBalance;
-  if (isUnlabeledTotal || record.cells.some(hasSummaryWord)) return "annotation";
-  if (!record.cells.some(isAmount)) return "unknown_header";
-  const isCredit = layout.columns.amount.some((index) => getCell(record, index).startsWith("-"));
-  if (isDateOmitted && layout.signConvention === "charge" && isCredit) return "same_date";
+  if (!isBlank(dateText) || hasBalance) throw createDateError(record, layout);
+
+  const isCard = layout.signConvention === "charge";
+  const hasCredit = layout.columns.amount.some((index) => isCredit(getCell(record, index)));
+  const isAdjustment = hasAdjustmentWord(description);
+  if (isCard && hasCredit && isAdjustment) return "same_date";
+  if (description === "" || hasSummaryWord(description)) return "annotation";
+  if (isCard && (hasCredit || isAdjustment)) return "same_date";
   throw createDateError(record, layout);
+}
+
+function isMisplacedRow(record: TableRecord): boolean {
+  const { cells } = record;
+  return (
+    cells.some((cell) => UNSPLIT_ROW.test(cell)) ||
+    (cells.some(isCredit) && cells.some(hasAdjustmentWord)) ||
+    (resemblesTransaction(record) && !cells.some(hasSummaryWord))
+  );
 }
 
 /** Classifies a record inside a table that has no valid date. Throws if it may be a transaction. */
 export function classifyUndatedRecord(record: TableRecord, layout: Layout): UndatedRecordKind {
-  const dateText = getCell(record, layout.columns.date[0]);
-  const hasAmountText = listAmountColumns(layout.columns).some(
-    (columnIndex) => !isBlank(getCell(record, columnIndex)),
-  );
-  const isDamagedDate =
-    (!isBlank(dateText) && PARTIAL_DATE.test(dateText)) ||
-    (hasAmountText && /\d/.test(dateText) && !hasSummaryWord(dateText));
-  if (isDamagedDate && !record.cells.some((cell) => TOTAL_WORD.test(cell))) {
-    throw createDateError(record, layout);
-  }
-  if (hasAmountText) return classifyRecordWithAmount(record, dateText, layout);
+  const isSummary = (cell: string) =>
+    TOTAL_WORD.test(cell) || isTotalLabel(cell) || isCarriedBalanceLabel(cell);
+  if (record.cells.some(isSummary)) return "annotation";
 
-  const isMisplacedRow =
-    record.cells.some((cell) => UNSPLIT_ROW.test(cell)) ||
-    (resemblesTransaction(record) && !record.cells.some(hasSummaryWord));
-  if (!isMisplacedRow) return "annotation";
+  const dateText = getCell(record, layout.columns.date[0]);
+  const hasAmountText = listAmountColumns(layout.columns)
+    .map((columnIndex) => parseAmountCell(getCell(record, columnIndex)))
+    .some((amount) => amount !== "blank" && amount !== 0);
+  const isDamagedDate =
+    /\d/.test(dateText) &&
+    (PARTIAL_DATE.test(dateText) || (hasAmountText && !hasSummaryWord(dateText)));
+  if (isDamagedDate) throw createDateError(record, layout);
+  if (hasAmountText) return classifyRecordWithAmount(record, dateText, layout);
+  if (!isMisplacedRow(record)) return "annotation";
   throw new StatementError(
     "statement_malformed",
     record.lineNumber,

@@ -1,5 +1,5 @@
 /** Layouts that need more than the vocabulary. Most institutions need no entry here. */
-import { type CellPatterns, type Layout, type LayoutTraits, NO_COLUMNS } from "./layout";
+import type { LayoutTraits } from "./layout";
 
 export interface LayoutOverride {
   name: string;
@@ -92,71 +92,5 @@ export const LAYOUT_OVERRIDES: LayoutOverride[] = [
     signature: ["ポイント利用・獲得"],
     traits: { signConvention: "directed", isNewestFirst: true },
     directionAndAmount: "ポイント利用・獲得",
-  },
-];
-
-interface HeaderlessLayout {
-  name: string;
-  /** A record that matches any of these starts the layout. */
-  signatures: CellPatterns[];
-  layout: Layout;
-}
-
-const DATE = /^\S{0,3}[\d０-９]/;
-const AMOUNT = /^\D{0,2}[\d０-９][\d０-９,，.\s]*\D?$/;
-const OPTIONAL_AMOUNT = new RegExp(`^$|${AMOUNT.source}`);
-const NOT_AN_AMOUNT = /^(?!-?[\d,]{3,}$)/;
-const ONE = /^[1１]$/;
-const CARD_USER = /^ご?(本人|家族)/;
-
-export const HEADERLESS_LAYOUTS: HeaderlessLayout[] = [
-  {
-    name: "Vpass, confirmed; d Card, older",
-    signatures: [
-      [
-        [0, /様$/],
-        [1, /^[\d*]{4}-?[\d*]{4}/],
-      ],
-      [
-        [0, DATE],
-        [2, AMOUNT],
-        [3, ONE],
-        [4, ONE],
-        [5, AMOUNT],
-      ],
-    ],
-    layout: {
-      signConvention: "charge",
-      columnCount: 7,
-      columns: { ...NO_COLUMNS, date: [0], description: [1], amount: [2, 5], installmentNumber: 4 },
-      rowShape: [
-        [2, OPTIONAL_AMOUNT],
-        [3, NOT_AN_AMOUNT],
-        [5, OPTIONAL_AMOUNT],
-      ],
-    },
-  },
-  {
-    name: "Vpass, pending",
-    // The second signature is a first row whose merchant name has an unquoted comma.
-    signatures: [
-      [
-        [0, DATE],
-        [2, CARD_USER],
-        [6, AMOUNT],
-      ],
-      [
-        [0, DATE],
-        [3, CARD_USER],
-        [7, AMOUNT],
-      ],
-    ],
-    layout: {
-      signConvention: "charge",
-      isPending: true,
-      columnCount: 13,
-      columns: { ...NO_COLUMNS, date: [0], description: [1], amount: [6, 7] },
-      rowShape: [[2, CARD_USER]],
-    },
   },
 ];
