@@ -20,7 +20,7 @@ export function AccountRow({ account }: { account: LinkedAccount }) {
         subtitle={useLastUpdateText(account)}
         leading={<InstitutionIcon type={account.institutionType} />}
         trailing={<Balance value={account.balance} />}
-        onPress={() => router.push(`/accounts/${account.id}/upload`)}
+        onPress={() => router.push(`/accounts/${account.id}`)}
       >
         {isSyncing(account) && <Badge tone="info" icon="sync" label={t("accounts.syncing")} />}
         {account.readOnly && <Badge icon="lock-closed" label={t("accounts.readOnly")} />}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AccountLoader } from "@/components/accounts/AccountLoader";
 import { AccountProblemBanner } from "@/components/accounts/AccountProblemBanner";
+import { AccountTransactionsSection } from "@/components/accounts/AccountTransactionsSection";
 import { Balance } from "@/components/accounts/Balance";
 import { useAddAccount } from "@/components/accounts/useAddAccount";
 import { Button, IconCircle, Screen, Text } from "@/components/ui";
@@ -70,6 +71,7 @@ function CompletedLink({ account }: { account: LinkedAccount }) {
         <Balance value={account.balance} isHeadline />
       </View>
       <OmissionBanners omissions={account.omissions} />
+      <AccountTransactionsSection accountId={account.id} />
     </Screen>
   );
 }

@@ -1,24 +1,24 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useMutation } from "@tanstack/react-query";
 import {
   parseTypedYen,
   typedBalanceSchema,
   type LinkedAccount,
   type SubAccount,
 } from "@tsuzuri/shared";
+import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
+import { useAccountUpdate } from "@/components/accounts/useAccountUpdate";
 import {
   BottomSheet,
   Button,
   ErrorBanner,
   FormTextField,
   SegmentedControl,
-  useToast,
 } from "@/components/ui";
 import { useApi } from "@/context/runtime";
-import { useCacheAccounts } from "@/hooks/useAccounts";
+import { SubAccountField } from "./SubAccountField";
 
 /** The sign is a separate control because a digit keypad has no minus key. */
 const balanceKindSchema = z.enum(["asset", "debt"]);
@@ -29,39 +29,36 @@ const balanceFormSchema = z.object({
 
 interface BalanceEntrySheetProps {
   account: LinkedAccount;
-  /** Undefined for an account that has no sub-account yet. */
-  subAccount: SubAccount | undefined;
+  initialSubAccount?: SubAccount;
   onClose: () => void;
 }
 
-function isLikelyDebt(account: LinkedAccount, subAccount: SubAccount | undefined): boolean {
-  if (!subAccount) return account.institutionType === "credit_card";
-  if (subAccount.balance) return subAccount.balance < 0;
-  return subAccount.kind === "card" || subAccount.kind === "loan";
+function guessBalanceKind(account: LinkedAccount, subAccountId: string | undefined) {
+  const subAccount = account.subAccounts.find(({ id }) => id === subAccountId);
+  const isDebt = subAccount?.balance
+    ? subAccount.balance < 0
+    : account.institutionType === "credit_card" || subAccount?.kind === "loan";
+  return isDebt ? balanceKindSchema.enum.debt : balanceKindSchema.enum.asset;
 }
 
-export function BalanceEntrySheet({ account, subAccount, onClose }: BalanceEntrySheetProps) {
+export function BalanceEntrySheet({
+  account,
+  initialSubAccount = account.subAccounts[0],
+  onClose,
+}: BalanceEntrySheetProps) {
   const { t } = useTranslation();
   const api = useApi();
-  const showToast = useToast();
-  const cacheAccounts = useCacheAccounts();
-  const defaultKind = balanceKindSchema.enum[isLikelyDebt(account, subAccount) ? "debt" : "asset"];
+  const [subAccountId, setSubAccountId] = useState(initialSubAccount?.id);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(balanceFormSchema),
-    defaultValues: { kind: defaultKind, amount: "" },
+    defaultValues: { kind: guessBalanceKind(account, subAccountId), amount: "" },
   });
   const { value: kind, onChange: setKind } = useController({ control, name: "kind" }).field;
-  const update = useMutation({
-    mutationFn: (balance: number) =>
-      api.setBalance({
-        params: { id: account.id },
-        body: { balance, subAccountId: subAccount?.id },
-      }),
-    onSuccess: (updatedAccount) => {
-      cacheAccounts([updatedAccount]);
-      showToast(t("uploads.balance.saved"));
-      onClose();
-    },
+  const update = useAccountUpdate({
+    sendUpdate: (balance: number) =>
+      api.setBalance({ params: { id: account.id }, body: { balance, subAccountId } }),
+    successMessage: t("uploads.balance.saved"),
+    onSuccess: onClose,
   });
   const saveBalance = handleSubmit(({ amount }) =>
     update.mutate(kind === "debt" ? -Math.abs(amount) : amount),
@@ -83,6 +80,14 @@ export function BalanceEntrySheet({ account, subAccount, onClose }: BalanceEntry
         </>
       }
     >
+      <SubAccountField
+        account={account}
+        value={subAccountId}
+        onChange={(id) => {
+          setSubAccountId(id);
+          setKind(guessBalanceKind(account, id));
+        }}
+      />
       <SegmentedControl
         label={t("uploads.balance.kind")}
         options={balanceKindSchema.options.map((value) => ({
@@ -96,7 +101,6 @@ export function BalanceEntrySheet({ account, subAccount, onClose }: BalanceEntry
         control={control}
         name="amount"
         label={t(`uploads.balance.${kind}Label`)}
-        hint={subAccount?.name ?? account.displayName}
         invalidMessage={t("uploads.balance.invalid")}
         inputMode="numeric"
         autoFocus

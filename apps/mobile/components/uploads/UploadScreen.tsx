@@ -4,12 +4,13 @@ import { useTranslation } from "react-i18next";
 import { AccountLoader } from "@/components/accounts/AccountLoader";
 import { Balance } from "@/components/accounts/Balance";
 import { InstitutionIcon } from "@/components/accounts/InstitutionIcon";
-import { Banner, Button, ListCard, ListRow, Screen, SelectField } from "@/components/ui";
+import { Banner, Button, ListCard, ListRow, Screen } from "@/components/ui";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useToday } from "@/hooks/useToday";
 import { goBack } from "@/lib/navigation";
 import { BalanceEntrySheet } from "./BalanceEntrySheet";
 import { OmissionBanners } from "./OmissionBanners";
+import { SubAccountField } from "./SubAccountField";
 import { UploadFailureBanner } from "./UploadFailureBanner";
 import { UploadHistory } from "./UploadHistory";
 import { UploadInstructions } from "./UploadInstructions";
@@ -70,18 +71,13 @@ function UploadForm({ account }: { account: LinkedAccount }) {
           <ListRow title={balanceAction.label} titleColor="primary" onPress={balanceAction.onPress} />
         )}
       </ListCard>
-      {subAccounts.length > 1 && (
-        <SelectField
-          label={t("uploads.subAccount")}
-          options={subAccounts.map(({ id, name }) => ({ value: id, label: name ?? displayName }))}
-          value={subAccount?.id}
+      <SubAccountField account={account} value={subAccount?.id}
           isDisabled={upload.isPending}
           onChange={(id) => {
             setSelectedId(id);
             upload.reset();
           }}
         />
-      )}
       {needsBalance && <Banner message={t("uploads.balance.prompt")} action={balanceAction} />}
       {upload.isSuccess ? (
         <>
@@ -95,7 +91,7 @@ function UploadForm({ account }: { account: LinkedAccount }) {
       {isEnteringBalance && (
         <BalanceEntrySheet
           account={account}
-          subAccount={subAccount}
+          initialSubAccount={subAccount}
           onClose={() => setIsEnteringBalance(false)}
         />
       )}

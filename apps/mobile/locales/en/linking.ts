@@ -64,8 +64,6 @@ export const linking: Translation<typeof source> = {
     connectStep: "Connect to the institution",
     fetchStep: "Fetch and categorise transactions",
     success: "Account linked",
-    latestTransactions: "Latest transactions",
-    noTransactions: "No transactions yet",
     addAnother: "Add another account",
   },
   errors: {

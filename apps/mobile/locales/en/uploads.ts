@@ -5,7 +5,7 @@ export const uploads: Translation<typeof source> = {
   title: "Upload a statement",
   chooseFile: "Choose a file",
   chooseAnotherFile: "Choose another file",
-  subAccount: "Upload to",
+  subAccount: "Sub-account",
   steps: {
     download: "Download your statement from the institution’s website or app.",
     choose: "Choose that file in Tsuzuri: CSV, OFX or HTML, up to {{megabytes}} MB.",

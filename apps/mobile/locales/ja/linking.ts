@@ -59,8 +59,6 @@ export const linking = {
     connectStep: "金融機関に接続",
     fetchStep: "明細を取得して分類",
     success: "連携できました",
-    latestTransactions: "最新の入出金",
-    noTransactions: "入出金はまだありません",
     addAnother: "続けて口座を追加",
   },
   errors: {

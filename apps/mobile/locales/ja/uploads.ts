@@ -4,7 +4,7 @@ export const uploads = {
   title: "明細ファイルを取り込む",
   chooseFile: "ファイルを選ぶ",
   chooseAnotherFile: "別のファイルを選ぶ",
-  subAccount: "取込先",
+  subAccount: "対象の口座",
   steps: {
     download: "金融機関のサイトやアプリで、入出金明細・利用明細をダウンロードします。",
     choose: "そのファイルをつづりで選びます。CSV・OFX・HTML形式、{{megabytes}}MBまで。",

@@ -1,0 +1,1 @@
+export { LoginActivityScreen as default } from "@/components/account-detail/LoginActivityScreen";

@@ -1,0 +1,64 @@
+import type { LinkedAccount } from "@tsuzuri/shared";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { findProblem } from "@/components/accounts/account-status";
+import { Balance } from "@/components/accounts/Balance";
+import { InstitutionIcon } from "@/components/accounts/InstitutionIcon";
+import { useLastUpdateText } from "@/components/accounts/useLastUpdateText";
+import { useSyncAccounts } from "@/components/accounts/useSyncAccounts";
+import { Button, Card, Text } from "@/components/ui";
+import { spacing } from "@/constants/theme";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { isSyncing } from "@/hooks/useSyncWatcher";
+
+function UpdateButton({ account }: { account: LinkedAccount }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { syncAccounts, isRequesting } = useSyncAccounts();
+
+  if (account.linkMethod === "file") {
+    return (
+      <Button
+        label={t("uploads.title")}
+        icon="document-text-outline"
+        isCompact
+        onPress={() => router.push(`/accounts/${account.id}/upload`)}
+      />
+    );
+  }
+  return (
+    <Button
+      label={t(isSyncing(account) ? "accounts.syncing" : "accountDetail.sync")}
+      icon="sync"
+      variant="secondary"
+      isCompact
+      isLoading={isRequesting || isSyncing(account)}
+      isDisabled={!isOnline}
+      onPress={() => void syncAccounts([account])}
+    />
+  );
+}
+
+export function AccountSummaryCard({ account }: { account: LinkedAccount }) {
+  return (
+    <Card testID="account-summary">
+      <View style={styles.header}>
+        <InstitutionIcon type={account.institutionType} />
+        <View style={styles.texts}>
+          <Text>{account.institutionName}</Text>
+          <Text variant="small" color="textMuted">
+            {useLastUpdateText(account)}
+          </Text>
+        </View>
+      </View>
+      <Balance value={account.balance} isHeadline />
+      {!account.readOnly && findProblem(account) === null && <UpdateButton account={account} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  texts: { flex: 1 },
+});

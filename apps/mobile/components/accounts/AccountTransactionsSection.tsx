@@ -1,0 +1,42 @@
+import { toMonth } from "@tsuzuri/shared";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { LedgerRow } from "@/components/transactions/LedgerRow";
+import { EmptyState, ListCard, QueryContent, Section } from "@/components/ui";
+import { useLatestTransactions } from "@/hooks/useTransactions";
+
+const ROW_COUNT = 5;
+
+export function AccountTransactionsSection({ accountId }: { accountId: string }) {
+  const { t } = useTranslation();
+  const transactionsQuery = useLatestTransactions({ accountId, limit: ROW_COUNT });
+  const newest = transactionsQuery.data?.items[0];
+  const seeAllAction = newest && {
+    label: t("accountDetail.transactions.seeAll"),
+    onPress: () =>
+      router.dismissTo({
+        pathname: "/transactions",
+        params: { accountId, month: toMonth(newest.date) },
+      }),
+  };
+
+  return (
+    <Section title={t("accountDetail.transactions.title")} action={seeAllAction}>
+      <QueryContent
+        query={transactionsQuery}
+        isEmpty={({ items }) => items.length === 0}
+        empty={
+          <EmptyState icon="receipt-outline" tone="neutral" title={t("accountDetail.transactions.empty")} />
+        }
+      >
+        {({ items }) => (
+          <ListCard>
+            {items.map((transaction) => (
+              <LedgerRow key={transaction.id} transaction={transaction} hasDate hasAccountName={false} />
+            ))}
+          </ListCard>
+        )}
+      </QueryContent>
+    </Section>
+  );
+}

@@ -1,0 +1,62 @@
+export const accountDetail = {
+  title: "口座",
+  sync: "今すぐ更新",
+  subAccounts: "内訳",
+  balanceDate: "{{date}}時点",
+  history: {
+    title: "残高の推移",
+    rangeLabel: "表示期間",
+    ranges: { month: "1か月", quarter: "3か月", year: "1年", all: "全期間" },
+    tooShort: "残高の記録が2日分たまると、グラフを表示します。",
+    hidden: "無料プランでは、直近12か月分を表示します。",
+  },
+  transactions: { title: "最新の入出金", seeAll: "すべて見る", empty: "まだ記録がありません" },
+  manage: "口座の管理",
+  login: {
+    title: "ログイン情報",
+    footnote: "IDとパスワードは暗号化して保管しており、表示することはできません。",
+    addHint: "明細を引き継いで、自動更新に切り替えます。",
+  },
+  rename: {
+    title: "名前を変更",
+    label: "口座の名前",
+    invalid: "1〜{{maxLength}}文字で入力してください。",
+    done: "名前を変更しました",
+  },
+  removeLogin: {
+    action: "ログイン情報を削除（明細は残す）",
+    title: "ログイン情報を削除しますか？",
+    message:
+      "保存しているIDとパスワードをすぐに消去し、自動更新を止めます。これまでの明細は残り、ファイルの取込も使えます。",
+    confirm: "ログイン情報を削除",
+    done: "ログイン情報を削除しました",
+  },
+  delete: {
+    action: "この口座を削除",
+    title: "「{{name}}」を削除しますか？",
+    message:
+      "この口座の明細、残高の記録、保存しているログイン情報をつづりから削除します。元には戻せません。金融機関の口座には影響しません。",
+    confirm: "口座と明細を削除",
+    done: "口座を削除しました",
+  },
+  loginUses: {
+    title: "ログインの利用履歴",
+    intro: "つづりが「{{name}}」のログイン情報を使った記録です。金融機関から届くログイン通知と照らし合わせられます。",
+    empty: "まだ使われていません",
+    triggers: {
+      link: "連携したとき",
+      new_credentials: "ログイン情報の入力",
+      manual: "あなたの操作による更新",
+      schedule: "定期更新",
+      retry: "再試行",
+    },
+    outcomes: {
+      syncing: "実行中",
+      ok: "成功",
+      auth_failed: "ログイン失敗",
+      institution_down: "取得できず",
+      needs_action: "要対応",
+      interrupted: "中断",
+    },
+  },
+};
