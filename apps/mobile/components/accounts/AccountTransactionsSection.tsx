@@ -1,7 +1,7 @@
 import { toMonth } from "@tsuzuri/shared";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { LedgerRow } from "@/components/transactions/LedgerRow";
+import { openTransactions } from "@/components/transactions/open-transactions";
 import { EmptyState, ListCard, QueryContent, Section } from "@/components/ui";
 import { useLatestTransactions } from "@/hooks/useTransactions";
 
@@ -13,11 +13,7 @@ export function AccountTransactionsSection({ accountId }: { accountId: string })
   const newest = transactionsQuery.data?.items[0];
   const seeAllAction = newest && {
     label: t("accountDetail.transactions.seeAll"),
-    onPress: () =>
-      router.dismissTo({
-        pathname: "/transactions",
-        params: { accountId, month: toMonth(newest.date) },
-      }),
+    onPress: () => openTransactions({ accountId, month: toMonth(newest.date) }),
   };
 
   return (
@@ -26,13 +22,22 @@ export function AccountTransactionsSection({ accountId }: { accountId: string })
         query={transactionsQuery}
         isEmpty={({ items }) => items.length === 0}
         empty={
-          <EmptyState icon="receipt-outline" tone="neutral" title={t("accountDetail.transactions.empty")} />
+          <EmptyState
+            icon="receipt-outline"
+            tone="neutral"
+            title={t("accountDetail.transactions.empty")}
+          />
         }
       >
         {({ items }) => (
           <ListCard>
             {items.map((transaction) => (
-              <LedgerRow key={transaction.id} transaction={transaction} hasDate hasAccountName={false} />
+              <LedgerRow
+                key={transaction.id}
+                transaction={transaction}
+                hasDate
+                hasAccountName={false}
+              />
             ))}
           </ListCard>
         )}

@@ -1,6 +1,8 @@
+export { accountDetail } from "./account-detail";
 export { accounts } from "./accounts";
 export { auth } from "./auth";
 export { categories } from "./categories";
+export { charts } from "./charts";
 export { common } from "./common";
 export { home } from "./home";
 export { ledger } from "./ledger";
