@@ -61,7 +61,7 @@ export const categoryRoutes = {
   deleteCategory: defineRoute({
     method: "delete",
     path: "/categories/:id",
-    summary: "Delete a user-defined category. Its rows keep the parent, or become uncategorised",
+    summary: "Delete a user-defined category. Its rows keep the parent or are categorised anew",
     access: "user",
     params: idParamsSchema,
     responses: noContent,

@@ -1,0 +1,73 @@
+import { findBuiltInCategory, foldText, type InstitutionType } from "@tsuzuri/shared";
+import { eq } from "drizzle-orm";
+import { groupBy } from "../common/collections";
+import type { Queryable } from "../common/database";
+import { categorizeTransaction } from "./categorizer/categorize";
+import { getMerchantKey } from "./categorizer/merchant-key";
+import type { CategoryChoice } from "./category-choice";
+import { learnedRules, type LearnedRule } from "./tables";
+
+/** Keeps a key within the size of an index entry. */
+const MAX_KEY_LENGTH = 300;
+
+export type LearnedRules = Map<string, LearnedRule[]>;
+
+interface DescribedAmount {
+  description: string;
+  amount: number;
+}
+
+function toRuleKey(scope: "description" | "merchant", text: string): string {
+  return `${scope}:${text.slice(0, MAX_KEY_LENGTH)}`;
+}
+
+/** Teaches `choice` for the row's exact description, and optionally for its whole merchant. */
+export async function learnCategory(
+  tx: Queryable,
+  userId: string,
+  lesson: DescribedAmount & { choice: CategoryChoice; includesMerchant: boolean },
+): Promise<void> {
+  const foldedDescription = foldText(lesson.description);
+  if (foldedDescription === "") return;
+  const keys = [toRuleKey("description", foldedDescription)];
+  if (lesson.includesMerchant) keys.push(toRuleKey("merchant", getMerchantKey(lesson.description)));
+  await tx
+    .insert(learnedRules)
+    .values(keys.map((key) => ({ userId, key, isInflow: lesson.amount > 0, ...lesson.choice })))
+    .onConflictDoUpdate({
+      target: [learnedRules.userId, learnedRules.key, learnedRules.isInflow],
+      set: lesson.choice,
+    });
+}
+
+export async function loadLearnedRules(db: Queryable, userId: string): Promise<LearnedRules> {
+  const rules = await db.select().from(learnedRules).where(eq(learnedRules.userId, userId));
+  return groupBy(rules, (rule) => rule.key);
+}
+
+/** Applies the user's rule for the description, or else for the merchant, or else the keywords. */
+export function categorizeWithRules(
+  rules: LearnedRules,
+  row: DescribedAmount & { accountType: InstitutionType },
+) {
+  const keywordResult = categorizeTransaction(row);
+  const foldedDescription = foldText(row.description);
+  const candidates = [
+    ...(rules.get(toRuleKey("description", foldedDescription)) ?? []),
+    ...(rules.get(toRuleKey("merchant", keywordResult.merchantKey)) ?? []),
+  ];
+  // A refund follows the rule of its purchase, but a salary or a repayment is not a refund.
+  const canReverse = findBuiltInCategory(keywordResult.categoryId)?.kind === "expense";
+  const rule =
+    candidates.find(({ isInflow }) => isInflow === row.amount > 0) ??
+    candidates.find(({ kind }) => canReverse && kind !== "income");
+  const isCategoryLearned = rule !== undefined && row.accountType !== "points";
+  const { categoryId, subcategoryId } = isCategoryLearned ? rule : keywordResult;
+  return {
+    autoCategoryId: categoryId,
+    autoSubcategoryId: subcategoryId,
+    isCategoryLearned,
+    merchantKey: keywordResult.merchantKey,
+    searchText: foldedDescription,
+  };
+}

@@ -1,0 +1,57 @@
+/** The one place that says which ledger rows a request may see. Lists and totals both use it. */
+import type { DateRange, LedgerScope } from "@tsuzuri/shared";
+import { and, between, eq, gte, type SQL } from "drizzle-orm";
+import { accounts } from "../accounts/tables";
+import type { Queryable } from "../common/database";
+import { HttpError, NotFoundError } from "../common/http-error";
+import { loadEntitlements } from "../subscriptions/entitlements";
+import { ledger } from "./tables";
+
+export interface LedgerRequest extends LedgerScope {
+  userId: string;
+  now: Date;
+  /** All of the history if absent. */
+  range?: DateRange;
+}
+
+export interface LedgerFilter {
+  condition: SQL | undefined;
+  /** The first visible date, if the plan hides part of the requested range. */
+  hiddenBefore: string | null;
+}
+
+/** Throws a 402 if the plan hides `date`. */
+export function assertDateIsVisible(date: string, historyStartDate: string | null): void {
+  if (historyStartDate === null || date >= historyStartDate) return;
+  const message = `The free plan shows history from ${historyStartDate}.`;
+  throw new HttpError(402, "history_locked", message, { historyStartDate });
+}
+
+async function resolveScope(db: Queryable, { userId, accountId, groupId }: LedgerRequest) {
+  if (groupId) throw new NotFoundError("Group");
+  if (!accountId) return undefined;
+  const isOwnAccount = and(eq(accounts.id, accountId), eq(accounts.userId, userId));
+  if ((await db.$count(accounts, isOwnAccount)) === 0) throw new NotFoundError("Account");
+  return eq(ledger.accountId, accountId);
+}
+
+/** Throws a 404 for another user's account or group, and a 402 if the whole range is hidden. */
+export async function resolveLedgerFilter(
+  db: Queryable,
+  request: LedgerRequest,
+): Promise<LedgerFilter> {
+  const { userId, now, range } = request;
+  const scopeCondition = await resolveScope(db, request);
+  const { historyStartDate } = await loadEntitlements(db, userId, now);
+  if (range) assertDateIsVisible(range.to, historyStartDate);
+  const isPartlyHidden = historyStartDate !== null && (!range || range.from < historyStartDate);
+  return {
+    condition: and(
+      eq(ledger.userId, userId),
+      scopeCondition,
+      range && between(ledger.date, range.from, range.to),
+      isPartlyHidden ? gte(ledger.date, historyStartDate) : undefined,
+    ),
+    hiddenBefore: isPartlyHidden ? historyStartDate : null,
+  };
+}

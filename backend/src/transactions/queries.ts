@@ -1,0 +1,91 @@
+import {
+  foldText,
+  getMonthRange,
+  ledgerDateSchema,
+  parseTypedYen,
+  type TransactionQuery,
+} from "@tsuzuri/shared";
+import { and, desc, eq, or, sql, type SQL } from "drizzle-orm";
+import { z } from "zod";
+import type { Queryable } from "../common/database";
+import { HttpError, NotFoundError } from "../common/http-error";
+import { loadEntitlements } from "../subscriptions/entitlements";
+import { assertDateIsVisible, resolveLedgerFilter } from "./ledger-filter";
+import { serializeTransaction } from "./serialize";
+import { ledger, type LedgerRow } from "./tables";
+
+/** Who reads or writes the ledger, and when. */
+export interface LedgerCaller {
+  userId: string;
+  now: Date;
+}
+
+const CURSOR_SEPARATOR = "_";
+const cursorSchema = z.tuple([ledgerDateSchema, z.string().regex(/^\d{1,15}$/)]);
+
+function matchRowsAfterCursor(cursor: string): SQL {
+  const { data } = cursorSchema.safeParse(cursor.split(CURSOR_SEPARATOR));
+  if (!data) throw new HttpError(400, "invalid_cursor", "cursor: Expected a list's nextCursor");
+  const [date, sequence] = data;
+  return sql`(${ledger.date}, ${ledger.sequence}) < (${date}::date, ${sequence}::bigint)`;
+}
+
+/** Each word must be in the description or the memo, or be the amount. */
+function matchSearchWords(query: string): SQL | undefined {
+  const conditions = query.split(/\s+/).map((word) => {
+    const amount = parseTypedYen(word);
+    return or(
+      sql`strpos(${ledger.searchText}, ${foldText(word)}) > 0`,
+      amount === null ? undefined : sql`abs(${ledger.amount}) = ${Math.abs(amount)}`,
+    );
+  });
+  return and(...conditions);
+}
+
+export async function listTransactions(
+  db: Queryable,
+  caller: LedgerCaller,
+  { month, subAccountId, categoryId, q, cursor, limit, ...scope }: TransactionQuery,
+) {
+  const range = month ? getMonthRange(month) : undefined;
+  const { condition, hiddenBefore } = await resolveLedgerFilter(db, { ...caller, ...scope, range });
+  const rows = await db
+    .select()
+    .from(ledger)
+    .where(
+      and(
+        condition,
+        subAccountId ? eq(ledger.subAccountId, subAccountId) : undefined,
+        categoryId ? eq(ledger.categoryId, categoryId) : undefined,
+        q ? matchSearchWords(q) : undefined,
+        cursor ? matchRowsAfterCursor(cursor) : undefined,
+      ),
+    )
+    .orderBy(desc(ledger.date), desc(ledger.sequence))
+    .limit(limit + 1);
+
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map((row) => serializeTransaction(row, caller.now)),
+    nextCursor: lastRow ? lastRow.date + CURSOR_SEPARATOR + lastRow.sequence : null,
+    hiddenBefore,
+  };
+}
+
+/** Ignores the plan. Throws a 404 unless the row is the user's. */
+export async function loadOwnRow(db: Queryable, userId: string, id: string): Promise<LedgerRow> {
+  const [row] = await db
+    .select()
+    .from(ledger)
+    .where(and(eq(ledger.id, id), eq(ledger.userId, userId)));
+  if (!row) throw new NotFoundError("Transaction");
+  return row;
+}
+
+/** Throws a 404 unless the row is the user's, and a 402 if the plan hides it. */
+export async function loadVisibleRow(db: Queryable, { userId, now }: LedgerCaller, id: string) {
+  const row = await loadOwnRow(db, userId, id);
+  const { historyStartDate } = await loadEntitlements(db, userId, now);
+  assertDateIsVisible(row.date, historyStartDate);
+  return row;
+}

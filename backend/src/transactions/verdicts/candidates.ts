@@ -1,0 +1,120 @@
+import { findBuiltInCategory, toEpochDay, type DateRange } from "@tsuzuri/shared";
+import { and, between, eq, isNull, sql } from "drizzle-orm";
+import { memoize } from "../../common/collections";
+import type { Queryable } from "../../common/database";
+import { transactions, type TransactionRecord } from "../tables";
+import type { LinkedAccount } from "./linked-accounts";
+import { parseWording, type Wording } from "./wording";
+
+const CANDIDATE_COLUMNS = {
+  id: transactions.id,
+  isCategoryLearned: transactions.isCategoryLearned,
+  excluded: transactions.excluded,
+  forceCounted: transactions.forceCounted,
+  confirmedCounterpartId: transactions.confirmedCounterpartId,
+  dismissedCounterpartIds: transactions.dismissedCounterpartIds,
+  verdict: transactions.verdict,
+  counterpartId: transactions.counterpartId,
+  suggestedCounterpartId: transactions.suggestedCounterpartId,
+};
+
+/** A row that may pair with a row of another account. It has the bank's values. */
+export interface Candidate extends Pick<TransactionRecord, keyof typeof CANDIDATE_COLUMNS> {
+  /** Null for a manual or receipt entry. */
+  account: LinkedAccount | null;
+  date: string;
+  day: number;
+  amount: number;
+  description: string;
+  /** The category that the row has without a verdict. */
+  categoryId: string;
+  isCategoryEdited: boolean;
+  getWording: () => Wording;
+}
+
+export function hasTransferCategory(row: Pick<Candidate, "categoryId">): boolean {
+  return findBuiltInCategory(row.categoryId)?.kind === "transfer";
+}
+
+/** Whether the user has said that the row is spending or income, which no guess may overrule. */
+export function isCountedByUser(
+  row: Pick<Candidate, "categoryId" | "isCategoryEdited" | "forceCounted">,
+): boolean {
+  return row.forceCounted || (row.isCategoryEdited && !hasTransferCategory(row));
+}
+
+export function namesAccountOf(row: Candidate, other: Candidate): boolean {
+  return other.account !== null && row.getWording().namedAccounts.includes(other.account);
+}
+
+export const CATEGORY_COLUMNS = {
+  categoryId: sql<string>`coalesce(${transactions.userCategoryId}, ${transactions.autoCategoryId})`,
+  isCategoryEdited: sql<boolean>`${transactions.userCategoryId} is not null`,
+};
+
+const unsignedAmount = sql`abs(${transactions.originalAmount})`.mapWith(Number);
+
+function matchRows(userId: string, unsignedAmounts: number[], range: DateRange) {
+  return and(
+    sql`${unsignedAmount} = any(${sql.param(unsignedAmounts)}::bigint[])`,
+    eq(transactions.userId, userId),
+    between(transactions.originalDate, range.from, range.to),
+    isNull(transactions.hiddenAt),
+  );
+}
+
+/** Returns those of `unsignedAmounts` that occur in two accounts or in a row that has a pair. */
+export async function findPairableAmounts(
+  tx: Queryable,
+  userId: string,
+  unsignedAmounts: number[],
+  range: DateRange,
+): Promise<number[]> {
+  const subAccountId = sql`coalesce(${transactions.subAccountId}::text, '') collate "C"`;
+  const pairedId = sql`coalesce(${transactions.counterpartId}, ${transactions.suggestedCounterpartId})`;
+  const groups = await tx
+    .select({ amount: unsignedAmount })
+    .from(transactions)
+    .where(matchRows(userId, unsignedAmounts, range))
+    .groupBy(unsignedAmount)
+    .having(sql`min(${subAccountId}) <> max(${subAccountId}) or count(${pairedId}) > 0`);
+  return groups.map((group) => group.amount);
+}
+
+/** Orders the rows by their content, so that the order of their arrival never breaks a tie. */
+export async function loadCandidates(
+  tx: Queryable,
+  { userId, linkedAccounts }: { userId: string; linkedAccounts: LinkedAccount[] },
+  unsignedAmounts: number[],
+  range: DateRange,
+): Promise<Candidate[]> {
+  const records = await tx
+    .select({
+      ...CANDIDATE_COLUMNS,
+      ...CATEGORY_COLUMNS,
+      subAccountId: transactions.subAccountId,
+      date: transactions.originalDate,
+      amount: transactions.originalAmount,
+      description: transactions.originalDescription,
+    })
+    .from(transactions)
+    .where(matchRows(userId, unsignedAmounts, range))
+    .orderBy(
+      transactions.originalDate,
+      sql`${transactions.originalDescription} collate "C"`,
+      sql`${transactions.externalId} collate "C"`,
+      transactions.id,
+    );
+
+  const findAccount = memoize(
+    (id: string | null) => linkedAccounts.find((account) => account.subAccountId === id) ?? null,
+  );
+  const getWording = memoize((description: string) => parseWording(description, linkedAccounts));
+  return records.map((record) =>
+    Object.assign(record, {
+      account: findAccount(record.subAccountId),
+      day: toEpochDay(record.date),
+      getWording: () => getWording(record.description),
+    }),
+  );
+}

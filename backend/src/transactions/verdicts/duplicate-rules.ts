@@ -1,0 +1,71 @@
+/** Rules for one purchase that two accounts list. The account nearer to the shop keeps it. */
+import type { InstitutionType } from "@tsuzuri/shared";
+import type { MerchantComparer } from "../merchant-comparison";
+import { hasTransferCategory, namesAccountOf, type Candidate } from "./candidates";
+import type { PairRule } from "./pair-rule";
+
+function isOn(row: Candidate, ...types: InstitutionType[]): boolean {
+  return row.account !== null && types.includes(row.account.type);
+}
+
+function isPurchaseOrRefund(row: Candidate): boolean {
+  return !hasTransferCategory(row) && row.categoryId !== "card_payment";
+}
+
+function mayFundPurchase(row: Candidate): boolean {
+  return isOn(row, "bank", "credit_card", "debit_card", "mobile") && isPurchaseOrRefund(row);
+}
+
+export function createDuplicateRules({ isSameMerchant, mayBeSameMerchant }: MerchantComparer) {
+  const debitCard: PairRule = {
+    verdict: "duplicate",
+    selectRow: (row) => isOn(row, "bank"),
+    selectCounterpart: (row) => isOn(row, "debit_card"),
+    window: { daysBefore: 5, daysAfter: 3 },
+    conditions: [
+      isSameMerchant,
+      (row, purchase) => row.getWording().isDebitCardUse && mayBeSameMerchant(row, purchase),
+    ],
+  };
+
+  const wallet: PairRule = {
+    verdict: "duplicate",
+    selectRow: mayFundPurchase,
+    selectCounterpart: (row) => isOn(row, "emoney") && isPurchaseOrRefund(row),
+    window: { daysBefore: 5, daysAfter: 1 },
+    conditions: [
+      (row, purchase) => namesAccountOf(row, purchase) && isSameMerchant(row, purchase),
+      (row, purchase) => namesAccountOf(row, purchase) && mayBeSameMerchant(row, purchase),
+      (row, purchase) =>
+        row.day === purchase.day && !row.getWording().hasBrand && isSameMerchant(row, purchase),
+    ],
+  };
+
+  const carrier: PairRule = {
+    verdict: "duplicate",
+    selectRow: (row) => !isOn(row, "mobile") && mayFundPurchase(row),
+    selectCounterpart: (row) => isOn(row, "mobile") && isPurchaseOrRefund(row),
+    // A carrier collects a month's charges by the end of the next month.
+    window: { daysBefore: 31, daysAfter: 5 },
+    conditions: [
+      namesAccountOf,
+      (row, charge) => row.day === charge.day && isSameMerchant(row, charge),
+    ],
+  };
+
+  const walletSuggestion: PairRule = {
+    ...wallet,
+    window: { daysBefore: 2, daysAfter: 0 },
+    conditions: [isSameMerchant],
+  };
+
+  const entrySuggestion: PairRule = {
+    verdict: "duplicate",
+    selectRow: (row) => row.account === null && !hasTransferCategory(row),
+    selectCounterpart: (row) => row.account !== null && isPurchaseOrRefund(row),
+    window: { daysBefore: 2, daysAfter: 7 },
+    conditions: [(entry, row) => entry.categoryId === row.categoryId, () => true],
+  };
+
+  return { debitCard, wallet, carrier, suggestions: [entrySuggestion, walletSuggestion] };
+}

@@ -1,0 +1,84 @@
+/**
+ * A verdict says that a row's yen are counted in another row. Every ledger write ends by deciding
+ * again the verdicts that it can affect: those of nearby rows of equal amount, and of nearby bills.
+ */
+import { shiftDate, type DateRange } from "@tsuzuri/shared";
+import type { Queryable } from "../../common/database";
+import { updateTransactions } from "../bulk-writes";
+import { findPairableAmounts, loadCandidates } from "./candidates";
+import { decidePairs, PAIRING_RADIUS_DAYS } from "./decide-pairs";
+import { loadLinkedAccounts, type LinkedAccount } from "./linked-accounts";
+import { updateBillVerdicts } from "./update-bill-verdicts";
+
+/** The bank's values of a row that was added, removed or edited. A revised row gives two. */
+export interface LedgerChange {
+  date: string;
+  amount: number;
+}
+
+/** To be written along with a new automatic category or new bank values. */
+export const NO_VERDICT = {
+  verdict: null,
+  counterpartId: null,
+  counterpartSubAccountId: null,
+  suggestedCounterpartId: null,
+};
+
+function getDateRange(changes: LedgerChange[]): DateRange {
+  const dates = changes.map((change) => change.date);
+  return {
+    from: dates.reduce((earliest, date) => (date < earliest ? date : earliest)),
+    to: dates.reduce((latest, date) => (date > latest ? date : latest)),
+  };
+}
+
+function widenRange({ from, to }: DateRange, dayCount: number): DateRange {
+  return { from: shiftDate(from, -dayCount), to: shiftDate(to, dayCount) };
+}
+
+/** Returns the rows whose verdict or suggestion changed. */
+async function updatePairVerdicts(
+  tx: Queryable,
+  owner: { userId: string; linkedAccounts: LinkedAccount[] },
+  changes: LedgerChange[],
+): Promise<LedgerChange[]> {
+  const affectedRange = widenRange(getDateRange(changes), PAIRING_RADIUS_DAYS);
+  const contextRange = widenRange(affectedRange, PAIRING_RADIUS_DAYS);
+  const changedAmounts = [...new Set(changes.map((change) => Math.abs(change.amount)))];
+  const amounts = await findPairableAmounts(tx, owner.userId, changedAmounts, contextRange);
+  if (amounts.length === 0) return [];
+
+  const candidates = await loadCandidates(tx, owner, amounts, contextRange);
+  const { verdicts, suggestions } = decidePairs(candidates);
+  const changedRows = candidates.filter(
+    (row) =>
+      row.date >= affectedRange.from &&
+      row.date <= affectedRange.to &&
+      (row.counterpartId !== (verdicts.get(row)?.counterpart.id ?? null) ||
+        (row.counterpartId !== null && row.verdict !== verdicts.get(row)?.verdict) ||
+        row.suggestedCounterpartId !== (suggestions.get(row)?.id ?? null)),
+  );
+  await updateTransactions(
+    tx,
+    changedRows.map((row) => ({
+      id: row.id,
+      verdict: verdicts.get(row)?.verdict ?? null,
+      counterpartId: verdicts.get(row)?.counterpart.id ?? null,
+      counterpartSubAccountId: verdicts.get(row)?.counterpart.account?.subAccountId ?? null,
+      suggestedCounterpartId: suggestions.get(row)?.id ?? null,
+    })),
+  );
+  return changedRows;
+}
+
+/** Call after writing the rows, in the same transaction and under the user's lock. */
+export async function updateVerdicts(
+  tx: Queryable,
+  userId: string,
+  changes: LedgerChange[],
+): Promise<void> {
+  if (changes.length === 0) return;
+  const owner = { userId, linkedAccounts: await loadLinkedAccounts(tx, userId) };
+  const changedRows = await updatePairVerdicts(tx, owner, changes);
+  await updateBillVerdicts(tx, owner, getDateRange([...changes, ...changedRows]));
+}
