@@ -109,6 +109,26 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "learned_rules" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"is_inflow" boolean NOT NULL,
+	"description" text NOT NULL,
+	"category_id" text NOT NULL,
+	"subcategory_id" text,
+	"kind" text NOT NULL,
+	CONSTRAINT "learned_rules_pkey" PRIMARY KEY("user_id","key","is_inflow")
+);
+--> statement-breakpoint
+CREATE TABLE "user_categories" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"parent_id" text,
+	"kind" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
 	"subject" text NOT NULL,
 	"name" text NOT NULL,
@@ -131,6 +151,56 @@ CREATE TABLE "subscriptions" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "transactions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "transactions_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"account_id" uuid,
+	"sub_account_id" uuid,
+	"account_type" text,
+	"receipt_id" uuid,
+	"new_until" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"external_id" text,
+	"raw_id" text,
+	"original_date" date NOT NULL,
+	"original_amount" bigint NOT NULL,
+	"original_description" text NOT NULL,
+	"pending" boolean DEFAULT false NOT NULL,
+	"hidden_at" timestamp (3) with time zone,
+	"pending_form_key" text,
+	"upload_id" uuid,
+	"previous_version" jsonb,
+	"search_text" text NOT NULL,
+	"merchant_key" text NOT NULL,
+	"auto_category_id" text NOT NULL,
+	"auto_subcategory_id" text,
+	"is_category_learned" boolean DEFAULT false NOT NULL,
+	"user_date" date,
+	"user_amount" bigint,
+	"user_description" text,
+	"user_category_id" text,
+	"user_subcategory_id" text,
+	"user_search_text" text DEFAULT '' NOT NULL,
+	"memo" text DEFAULT '' NOT NULL,
+	"excluded" boolean DEFAULT false NOT NULL,
+	"force_counted" boolean DEFAULT false NOT NULL,
+	"confirmed_counterpart_id" uuid,
+	"dismissed_counterpart_ids" uuid[],
+	"verdict" text,
+	"counterpart_id" uuid,
+	"counterpart_sub_account_id" uuid,
+	"suggested_counterpart_id" uuid,
+	"date" date GENERATED ALWAYS AS (coalesce(user_date, original_date)) STORED NOT NULL,
+	CONSTRAINT "transactions_external_id_unique" UNIQUE("account_id","external_id")
+);
+--> statement-breakpoint
+CREATE TABLE "upload_overlaps" (
+	"upload_id" uuid PRIMARY KEY NOT NULL,
+	"transaction_ids" uuid[] NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "balances" ADD CONSTRAINT "balances_sub_account_id_sub_accounts_id_fk" FOREIGN KEY ("sub_account_id") REFERENCES "public"."sub_accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "balances" ADD CONSTRAINT "balances_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -141,7 +211,12 @@ ALTER TABLE "uploads" ADD CONSTRAINT "uploads_account_id_accounts_id_fk" FOREIGN
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_sub_account_id_sub_accounts_id_fk" FOREIGN KEY ("sub_account_id") REFERENCES "public"."sub_accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "learned_rules" ADD CONSTRAINT "learned_rules_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_categories" ADD CONSTRAINT "user_categories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transactions" ADD CONSTRAINT "transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transactions" ADD CONSTRAINT "transactions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "upload_overlaps" ADD CONSTRAINT "upload_overlaps_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "accounts_user_id_index" ON "accounts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "accounts_next_sync_at_index" ON "accounts" USING btree ("next_sync_at");--> statement-breakpoint
 CREATE INDEX "accounts_institution_id_next_sync_at_index" ON "accounts" USING btree ("institution_id","next_sync_at");--> statement-breakpoint
@@ -154,4 +229,58 @@ CREATE INDEX "uploads_sub_account_id_index" ON "uploads" USING btree ("sub_accou
 CREATE INDEX "challenges_user_id_index" ON "challenges" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "challenges_resend_at_index" ON "challenges" USING btree ("resend_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");
+CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
+CREATE INDEX "user_categories_user_id_index" ON "user_categories" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "transactions_user_id_date_sequence_index" ON "transactions" USING btree ("user_id","date","sequence");--> statement-breakpoint
+CREATE INDEX "transactions_account_id_original_date_index" ON "transactions" USING btree ("account_id","original_date");--> statement-breakpoint
+CREATE INDEX "transactions_amount_index" ON "transactions" USING btree (abs("original_amount"),"user_id","original_date");--> statement-breakpoint
+CREATE INDEX "transactions_pending_index" ON "transactions" USING btree ("account_id") WHERE "transactions"."pending";--> statement-breakpoint
+CREATE INDEX "transactions_card_bill_index" ON "transactions" USING btree ("user_id","original_date") WHERE "transactions"."auto_category_id" = 'card_payment';--> statement-breakpoint
+CREATE INDEX "transactions_uncategorised_index" ON "transactions" USING btree ("user_id","date") WHERE "transactions"."auto_category_id" = 'uncategorised' and "transactions"."user_category_id" is null;--> statement-breakpoint
+CREATE INDEX "transactions_suggestion_index" ON "transactions" USING btree ("user_id","date") WHERE "transactions"."suggested_counterpart_id" is not null;--> statement-breakpoint
+CREATE VIEW "public"."ledger" AS (
+  select
+    t.id, t.sequence, t.user_id, t.source, t.account_id, t.sub_account_id, t.account_type,
+    t.receipt_id, t.external_id, t.date, t.original_date, t.original_amount,
+    t.original_description, t.pending, t.memo, t.excluded, t.force_counted, t.merchant_key,
+    t.verdict, t.counterpart_id, t.suggested_counterpart_id, t.new_until, t.updated_at,
+    coalesce(t.user_amount, t.original_amount) as amount,
+    coalesce(t.user_description, t.original_description) as description,
+    shown.category_id,
+    case
+      when shown.category_id <> chosen.category_id then null
+      when t.user_category_id is not null then t.user_subcategory_id
+      else t.auto_subcategory_id
+    end as subcategory_id,
+    case
+      when t.account_type = 'points' then 'transfer'
+      when shown.category_id = 'uncategorised'
+        and coalesce(t.user_amount, t.original_amount) > 0
+        and coalesce(t.account_type, '') not in ('credit_card', 'debit_card') then 'income'
+      when shown.category_id in ('food', 'daily_goods', 'shopping', 'hobby', 'social', 'transport', 'clothing_beauty', 'health', 'car', 'education', 'special', 'utilities', 'communication', 'housing', 'tax_social', 'insurance', 'fees', 'card_payment', 'top_up', 'uncategorised') then 'expense'
+      when shown.category_id in ('own_transfer', 'cash_withdrawal', 'investment') then 'transfer'
+      when shown.category_id in ('salary', 'other_income') then 'income'
+      else (select kind from user_categories where id = shown.category_id)
+    end as kind,
+    t.auto_category_id = 'uncategorised' and t.user_category_id is null
+      and not t.is_category_learned and t.verdict is null and not t.excluded as needs_review,
+    t.user_category_id is not null as is_category_edited,
+    t.search_text || ' ' || t.user_search_text as search_text,
+    (select display_name from accounts where id = t.account_id) as account_name,
+    case when t.counterpart_sub_account_id is not null then (
+      select display_name from accounts
+      where id = (select account_id from sub_accounts where id = t.counterpart_sub_account_id)
+    ) end as counterpart_account_name
+  from transactions t
+  cross join lateral (select coalesce(t.user_category_id, t.auto_category_id) as category_id) chosen
+  cross join lateral (
+    select case
+      when t.verdict is not null and chosen.category_id not in ('own_transfer', 'cash_withdrawal', 'investment')
+        then 'own_transfer'
+      when t.force_counted and chosen.category_id in ('own_transfer', 'cash_withdrawal', 'investment')
+        then 'uncategorised'
+      else chosen.category_id
+    end as category_id
+  ) shown
+  where t.hidden_at is null
+);

@@ -4,15 +4,19 @@ import helmet from "helmet";
 import { createAccountRoutes } from "./accounts/routes";
 import { createAuthRoutes } from "./auth/routes";
 import { createSessionAuthenticator } from "./auth/sessions";
+import { createCategoryRoutes } from "./categories/routes";
 import { NotFoundError } from "./common/http-error";
 import { createErrorHandler, createRequestLogger } from "./common/http-middleware";
 import { mountRoutes } from "./common/routing";
 import type { CoreServices } from "./common/services";
 import type { SealingKeys } from "./credentials/sealing-keys";
+import { createInsightRoutes } from "./insights/routes";
 import type { InstitutionCatalog } from "./institutions/catalog";
 import { createInstitutionRoutes } from "./institutions/routes";
 import { createServiceRoutes } from "./service/routes";
 import { loadEntitlements } from "./subscriptions/entitlements";
+import { removeCategoryFromRows } from "./transactions/recategorize";
+import { createTransactionRoutes } from "./transactions/routes";
 
 /** Everything that an entry point hands to the API. */
 export interface ApiServices extends CoreServices {
@@ -41,6 +45,9 @@ export function createApiApp(services: ApiServices): Express {
     ...createAuthRoutes({ ...services, loadEntitlements }),
     ...createInstitutionRoutes(services),
     ...createAccountRoutes(services),
+    ...createCategoryRoutes(services, [removeCategoryFromRows]),
+    ...createTransactionRoutes(services),
+    ...createInsightRoutes(services),
   ];
   mountRoutes(app, implementations, { user: createSessionAuthenticator(services) });
 

@@ -27,22 +27,30 @@ export async function learnCategory(
   userId: string,
   lesson: DescribedAmount & { choice: CategoryChoice; includesMerchant: boolean },
 ): Promise<void> {
-  const foldedDescription = foldText(lesson.description);
+  const { description, amount, choice, includesMerchant } = lesson;
+  const foldedDescription = foldText(description);
   if (foldedDescription === "") return;
   const keys = [toRuleKey("description", foldedDescription)];
-  if (lesson.includesMerchant) keys.push(toRuleKey("merchant", getMerchantKey(lesson.description)));
+  if (includesMerchant) keys.push(toRuleKey("merchant", getMerchantKey(description)));
   await tx
     .insert(learnedRules)
-    .values(keys.map((key) => ({ userId, key, isInflow: lesson.amount > 0, ...lesson.choice })))
+    .values(keys.map((key) => ({ userId, key, description, isInflow: amount > 0, ...choice })))
     .onConflictDoUpdate({
       target: [learnedRules.userId, learnedRules.key, learnedRules.isInflow],
-      set: lesson.choice,
+      set: choice,
     });
+}
+
+/** A newer dictionary can give a merchant another key than the one that was stored. */
+function getCurrentKey({ key, description }: LearnedRule): string {
+  return key.startsWith("merchant:") ? toRuleKey("merchant", getMerchantKey(description)) : key;
 }
 
 export async function loadLearnedRules(db: Queryable, userId: string): Promise<LearnedRules> {
   const rules = await db.select().from(learnedRules).where(eq(learnedRules.userId, userId));
-  return groupBy(rules, (rule) => rule.key);
+  const outdatedRules = rules.filter((rule) => rule.key !== getCurrentKey(rule));
+  // A rule that was stored under the current key is the later edit, and replaces an outdated one.
+  return new Map([...groupBy(outdatedRules, getCurrentKey), ...groupBy(rules, ({ key }) => key)]);
 }
 
 /** Applies the user's rule for the description, or else for the merchant, or else the keywords. */

@@ -25,6 +25,8 @@ export const learnedRules = pgTable(
     /** `description:` and a folded description, or `merchant:` and a merchant key. */
     key: text().notNull(),
     isInflow: boolean().notNull(),
+    /** The description of the row that was edited. */
+    description: text().notNull(),
     categoryId: text().notNull(),
     subcategoryId: text(),
     kind: text().$type<CategoryKind>().notNull(),

@@ -48,8 +48,12 @@ function toInstitution(
   };
 }
 
-export function loadBuiltInInstitutions(): InstitutionRecord[] {
-  return [...loadBankRecords(), ...loadNonBankRecords()];
+let builtInInstitutions: readonly InstitutionRecord[] | undefined;
+
+/** Reads the data files on the first call only. */
+export function loadBuiltInInstitutions(): readonly InstitutionRecord[] {
+  builtInInstitutions ??= [...loadBankRecords(), ...loadNonBankRecords()];
+  return builtInInstitutions;
 }
 
 export function createInstitutionCatalog(options: CatalogOptions): InstitutionCatalog {

@@ -1,5 +1,5 @@
 /** The writes of a sync or an upload. None touches a user-owned column. */
-import { and, eq, lt, sql } from "drizzle-orm";
+import { and, eq, lt } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import type { AccountRecord, SubAccountRecord } from "../accounts/tables";
 import { loadLearnedRules } from "../categories/learning";
@@ -27,7 +27,9 @@ export interface IngestContext {
 export async function deleteExpiredHiddenRows(tx: Queryable, { account, now }: IngestContext) {
   const expiry = new Date(now.getTime() - HIDDEN_ROW_RETENTION_DAYS * DAY_MS);
   const { accountId, pending, hiddenAt } = transactions;
-  await tx.delete(transactions).where(and(eq(accountId, account.id), pending, lt(hiddenAt, expiry)));
+  await tx
+    .delete(transactions)
+    .where(and(eq(accountId, account.id), pending, lt(hiddenAt, expiry)));
 }
 
 function needsNewExternalId({ stored, incoming }: Revision): boolean {
