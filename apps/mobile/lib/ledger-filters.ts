@@ -9,3 +9,14 @@ export const ledgerFiltersSchema = z.object({
   groupId: ledgerScopeSchema.shape.groupId.catch(undefined),
 });
 export type LedgerFilters = z.infer<typeof ledgerFiltersSchema>;
+
+/** Removes every filter but the month. */
+export const CLEARED_FILTERS: LedgerFilters = {
+  accountId: undefined,
+  categoryId: undefined,
+  groupId: undefined,
+};
+
+export function hasActiveFilter({ accountId, categoryId, groupId }: LedgerFilters): boolean {
+  return [accountId, categoryId, groupId].some((id) => id !== undefined);
+}

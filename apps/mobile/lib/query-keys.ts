@@ -1,5 +1,5 @@
 /** A query key is `[scope, operation name, ...inputs]`. */
-import type { QueryClient } from "@tanstack/react-query";
+import type { QueryClient, QueryFilters } from "@tanstack/react-query";
 import type { Routes } from "@tsuzuri/shared";
 
 /** For anything that a sync, an upload, an edit or a plan change can alter. */
@@ -15,8 +15,16 @@ export function createGeneralKey(operationName: keyof Routes, ...inputs: unknown
 export const CURRENT_USER_KEY = createGeneralKey("getMe");
 
 /** Refetches the mounted ledger queries and marks the others stale. Never rejects. */
-export async function refreshLedger(queryClient: QueryClient): Promise<void> {
+export async function refreshLedger(
+  queryClient: QueryClient,
+  predicate?: QueryFilters["predicate"],
+): Promise<void> {
   // Invalidation alone would reuse a first fetch that started before the change.
-  await queryClient.cancelQueries({ queryKey: ["ledger"] });
-  await queryClient.invalidateQueries({ queryKey: ["ledger"] });
+  await queryClient.cancelQueries({ queryKey: ["ledger"], predicate });
+  await queryClient.invalidateQueries({ queryKey: ["ledger"], predicate });
+}
+
+/** Skips the queries of the deleted resource, which are about to unmount and would get a 404. */
+export function refreshLedgerAfterDelete(queryClient: QueryClient, deletedId: string) {
+  return refreshLedger(queryClient, ({ queryHash }) => !queryHash.includes(deletedId));
 }

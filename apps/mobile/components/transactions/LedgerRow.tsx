@@ -3,12 +3,13 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { CategoryIcon } from "@/components/categories/CategoryIcon";
-import { Amount, Badge, Text } from "@/components/ui";
+import { Amount, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useCategories } from "@/hooks/useCategories";
 import { useColors } from "@/hooks/useColors";
 import { useDateFormatter } from "@/hooks/useDateFormatter";
-import { LEDGER_BADGE_TONES, listLedgerBadges } from "@/lib/ledger-badges";
+import { listLedgerBadges } from "@/lib/ledger-badges";
+import { LedgerBadges } from "./LedgerBadges";
 
 interface LedgerRowProps {
   transaction: Transaction;
@@ -31,7 +32,7 @@ export function LedgerRowContent({
   const categoryPath = subcategoryId
     ? `${categoryName} › ${getCategoryName(subcategoryId)}`
     : categoryName;
-  const badges = listLedgerBadges(transaction);
+  const hasBadges = listLedgerBadges(transaction).length > 0;
 
   return (
     <View style={styles.row}>
@@ -58,15 +59,9 @@ export function LedgerRowContent({
             </Text>
           )}
         </View>
-        {(badges.length > 0 || memo !== "") && (
+        {(hasBadges || memo !== "") && (
           <View style={styles.annotations}>
-            {badges.map((badge) => (
-              <Badge
-                key={badge}
-                label={t(`ledger.badges.${badge}`)}
-                tone={LEDGER_BADGE_TONES[badge]}
-              />
-            ))}
+            <LedgerBadges transaction={transaction} />
             <Text variant="small" color="textMuted" numberOfLines={1} style={styles.fill}>
               {memo}
             </Text>

@@ -5,6 +5,7 @@ export const ledger: Translation<typeof source> = {
   income: "Income",
   spending: "Spending",
   net: "Net",
+  loadMore: "Show more",
   sources: { synced: "Linked account", manual: "Manual entry", receipt: "Receipt" },
   badges: {
     new: "New",

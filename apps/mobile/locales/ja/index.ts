@@ -8,4 +8,5 @@ export { home } from "./home";
 export { ledger } from "./ledger";
 export { linking } from "./linking";
 export { settings } from "./settings";
+export { transactionEdit } from "./transaction-edit";
 export { uploads } from "./uploads";

@@ -2,6 +2,7 @@ export const ledger = {
   income: "収入",
   spending: "支出",
   net: "収支",
+  loadMore: "さらに表示",
   sources: { synced: "連携口座", manual: "手入力", receipt: "レシート" },
   badges: {
     new: "新着",

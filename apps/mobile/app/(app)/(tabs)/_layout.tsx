@@ -5,6 +5,7 @@ import { Icon } from "@/components/ui";
 
 const TABS = [
   { routeName: "index", titleKey: "common.tabs.home", icon: "home" },
+  { routeName: "transactions", titleKey: "common.tabs.transactions", icon: "receipt" },
   { routeName: "accounts", titleKey: "common.tabs.accounts", icon: "wallet" },
 ] as const;
 

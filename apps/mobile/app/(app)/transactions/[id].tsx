@@ -1,0 +1,1 @@
+export { TransactionEditScreen as default } from "@/components/transaction-edit/TransactionEditScreen";

@@ -1,0 +1,35 @@
+import { useState } from "react";
+import { Chip, SelectSheet, type SelectOption } from "@/components/ui";
+
+interface FilterChipProps {
+  label: string;
+  /** The option that removes the filter. */
+  allLabel: string;
+  options: SelectOption<string>[];
+  value: string | undefined;
+  onChange: (value: string | undefined) => void;
+}
+
+export function FilterChip({ label, allLabel, options, value, onChange }: FilterChipProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedLabel = options.find((option) => option.value === value)?.label;
+  return (
+    <>
+      <Chip
+        label={selectedLabel ?? label}
+        accessibilityLabel={`${label}: ${selectedLabel ?? allLabel}`}
+        isSelected={value !== undefined}
+        trailingIcon="chevron-down"
+        onPress={() => setIsOpen(true)}
+      />
+      <SelectSheet<string | null>
+        isVisible={isOpen}
+        title={label}
+        options={[{ value: null, label: allLabel }, ...options]}
+        value={value ?? null}
+        onSelect={(selectedValue) => onChange(selectedValue ?? undefined)}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { getLatestEntryDate, toMonth } from "@tsuzuri/shared";
+import { router, useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { TabScreen } from "@/components/navigation/TabScreen";
+import { Divider, EmptyState, IconButton, MonthSelector } from "@/components/ui";
+import { spacing } from "@/constants/theme";
+import { useServices } from "@/context/runtime";
+import { useColors } from "@/hooks/useColors";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
+import { useToday } from "@/hooks/useToday";
+import { ledgerFiltersSchema, type LedgerFilters } from "@/lib/ledger-filters";
+import { EmptyLedger } from "./EmptyLedger";
+import { LedgerFilterChips } from "./LedgerFilterChips";
+import { LedgerList } from "./LedgerList";
+import { LedgerSearchBar } from "./LedgerSearchBar";
+import { MonthTotals } from "./MonthTotals";
+
+const SEARCH_DEBOUNCE_MS = 300;
+
+const changeFilters = (changes: LedgerFilters) => router.setParams(changes);
+
+/** The filters and the search mode are route parameters, so a link to the tab replaces them all. */
+export function TransactionsScreen() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { clock } = useServices();
+  const today = useToday();
+  const params = useLocalSearchParams();
+  const { month = toMonth(today), ...filters } = ledgerFiltersSchema.parse(params);
+  const isSearching = params.mode === "search";
+  const [searchText, setSearchText] = useState("");
+  const searchQuery = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS) || undefined;
+
+  function closeSearch() {
+    setSearchText("");
+    router.setParams({ mode: undefined });
+  }
+
+  const header = (
+    <>
+      <View style={[styles.panel, { backgroundColor: colors.surface }]}>
+        {!isSearching && (
+          <>
+            <MonthSelector
+              month={month}
+              maximumMonth={toMonth(getLatestEntryDate(clock.now()))}
+              onChange={(selectedMonth) => changeFilters({ month: selectedMonth })}
+            />
+            <MonthTotals {...filters} month={month} />
+          </>
+        )}
+        <LedgerFilterChips filters={filters} onChange={changeFilters} />
+      </View>
+      <Divider />
+    </>
+  );
+
+  const empty = isSearching ? (
+    <EmptyState
+      icon="search-outline"
+      title={t("ledger.empty.noMatchTitle")}
+      message={t("ledger.empty.noSearchMatch")}
+    />
+  ) : (
+    <EmptyLedger filters={filters} onChange={changeFilters} />
+  );
+
+  return (
+    <TabScreen
+      title={t("common.tabs.transactions")}
+      isScrollable={false}
+      headerActions={
+        !isSearching && (
+          <IconButton
+            icon="search-outline"
+            label={t("ledger.search.open")}
+            onPress={() => router.setParams({ mode: "search" })}
+          />
+        )
+      }
+    >
+      {isSearching && (
+        <LedgerSearchBar text={searchText} onChangeText={setSearchText} onClose={closeSearch} />
+      )}
+      <LedgerList
+        query={isSearching ? { ...filters, q: searchQuery } : { ...filters, month }}
+        header={header}
+        empty={empty}
+      />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { padding: spacing.xs } });
