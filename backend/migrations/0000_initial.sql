@@ -151,6 +151,21 @@ CREATE TABLE "subscriptions" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "login_attempts" (
+	"sync_id" uuid PRIMARY KEY NOT NULL,
+	"login_fingerprint" text NOT NULL,
+	"was_verified" boolean NOT NULL,
+	"attempted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sync_leases" (
+	"sync_id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid,
+	"institution_id" text NOT NULL,
+	"acquired_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "sync_leases_account_id_unique" UNIQUE("account_id")
+);
+--> statement-breakpoint
 CREATE TABLE "transactions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "transactions_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -214,6 +229,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "learned_rules" ADD CONSTRAINT "learned_rules_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_categories" ADD CONSTRAINT "user_categories_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_leases" ADD CONSTRAINT "sync_leases_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "upload_overlaps" ADD CONSTRAINT "upload_overlaps_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -231,6 +247,7 @@ CREATE INDEX "challenges_resend_at_index" ON "challenges" USING btree ("resend_a
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
 CREATE INDEX "user_categories_user_id_index" ON "user_categories" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "login_attempts_login_fingerprint_index" ON "login_attempts" USING btree ("login_fingerprint");--> statement-breakpoint
 CREATE INDEX "transactions_user_id_date_sequence_index" ON "transactions" USING btree ("user_id","date","sequence");--> statement-breakpoint
 CREATE INDEX "transactions_account_id_original_date_index" ON "transactions" USING btree ("account_id","original_date");--> statement-breakpoint
 CREATE INDEX "transactions_amount_index" ON "transactions" USING btree (abs("original_amount"),"user_id","original_date");--> statement-breakpoint

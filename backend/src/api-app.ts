@@ -15,6 +15,7 @@ import type { InstitutionCatalog } from "./institutions/catalog";
 import { createInstitutionRoutes } from "./institutions/routes";
 import { createServiceRoutes } from "./service/routes";
 import { loadEntitlements } from "./subscriptions/entitlements";
+import { createSyncRoutes } from "./sync/routes";
 import { removeCategoryFromRows } from "./transactions/recategorize";
 import { createTransactionRoutes } from "./transactions/routes";
 
@@ -45,6 +46,7 @@ export function createApiApp(services: ApiServices): Express {
     ...createAuthRoutes({ ...services, loadEntitlements }),
     ...createInstitutionRoutes(services),
     ...createAccountRoutes(services),
+    ...createSyncRoutes(services),
     ...createCategoryRoutes(services, [removeCategoryFromRows]),
     ...createTransactionRoutes(services),
     ...createInsightRoutes(services),

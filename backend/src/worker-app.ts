@@ -4,6 +4,7 @@ import type { MailTransport } from "./common/mail";
 import { createRateLimitSweep } from "./common/rate-limit";
 import type { Connector } from "./connectors/connector";
 import type { Vault } from "./credentials/worker/vault";
+import { createSyncWorkerModule } from "./sync/worker/module";
 
 /** Everything that an entry point hands to the worker. */
 export interface WorkerServices extends JobRunnerServices {
@@ -16,5 +17,6 @@ export function startWorker(services: WorkerServices): JobRunner {
   return startJobRunner(services, [
     { jobs: [], sweeps: [createRateLimitSweep(services)] },
     createAuthWorkerModule(services),
+    createSyncWorkerModule(services),
   ]);
 }

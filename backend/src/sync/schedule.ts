@@ -1,0 +1,27 @@
+import { shiftDate, toLedgerDate } from "@tsuzuri/shared";
+import { addMilliseconds } from "date-fns/addMilliseconds";
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+import { min } from "date-fns/min";
+
+const SYNC_INTERVAL_MS = 6 * millisecondsInHour;
+/** Subtracted at random, so that links added or recovered together drift apart. */
+const SYNC_JITTER_MS = 30 * millisecondsInMinute;
+const FIRST_RETRY_DELAY_MS = 15 * millisecondsInMinute;
+const MAX_RETRY_DELAY_MS = 24 * millisecondsInHour;
+const RETRY_JITTER_RATIO = 0.25;
+
+export function computeScheduledSyncTime(now: Date): Date {
+  return addMilliseconds(now, SYNC_INTERVAL_MS - Math.random() * SYNC_JITTER_MS);
+}
+
+/** `failureCount` includes the failure that has just happened. */
+export function computeRetryTime(failureCount: number, now: Date): Date {
+  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+  return addMilliseconds(now, delayMs * (1 - Math.random() * RETRY_JITTER_RATIO));
+}
+
+/** A paused link is also checked at midnight, so that the day on which it resumes is known. */
+export function computePauseCheckTime(now: Date): Date {
+  const nextMidnight = new Date(`${shiftDate(toLedgerDate(now), 1)}T00:00:00+09:00`);
+  return min([computeScheduledSyncTime(now), nextMidnight]);
+}

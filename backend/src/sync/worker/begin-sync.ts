@@ -1,0 +1,80 @@
+import { toLedgerDate } from "@tsuzuri/shared";
+import { and, eq, getTableColumns, isNotNull, notExists } from "drizzle-orm";
+import { loadReadOnlyAccountIds, updateAccount } from "../../accounts/account-access";
+import { findStoredLogin } from "../../accounts/stored-logins";
+import {
+  accounts,
+  loginUses,
+  type AccountRecord,
+  type StoredLoginRecord,
+} from "../../accounts/tables";
+import type { DatabaseTransaction } from "../../common/database";
+import type { CoreServices } from "../../common/services";
+import { computePauseCheckTime } from "../schedule";
+import { syncLeases } from "../tables";
+
+export interface ActiveSync {
+  syncId: string;
+  account: AccountRecord;
+  storedLogin: StoredLoginRecord;
+}
+
+/** Returns undefined if the link is gone or no longer due, or if this sync has begun before. */
+async function lockLeasedAccount(tx: DatabaseTransaction, syncId: string) {
+  const [account] = await tx
+    .select(getTableColumns(accounts))
+    .from(accounts)
+    .innerJoin(syncLeases, eq(syncLeases.accountId, accounts.id))
+    .where(
+      and(
+        eq(syncLeases.syncId, syncId),
+        isNotNull(accounts.nextSyncAt),
+        notExists(tx.select().from(loginUses).where(eq(loginUses.id, syncId))),
+      ),
+    )
+    .for("no key update", { of: accounts });
+  return account;
+}
+
+function pauseLink(tx: DatabaseTransaction, account: AccountRecord, now: Date): Promise<void> {
+  return updateAccount(tx, account.id, {
+    syncState: "ok",
+    silentBeforeDate: toLedgerDate(now),
+    nextSyncAt: computePauseCheckTime(now),
+    nextSyncTrigger: "schedule",
+  });
+}
+
+/** Marks the leased link as syncing. Returns undefined if there is nothing to fetch. */
+export function beginSync(
+  { db, clock }: CoreServices,
+  syncId: string,
+): Promise<ActiveSync | undefined> {
+  return db.transaction(async (tx) => {
+    const now = clock.now();
+    const account = await lockLeasedAccount(tx, syncId);
+    // A query of its own, so that it sees a login that was replaced while the lock was awaited.
+    const storedLogin = account && (await findStoredLogin(tx, account.id));
+    if (!account || !storedLogin) return undefined;
+    if ((await loadReadOnlyAccountIds(tx, account.userId, now)).has(account.id)) {
+      await pauseLink(tx, account, now);
+      return undefined;
+    }
+
+    await updateAccount(tx, account.id, {
+      syncState: "syncing",
+      // A requested sync started its interval when it was requested.
+      lastSyncStartedAt: account.syncState === "pending" ? account.lastSyncStartedAt : now,
+      nextSyncAt: null,
+    });
+    await tx.insert(loginUses).values({
+      id: syncId,
+      accountId: account.id,
+      storedLoginId: storedLogin.id,
+      usedAt: now,
+      trigger: account.nextSyncTrigger,
+      outcome: "syncing",
+    });
+    return { syncId, account, storedLogin };
+  });
+}
