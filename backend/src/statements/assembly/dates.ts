@@ -94,11 +94,15 @@ export function assignYears(entries: Entry[], lastDate: string): void {
   const isSequential = pairCount > 0 && matchingCount === pairCount;
 
   let upperBound = lastDate;
+  let laterEntry: Entry | undefined;
   for (const entry of entries.toReversed()) {
-    if (entry.row.dateCell.kind === "yearless")
+    if (entry.row.dateCell === laterEntry?.row.dateCell) {
+      entry.date = laterEntry.date;
+    } else if (entry.row.dateCell.kind === "yearless") {
       entry.date = findLatestOccurrence(entry.date, upperBound);
-    if (!isSequential) continue;
-    const nextBound = shiftDate(entry.date, MAX_POSTING_DELAY_DAYS);
-    if (nextBound < upperBound) upperBound = nextBound;
+      const nextBound = shiftDate(entry.date, MAX_POSTING_DELAY_DAYS);
+      if (isSequential && nextBound < upperBound) upperBound = nextBound;
+    }
+    laterEntry = entry;
   }
 }

@@ -6,7 +6,7 @@ export type AmountCell = number | "blank" | "foreign" | "invalid";
 
 const MAX_YEN = 999_999_999_999;
 const MAX_CELL_LENGTH = 60;
-const COMMON_FORM = /^-?\\?(\d{1,12}|\d{1,3}(,\d{3}){1,3})$/;
+const COMMON_FORM = /^-?\\?(\d{1,12}|\d{1,3}(,\d{3}){1,3})円?$/;
 const DECORATION = /[\s¥\\円"=]|^'|jpy|yen|ポイント|pts?$|p$/gi;
 /** View Card appends the part that is interest: `10,120(120)`. */
 const TRAILING_REMARK = /(?<=\d)\([^()]*\)$/;
@@ -30,7 +30,7 @@ function parseMagnitude(text: string): number | null {
 export function parseAmountCell(text: string): AmountCell {
   if (isBlank(text)) return "blank";
   // Adding 0 turns -0 into 0.
-  if (COMMON_FORM.test(text)) return Number(text.replace(/[\\,]/g, "")) + 0;
+  if (COMMON_FORM.test(text)) return Number(text.replace(/[\\,円]/g, "")) + 0;
   if (text.length > MAX_CELL_LENGTH || !/[\d０-９]/.test(text)) return "invalid";
 
   const bareText = text.normalize("NFKC").replace(DECORATION, "").replace(TRAILING_REMARK, "");

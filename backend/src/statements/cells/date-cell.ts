@@ -121,6 +121,19 @@ export function parseDateCell(cell: string): DateCell | null {
   return parseNumericDate(text);
 }
 
+/** Returns a memoised `parseDateCell` for one file, whose rows share few distinct dates. */
+export function createCachedDateParser(): (cell: string) => DateCell | null {
+  const cache = new Map<string, DateCell>();
+  return (cell) => {
+    const text = cell.replace(/ \d\d?:\d\d(:\d\d)?$/, "");
+    const cachedCell = cache.get(text);
+    if (cachedCell) return cachedCell;
+    const dateCell = parseDateCell(text);
+    if (dateCell) cache.set(text, dateCell);
+    return dateCell;
+  };
+}
+
 /** Parses a date that needs no other row to be understood. */
 export function parseCompleteDate(text: string): string | undefined {
   const dateCell = parseDateCell(text);

@@ -3,6 +3,9 @@ import { StatementError } from "../statement";
 import { LineCounter } from "./line-counter";
 
 const MAX_NESTING_DEPTH = 200;
+/** The parser keeps these on a second stack until their own end tag, so they stay counted. */
+const FOREIGN_CONTENT_ELEMENT =
+  /^(svg|math|m[inos]|mtext|annotation-xml|foreignobject|desc|title)$/;
 
 export interface MarkupHandler {
   /** `name` is in lower case. */
@@ -36,8 +39,8 @@ export function parseMarkup(
         handler.openElement(name, lineNumber, attributes);
       },
       ontext: (content) => handler.addText(content),
-      onclosetag(name) {
-        depth -= 1;
+      onclosetag(name, isImplied) {
+        if (options.xmlMode || !isImplied || !FOREIGN_CONTENT_ELEMENT.test(name)) depth -= 1;
         handler.closeElement(name, isAtEnd);
       },
     },

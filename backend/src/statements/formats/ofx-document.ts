@@ -18,6 +18,7 @@ const KEPT_AGGREGATES = new Set([
   ...["status", "stmttrn", "stmttrnp", "currency", "ledgerbal", "availbal"],
 ]);
 const MAX_AGGREGATE_COUNT = MAX_STATEMENT_ROWS * 2;
+const MAX_VALUE_LENGTH = 5000;
 
 /** OFX 1 leaves value elements unclosed, so a value is the text between a tag and the next. */
 class OfxHandler implements MarkupHandler {
@@ -43,8 +44,17 @@ class OfxHandler implements MarkupHandler {
   }
 
   addText(text: string): void {
-    const fields = this.openAggregates.at(-1)?.fields;
-    if (this.fieldName) fields?.set(this.fieldName, (fields.get(this.fieldName) ?? "") + text);
+    const aggregate = this.openAggregates.at(-1);
+    if (!aggregate || !this.fieldName) return;
+    const value = (aggregate.fields.get(this.fieldName) ?? "") + text;
+    if (value.length > MAX_VALUE_LENGTH) {
+      throw new StatementError(
+        "statement_malformed",
+        aggregate.lineNumber,
+        `A value is longer than ${MAX_VALUE_LENGTH} characters.`,
+      );
+    }
+    aggregate.fields.set(this.fieldName, value);
   }
 
   closeElement(name: string, isTruncated: boolean): void {

@@ -41,8 +41,10 @@ function listSchemes(header: Header): AmountScheme[] {
       direction: header.findByTerm("flow", "direction"),
     });
   }
-  // One side alone is complete only if no unknown column could be the other side.
-  if (header.findUnknown(/額$|amount/).length === 0) {
+  // One side alone is complete only if no unknown column could be the other side. Cards have no
+  // other side, so there only a name that ends like an amount raises the doubt.
+  const hasBankSide = header.findByTerm("outflow", "inflow").length > 0;
+  if (header.findUnknown(hasBankSide ? /./ : /額$|amount/).length === 0) {
     if (outflow.length > 0) addScheme("charge", { amount: outflow, price: outflow[0], refund });
     if (inflow.length > 0) addScheme("directed", { inflow });
   }

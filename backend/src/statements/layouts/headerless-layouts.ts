@@ -15,6 +15,8 @@ const NOT_AN_AMOUNT = /^(?!-?[\d,]{3,}$)/;
 const ONE = /^[1１]$/;
 const CARD_USER = /^ご?(本人|家族)/;
 const PAYMENT_TYPE = /払|回|リボ|分割/;
+/** `'26/12`, or what Excel makes of it. */
+const BILLING_MONTH = /\d[/年月-]|[a-z]-\d/;
 const ANY = /^/;
 
 export const HEADERLESS_LAYOUTS: HeaderlessLayout[] = [
@@ -41,9 +43,9 @@ export const HEADERLESS_LAYOUTS: HeaderlessLayout[] = [
   {
     name: "Vpass, pending",
     signatures: [
-      [DATE, ANY, CARD_USER, PAYMENT_TYPE, NOT_AN_AMOUNT, /\d/],
+      [ANY, ANY, CARD_USER, PAYMENT_TYPE, NOT_AN_AMOUNT, BILLING_MONTH],
       // A first row whose merchant name has an unquoted comma.
-      [DATE, ANY, ANY, CARD_USER, PAYMENT_TYPE, NOT_AN_AMOUNT, /\d/],
+      [DATE, ANY, ANY, CARD_USER, PAYMENT_TYPE, NOT_AN_AMOUNT, BILLING_MONTH],
     ],
     layout: {
       signConvention: "charge",

@@ -1,5 +1,5 @@
 import { isAmount } from "../cells/amount-cell";
-import { type DateCell, parseDateCell } from "../cells/date-cell";
+import { createCachedDateParser, type DateCell } from "../cells/date-cell";
 import { createMultipleAccountsError, type StatementDraft } from "../draft";
 import { detectLayout } from "../layouts/detect-layout";
 import type { Layout } from "../layouts/layout";
@@ -10,9 +10,12 @@ import { getCell, type TableRecord } from "./record";
 import { RecordLimits } from "./record-limits";
 import { createSectionRule, keepRow, parseSectionHeading, skipRow } from "./section";
 import { declaresForeignCurrency, readTitleRecord } from "./title-record";
+import { createTruncationError, endsInPartialBalance } from "./truncation";
 import { classifyUndatedRecord, createDateError, resemblesTransaction } from "./undated-record";
 
 const MAX_TITLE_RECORD_COUNT = 1000;
+/** More dated amounts than this above the first header are an unrecognised table, not a summary. */
+const MAX_SUMMARY_RECORD_COUNT = 4;
 
 /** Adds the transactions among the records of one CSV file or HTML page to a draft. */
 export class TableReader {
@@ -21,12 +24,13 @@ export class TableReader {
   private section = { rule: keepRow, firstRowIndex: 0, hasRecords: false };
   private hasForeignTitle = false;
   private accountNumber: string | null = null;
-  /** The first record that resembles a transaction but precedes any layout. */
-  private unreadLineNumber: number | null = null;
-  /** Consecutive rows usually share a date, so the last one is not parsed again. */
-  private lastDate: { text: string; cell: DateCell } | null = null;
+  /** The lines that resemble a transaction but precede any layout. */
+  private readonly unreadLineNumbers: number[] = [];
+  private lastDateCell: DateCell | null = null;
   private titleRecordCount = 0;
-  private narrowestRowWidth: number | null = null;
+  /** The smallest cell count of the current header and its rows. */
+  private narrowestWidth = 0;
+  private readonly parseDate = createCachedDateParser();
   private readonly limits = new RecordLimits();
 
   constructor(private readonly draft: StatementDraft) {}
@@ -35,11 +39,11 @@ export class TableReader {
   addRecord(rawCells: string[], lineNumber: number, isUnterminated = false): void {
     const record = { cells: rawCells.map((cell) => cell.trim()), lineNumber };
     this.limits.countRecord(record);
-    if (this.addIfDated(record)) return this.checkRowWidth(record, isUnterminated);
+    if (this.addIfDated(record)) return this.assertRowComplete(record, isUnterminated);
 
     const filledCellCount = record.cells.filter(Boolean).length;
     if (filledCellCount > 1) {
-      this.limits.countHeaderCandidate(record);
+      this.limits.countLabels(record);
       const layout = detectLayout(record.cells);
       if (layout) return this.startTable(layout, record);
     }
@@ -52,7 +56,7 @@ export class TableReader {
   }
 
   assertHeaderFound(): void {
-    if (!this.layout) throw createLayoutError(this.unreadLineNumber ?? 1);
+    if (!this.layout) throw createLayoutError(this.unreadLineNumbers[0] ?? 1);
   }
 
   private addIfDated(record: TableRecord): boolean {
@@ -60,30 +64,25 @@ export class TableReader {
     if (!layout || position === "in_unknown_table") return false;
     if (position === "outside_table" && record.cells.length !== layout.columnCount) return false;
 
-    const text = layout.columns.date.map((index) => getCell(record, index)).join("/");
-    if (text !== this.lastDate?.text) {
-      const cell = parseDateCell(text);
-      if (!cell) return false;
-      this.lastDate = { text, cell };
-    }
+    const dateCell = this.parseDate(
+      layout.columns.date.map((index) => getCell(record, index)).join("/"),
+    );
+    if (!dateCell) return false;
+    this.lastDateCell = dateCell;
     this.position = "in_table";
-    this.addRow(alignRecord(record, layout), this.lastDate.cell, layout);
+    this.addRow(alignRecord(record, layout), dateCell, layout);
     return true;
   }
 
-  /** An interrupted download can end inside an amount, which would still parse. */
-  private checkRowWidth({ cells, lineNumber }: TableRecord, isUnterminated: boolean): void {
+  /** An interrupted download can end inside a number, which would still parse. */
+  private assertRowComplete({ cells, lineNumber }: TableRecord, isUnterminated: boolean): void {
     if (
       isUnterminated &&
-      cells.length < Math.min(this.narrowestRowWidth ?? 0, this.layout?.columnCount ?? 0)
+      (cells.length < this.narrowestWidth || endsInPartialBalance(this.draft.rows))
     ) {
-      throw new StatementError(
-        "statement_malformed",
-        lineNumber,
-        "The last row has fewer cells than the others. The file may be truncated.",
-      );
+      throw createTruncationError(lineNumber);
     }
-    this.narrowestRowWidth = Math.min(cells.length, this.narrowestRowWidth ?? Infinity);
+    this.narrowestWidth = Math.min(cells.length, this.narrowestWidth);
   }
 
   private addRow(record: TableRecord, dateCell: DateCell, layout: Layout): void {
@@ -103,9 +102,10 @@ export class TableReader {
   }
 
   private startTable(layout: Layout, record: TableRecord): void {
-    if (layout.rowShape && this.unreadLineNumber !== null) {
-      throw createLayoutError(this.unreadLineNumber);
+    if (this.unreadLineNumbers.length > (layout.rowShape ? 0 : MAX_SUMMARY_RECORD_COUNT)) {
+      throw createLayoutError(this.unreadLineNumbers[0] ?? 1);
     }
+    this.narrowestWidth = layout.columnCount;
     this.layout = this.hasForeignTitle ? { ...layout, isForeign: true } : layout;
     this.position = "in_table";
     // A header directly below a heading belongs to that heading's section.
@@ -124,10 +124,11 @@ export class TableReader {
   }
 
   private addTitleRecord(record: TableRecord): void {
+    this.limits.countLabels(record);
     this.hasForeignTitle ||= declaresForeignCurrency(record);
     readTitleRecord(record, this.draft);
     if (this.layout) return;
-    if (resemblesTransaction(record)) this.unreadLineNumber ??= record.lineNumber;
+    if (resemblesTransaction(record)) this.unreadLineNumbers.push(record.lineNumber);
     this.titleRecordCount += 1;
     if (this.titleRecordCount > MAX_TITLE_RECORD_COUNT) this.assertHeaderFound();
   }
@@ -148,8 +149,8 @@ export class TableReader {
       const kind = classifyUndatedRecord(record, layout);
       if (kind === "unknown_header") this.position = "in_unknown_table";
       if (kind !== "same_date") return;
-      if (!this.lastDate) throw createDateError(record, layout);
-      this.addRow(record, this.lastDate.cell, layout);
+      if (!this.lastDateCell) throw createDateError(record, layout);
+      this.addRow(record, this.lastDateCell, layout);
     }
   }
 }

@@ -48,6 +48,19 @@ describe("a damaged row", () => {
 describe("an unreadable file", () => {
   it.each([
     ["no content", "statement_empty", " ", ""],
+    [
+      "a download cut inside a balance",
+      "statement_malformed",
+      BANK_HEADER,
+      VALID_ROW,
+      "2026/11/02,B,100,,80",
+    ],
+    [
+      "a damaged date in a headerless first row",
+      "statement_invalid_date",
+      "abc,A,ご本人,1回払い,,'26/12,520,520,,,,,",
+    ],
+    ["an unknown first table", "statement_unknown_layout", `${VALID_ROW}\n`.repeat(5), BANK_HEADER],
     ["a PDF", "statement_unsupported_format", "%PDF-1.7"],
     ["a workbook", "statement_unsupported_format", "PK\x03\x04"],
     ["no header", "statement_unknown_layout", VALID_ROW],
@@ -119,6 +132,8 @@ describe("limits", () => {
     ["too many columns", [BANK_HEADER, ",".repeat(300)]],
     ["too many headers", [`${BANK_HEADER}\n`.repeat(10_000)]],
     ["deeply nested HTML", ["<div>".repeat(1000)]],
+    ["unclosed SVG elements", ["<p><svg></p>".repeat(1000)]],
+    ["a very long OFX value", ["<OFX><STMTRS><CURDEF>", "/".repeat(10_000), "</STMTRS>"]],
     ["deeply nested OFX", ["<OFX>", "<A>".repeat(1000)]],
   ])("refuses %s", (_name, lines) => {
     expect(captureError(lines).code).toBe("statement_malformed");
