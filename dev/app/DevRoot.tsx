@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 import { synchronizeClock } from "./adapters/clock";
 import { devApp } from "./dev-app";
 import "./frame.css";
+import { DevPanel } from "./panel/DevPanel";
 
 const CLOCK_POLL_INTERVAL_MS = 15_000;
 
@@ -14,5 +15,10 @@ export function DevRoot() {
     return () => clearInterval(timer);
   }, []);
 
-  return <div className="phone">{isClockReady && <devApp.Root />}</div>;
+  return (
+    <>
+      <div className="phone">{isClockReady && <devApp.Root />}</div>
+      <DevPanel />
+    </>
+  );
 }

@@ -61,6 +61,7 @@ export async function startDevBackend(options: DevBackendOptions) {
     apiUrl: `http://${LOOPBACK_ADDRESS}:${api.port}`,
     controlUrl: `http://${LOOPBACK_ADDRESS}:${controlServer.port}`,
     controls,
+    state,
     standIns,
     endpoints,
     advanceClock,

@@ -28,9 +28,12 @@ function exitWithError(error: unknown): never {
 
 /** Starts a dev command, prints a fixable problem as one line, and stops on SIGTERM or Ctrl-C. */
 export async function runDevProcess(start: () => Promise<Stoppable>): Promise<void> {
-  const service = await start().catch(exitWithError);
-  // npm forwards the terminal's signal, so one Ctrl-C can arrive twice.
-  await new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
-  await service.stop().catch(exitWithError);
+  // The listeners stay: npm forwards the terminal's signal, so one Ctrl-C can arrive twice.
+  const stopSignal = new Promise<undefined>((resolve) => {
+    for (const signal of ["SIGTERM", "SIGINT"]) process.on(signal, () => resolve(undefined));
+  });
+  const service = await Promise.race([start().catch(exitWithError), stopSignal]);
+  await stopSignal;
+  await service?.stop().catch(exitWithError);
   process.exit(0);
 }

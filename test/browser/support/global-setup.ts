@@ -1,3 +1,4 @@
+import { DEV_APP_DIRECTORY, EXPO_CLI_PATH, EXPO_ENVIRONMENT } from "@tsuzuri/dev-backend/expo-cli";
 import { listenOnLoopback, LOOPBACK_ADDRESS } from "@tsuzuri/dev-backend/stand-ins/stand-in";
 import express from "express";
 import { execFile } from "node:child_process";
@@ -7,19 +8,12 @@ import path from "node:path";
 import { promisify } from "node:util";
 import { findChromiumPath } from "./chromium";
 
-const DEV_APP_DIRECTORY = path.resolve(import.meta.dirname, "../../../dev/app");
 const OUTPUT_DIRECTORY = path.join(DEV_APP_DIRECTORY, "dist");
 
 async function exportWebBuild(): Promise<void> {
-  await promisify(execFile)("npx", ["expo", "export", "--platform", "web"], {
+  await promisify(execFile)(process.execPath, [EXPO_CLI_PATH, "export", "--platform", "web"], {
     cwd: DEV_APP_DIRECTORY,
-    env: {
-      ...process.env,
-      EXPO_OFFLINE: "1",
-      EXPO_NO_TELEMETRY: "1",
-      EXPO_UNSTABLE_HEADLESS: "1",
-      BROWSER: "none",
-    },
+    env: EXPO_ENVIRONMENT,
   });
 }
 
