@@ -1,7 +1,7 @@
 import { institutionTypeSchema } from "@tsuzuri/shared";
 import { describe, expect, it } from "vitest";
 import { readStatement } from "../read-statement";
-import { SAMPLES, sortByDateAndAmount } from "./samples";
+import { SAMPLES, sortByDateAndAmount, toRowMatchers } from "./samples";
 
 const today = "2027-01-07";
 
@@ -9,13 +9,7 @@ describe.each(SAMPLES)("$name", ({ bytes, expected }) => {
   const readSample = (accountType = expected.type) => readStatement(bytes, { today, accountType });
 
   it("gives the expected rows", () => {
-    expect(sortByDateAndAmount(readSample().rows)).toMatchObject(
-      sortByDateAndAmount(expected.rows).map(({ date, amount, mentions }) => ({
-        date,
-        amount,
-        description: expect.stringContaining(mentions),
-      })),
-    );
+    expect(sortByDateAndAmount(readSample().rows)).toMatchObject(toRowMatchers(expected.rows));
   });
 
   it("gives the expected closing balance", () => {

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
+import { expect } from "vitest";
 
 const FIXTURES_DIRECTORY = join(import.meta.dirname, "fixtures");
 
@@ -15,4 +16,13 @@ export const SAMPLES = readdirSync(FIXTURES_DIRECTORY, { recursive: true, encodi
 
 export function sortByDateAndAmount(rows) {
   return rows.toSorted((a, b) => a.date.localeCompare(b.date) || a.amount - b.amount);
+}
+
+/** `mentions` in an expected row is a part of its description. */
+export function toRowMatchers(expectedRows) {
+  return sortByDateAndAmount(expectedRows).map(({ date, amount, mentions }) => ({
+    date,
+    amount,
+    description: expect.stringContaining(mentions),
+  }));
 }
