@@ -2,6 +2,10 @@ import { confirmEmail, readLatestCode, signUpUser } from "../support/users";
 import { expectHome, signOut, submitCode, submitSignIn } from "./support/auth";
 import { expect, test } from "./support/fixtures";
 
+async function expectSessionRevoked(user) {
+  await expect(() => expect(user.api.getMe()).rejects.toMatchObject({ status: 401 })).toPass();
+}
+
 test("an unconfirmed address signs in with the password alone", async ({ page, backend }) => {
   await page.goto("/");
   await page.getByRole("button", { name: "Sign in" }).click();
@@ -83,7 +87,22 @@ test("signing out revokes the session", async ({ page, user }) => {
 
   await signOut(page);
 
-  await expect(user.api.getMe()).rejects.toMatchObject({ status: 401 });
+  await expectSessionRevoked(user);
+});
+
+test("a sign-out without the server is revoked at the next launch", async ({
+  page,
+  user,
+  allowConsoleError,
+}) => {
+  allowConsoleError(/net::ERR_FAILED/);
+  await page.route("**/auth/logout", (route) => route.abort(), { times: 1 });
+  await page.goto("/");
+  await Promise.all([page.waitForEvent("requestfailed"), signOut(page)]);
+
+  await page.reload();
+
+  await expectSessionRevoked(user);
 });
 
 test("signing out removes the user's data from the device", async ({ page, user }) => {

@@ -1,4 +1,4 @@
-import type { QueryClient } from "@tanstack/react-query";
+import { onlineManager, type QueryClient } from "@tanstack/react-query";
 import type { SignedIn } from "@tsuzuri/shared";
 import { z } from "zod";
 import type { AppStore } from "@/store";
@@ -7,6 +7,7 @@ import { removePersistedCache, startCachePersistence } from "./cache-persistence
 import { CURRENT_USER_KEY } from "./query-keys";
 import type { AppServices } from "./services";
 import { parseStoredJson } from "./stored-json";
+import { createTokenRevoker } from "./token-revoker";
 
 /** The token and its user are one value, so an interrupted write cannot mismatch them. */
 const storedSessionSchema = z.object({
@@ -21,16 +22,24 @@ export interface SessionManager {
   start: (signedIn: SignedIn) => Promise<void>;
   /** Removes everything about the user from the device. */
   end: () => Promise<void>;
+  /** Like `end`, and also revokes the token, as soon as the server can be reached. */
+  signOut: () => Promise<void>;
   /** Like `end`, but keeps preferences and unsent entries for the user's next sign-in. */
   expire: () => Promise<void>;
 }
 
 export function createSessionManager(
-  { tokenStorage, appVersion }: AppServices,
+  services: AppServices,
   store: AppStore,
   queryClient: QueryClient,
 ): SessionManager {
+  const { tokenStorage, appVersion } = services;
+  const tokenRevoker = createTokenRevoker(services);
   let stopCachePersistence: (() => void) | undefined;
+
+  onlineManager.subscribe((isOnline) => {
+    if (isOnline) void tokenRevoker.revokeStoredToken();
+  });
 
   async function activateSession({ token, userId }: Session) {
     stopCachePersistence = await startCachePersistence(queryClient, { userId, appVersion });
@@ -49,16 +58,25 @@ export function createSessionManager(
   return {
     async restore() {
       const session = parseStoredJson(storedSessionSchema, await tokenStorage.read());
-      if (session !== null) await activateSession(session);
+      if (session === null) void tokenRevoker.revokeStoredToken();
+      else await activateSession(session);
     },
     async start({ token, user }) {
       await closeSession(sessionExpired);
+      await tokenRevoker.revokeStoredToken();
       const session = { token, userId: user.id };
       await tokenStorage.write(JSON.stringify({ version: 1, ...session }));
       queryClient.setQueryData(CURRENT_USER_KEY, user);
       await activateSession(session);
     },
     end: () => closeSession(signedOut),
+    async signOut() {
+      const session = store.getState().session.current;
+      if (session === null) return;
+      await closeSession(signedOut);
+      await tokenRevoker.storeToken(session.token);
+      await tokenRevoker.revokeStoredToken();
+    },
     expire: () => closeSession(sessionExpired),
   };
 }

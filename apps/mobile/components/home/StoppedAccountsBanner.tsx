@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { Banner } from "@/components/ui";
+import { LinkBanner } from "@/components/ui";
 import { useAccounts } from "@/hooks/useAccounts";
 
 /** Says when the totals are ageing because an account waits for the user. */
@@ -14,10 +14,10 @@ export function StoppedAccountsBanner() {
 
   if (count === 0) return null;
   return (
-    <Banner
+    <LinkBanner
       tone="warning"
-      message={t("home.attention.message", { count })}
-      action={{ label: t("home.attention.action"), onPress: () => router.navigate("/accounts") }}
+      message={t("home.stoppedAccounts", { count })}
+      onPress={() => router.navigate("/accounts")}
     />
   );
 }

@@ -6,12 +6,10 @@ import { useServiceInfo } from "@/hooks/useServiceInfo";
 export function AboutSection() {
   const { t } = useTranslation();
   const { appVersion } = useServices();
-  const { operatorName, partnerBankName } = useServiceInfo();
+  const serviceInfo = useServiceInfo();
   return (
-    <Section title={t("settings.about")}>
+    <Section title={t("settings.about")} footnote={t("auth.operatorNotice", serviceInfo)}>
       <ListCard>
-        <ListRow title={t("settings.operator")} value={operatorName} />
-        <ListRow title={t("settings.partnerBank")} value={partnerBankName} />
         <ListRow title={t("settings.version")} value={appVersion} />
       </ListCard>
     </Section>

@@ -13,6 +13,7 @@ export { Field } from "./Field";
 export { FormTextField, type FormTextFieldProps } from "./FormTextField";
 export { Icon, IconCircle, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
+export { LinkBanner } from "./LinkBanner";
 export { ListRow } from "./ListRow";
 export { MonthSelector } from "./MonthSelector";
 export { PickerField } from "./PickerField";

@@ -11,15 +11,17 @@ export const home: Translation<typeof source> = {
     syncing: "Syncing",
   },
   spending: { title: "Spending this month", income: "Income", balance: "Income less spending" },
-  latest: { title: "Latest transactions", seeAll: "See all", empty: "Nothing recorded yet", emptyMessage: "Transactions from your accounts, and any that you enter, appear here." },
+  latest: {
+    title: "Latest transactions",
+    seeAll: "See all",
+    empty: "Nothing recorded yet",
+    emptyMessage: "Transactions from your accounts, and any that you enter, appear here.",
+  },
   firstAccount: {
     title: "Link your first account",
     message: "Link a bank or a card, and its balance and transactions fill your ledger.",
     action: "Link an account",
   },
-  attention: {
-    message: "{{count}} accounts have stopped syncing and need your attention.",
-    message_one: "1 account has stopped syncing and needs your attention.",
-    action: "Check accounts",
-  },
+  stoppedAccounts: "{{count}} accounts have stopped syncing",
+  stoppedAccounts_one: "1 account has stopped syncing",
 };

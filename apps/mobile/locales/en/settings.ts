@@ -5,12 +5,11 @@ export const settings: Translation<typeof source> = {
   title: "Settings",
   account: "Your account",
   about: "About",
-  operator: "Run by",
-  partnerBank: "Partner bank",
   version: "Version",
   signOut: {
     action: "Sign out",
     title: "Sign out?",
-    message: "Your data is removed from this device. Your ledger will be here when you sign in again.",
+    message:
+      "Your data is removed from this device. Your ledger will be here when you sign in again.",
   },
 };

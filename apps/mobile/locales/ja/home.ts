@@ -7,11 +7,16 @@ export const home = {
     syncing: "更新中",
   },
   spending: { title: "今月の支出", income: "収入", balance: "収支" },
-  latest: { title: "最近の入出金", seeAll: "すべて見る", empty: "まだ記録がありません", emptyMessage: "連携した口座の明細や、入力した支出がここに並びます。" },
+  latest: {
+    title: "最近の入出金",
+    seeAll: "すべて見る",
+    empty: "まだ記録がありません",
+    emptyMessage: "連携した口座の明細や、入力した支出がここに並びます。",
+  },
   firstAccount: {
     title: "最初の口座を連携しましょう",
     message: "銀行やカードを連携すると、残高と明細が自動で家計簿になります。",
     action: "口座を連携する",
   },
-  attention: { message: "{{count}}件の口座で自動更新が止まっています。", action: "口座を確認する" },
+  stoppedAccounts: "{{count}}件の口座で自動更新が止まっています",
 };

@@ -2,12 +2,11 @@ export const settings = {
   title: "設定",
   account: "アカウント",
   about: "このアプリについて",
-  operator: "運営会社",
-  partnerBank: "提携銀行",
   version: "バージョン",
   signOut: {
     action: "ログアウト",
     title: "ログアウトしますか？",
-    message: "この端末に保存されたデータを消去します。家計簿は、次にログインしたときにそのまま使えます。",
+    message:
+      "この端末に保存されたデータを消去します。家計簿は、次にログインしたときにそのまま使えます。",
   },
 };

@@ -1,0 +1,52 @@
+import { Pressable, StyleSheet } from "react-native";
+import { opacities, radius, sizes, spacing, type Tone } from "@/constants/theme";
+import { useColors } from "@/hooks/useColors";
+import { TONE_ICONS } from "./Banner";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+interface LinkBannerProps {
+  tone?: Tone;
+  icon?: IconName;
+  message: string;
+  onPress: () => void;
+}
+
+/** A compact banner that is pressable as a whole, for a prompt above a screen's main content. */
+export function LinkBanner({
+  tone = "info",
+  icon = TONE_ICONS[tone],
+  message,
+  onPress,
+}: LinkBannerProps) {
+  const { foreground, background } = useColors().tones[tone];
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.banner,
+        { backgroundColor: background },
+        pressed && { opacity: opacities.pressed },
+      ]}
+    >
+      <Icon name={icon} size={18} tint={foreground} />
+      <Text variant="label" style={[styles.message, { color: foreground }]}>
+        {message}
+      </Text>
+      <Icon name="chevron-forward" size={16} tint={foreground} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    padding: spacing.md,
+    borderRadius: radius.card,
+  },
+  message: { flex: 1 },
+});
