@@ -3,6 +3,18 @@ const VOICED_MARK = "\u3099";
 const SEMI_VOICED_MARK = "\u309a";
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 
+const getCode = (character: string) => character.charCodeAt(0);
+const SPACE_CODE = getCode(" ");
+const LONG_VOWEL_CODE = getCode(LONG_VOWEL);
+const VOICED_MARK_CODE = getCode(VOICED_MARK);
+const SEMI_VOICED_MARK_CODE = getCode(SEMI_VOICED_MARK);
+const FIRST_KANA_CODE = getCode("ア");
+const LAST_KANA_CODE = getCode("ヴ");
+const SYLLABIC_N_CODE = getCode("ン");
+
+/** Spreading a longer array into a call could overflow the stack. */
+const MAX_CALL_ARGUMENTS = 4096;
+
 /** Statements print the long vowel as any of these, and NFKC does not unify them. */
 const DASHES = /[-\u2010-\u2015\u2212\u2500\u30fc]/g;
 const DASH_AFTER_KANA = new RegExp(`([ぁ-をァ-ヲヴ])${DASHES.source}(?!\\d)`, "g");
@@ -30,41 +42,58 @@ function foldCharacter(character: string): string {
 }
 
 /** Memoises foldCharacter by UTF-16 code unit, which makes a fold one pass of array lookups. */
-const foldedCharacters = new Array<string | undefined>(0x10000);
+const foldedCodesByCode = new Array<number[] | undefined>(0x10000);
+const voicedCodesByPair = new Map<number, number>();
 
-function acceptsLongVowel(character: string): boolean {
-  return character >= "ア" && character <= "ヴ" && character !== "ン";
+function foldCode(code: number): number[] {
+  return (foldedCodesByCode[code] ??= foldCharacter(String.fromCharCode(code))
+    .split("")
+    .map(getCode));
 }
 
-function foldWithSeparator(text: string, separator: string): string {
-  let folded = "";
-  // Appended one step late, because a voicing mark may still change it.
-  let previous = "";
-  let isAfterGap = false;
+/** Returns `kanaCode` itself when it has no form with that mark. */
+function addVoicingMark(kanaCode: number, markCode: number): number {
+  const pair = kanaCode * 2 + markCode - VOICED_MARK_CODE;
+  let voicedCode = voicedCodesByPair.get(pair);
+  if (voicedCode === undefined) {
+    voicedCode = getCode(foldCharacter(String.fromCharCode(kanaCode, markCode)));
+    voicedCodesByPair.set(pair, voicedCode);
+  }
+  return voicedCode;
+}
+
+function acceptsLongVowel(code: number): boolean {
+  return code >= FIRST_KANA_CODE && code <= LAST_KANA_CODE && code !== SYLLABIC_N_CODE;
+}
+
+function joinCodes(codes: number[]): string {
+  return codes.length <= MAX_CALL_ARGUMENTS
+    ? String.fromCharCode(...codes)
+    : codes.map((code) => String.fromCharCode(code)).join("");
+}
+
+function foldCharacters(text: string, { keepSpaces }: { keepSpaces: boolean }): string {
+  const codes: number[] = [];
+  let previousCode = SPACE_CODE;
+  let isAfterGap = true;
   for (let index = 0; index < text.length; index++) {
-    const character = (foldedCharacters[text.charCodeAt(index)] ??= foldCharacter(
-      text.charAt(index),
-    ));
-    if (character === VOICED_MARK || character === SEMI_VOICED_MARK) {
-      previous = addVoicingMark(previous, character);
-    } else if (
-      character === " " ||
-      (character === LONG_VOWEL && (isAfterGap || !acceptsLongVowel(previous)))
-    ) {
-      isAfterGap = previous !== "";
-    } else if (character !== "") {
-      folded += isAfterGap ? previous + separator : previous;
-      previous = character;
-      isAfterGap = false;
+    for (const code of foldCode(text.charCodeAt(index))) {
+      const isHyphen: boolean =
+        code === LONG_VOWEL_CODE &&
+        (!acceptsLongVowel(previousCode) || (isAfterGap && text.charAt(index + 1).trim() === ""));
+      if (code === SPACE_CODE || isHyphen) {
+        isAfterGap = true;
+      } else if (code !== VOICED_MARK_CODE && code !== SEMI_VOICED_MARK_CODE) {
+        if (keepSpaces && isAfterGap && codes.length > 0) codes.push(SPACE_CODE);
+        codes.push(code);
+        previousCode = code;
+        isAfterGap = false;
+      } else if (codes.length > 0) {
+        codes[codes.length - 1] = addVoicingMark(previousCode, code);
+      }
     }
   }
-  return folded + previous;
-}
-
-function addVoicingMark(kana: string, mark: string): string {
-  const voiced = (kana + mark).normalize("NFC");
-  if (kana === "" || voiced.length !== 1) return kana;
-  return (foldedCharacters[voiced.charCodeAt(0)] ??= foldCharacter(voiced));
+  return joinCodes(codes);
 }
 
 /**
@@ -73,12 +102,12 @@ function addVoicingMark(kana: string, mark: string): string {
  * long-vowel mark. Spaces, hyphens, middle dots and apostrophes are dropped; other symbols stay.
  */
 export function foldText(text: string): string {
-  return foldWithSeparator(text, "");
+  return foldCharacters(text, { keepSpaces: false });
 }
 
 /** Folds like foldText, but keeps one space wherever the text separates words. */
 export function foldWords(text: string): string {
-  return foldWithSeparator(text, " ");
+  return foldCharacters(text, { keepSpaces: true });
 }
 
 /** Formats a statement's text for display: `ﾗｸﾃﾝｶ-ﾄﾞ ＡＢＣ` gives `ラクテンカード ABC`. */

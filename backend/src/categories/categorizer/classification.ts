@@ -43,7 +43,9 @@ function findDecidingKeyword(scan: DescriptionScan, direction: Direction, scope:
   const matches = (truncatedName ? [...scan.matches, truncatedName] : scan.matches).filter(
     (match) => isApplicable(match.keyword, direction, scope) && isPayeeMatch(match, scan),
   );
-  const keyword = selectMatch(matches)?.keyword;
+  const keyword = selectMatch(matches, scan.text)?.keyword;
+  // A transfer that names an ATM or an ATM operator's bank hands out no cash.
+  if (scan.isTransfer && keyword?.category.categoryId === "cash_withdrawal") return undefined;
   if (keyword || isPossiblyPerson(scan)) return keyword;
   // A description that ends in a known location or ignored word is complete.
   if (matches.some((match) => match.end === scan.text.length)) return undefined;

@@ -13,6 +13,8 @@ export interface DescriptionScan extends SegmentedText {
   payeeEnd: number;
   isTransfer: boolean;
   hasCompanyMark: boolean;
+  /** The payee has the form of a surname and a given name. */
+  isPersonalName: boolean;
 }
 
 /** Such as `VISA国内利用 VS` and `マスター国内利用 MZZ`, folded. */
@@ -29,6 +31,10 @@ const COMPANY_MARK = new RegExp(
   ].join("|"),
   "g",
 );
+
+/** A sequence number, a date or a billing month before the payee. */
+const LEADING_NUMBER = /^\d+(?:年度?|ネン|月分?|[ガカ]ツ(?:ブン)?)?/;
+const MAX_GIVEN_NAME_LENGTH = 7;
 
 export function isPrefix({ keyword }: KeywordMatch): boolean {
   return keyword.role === "prefix" || keyword.role === "transfer";
@@ -52,11 +58,36 @@ function findPayeeStart(source: SegmentedText, matches: KeywordMatch[], payeeEnd
       (match) => match.begin === start && isPrefix(match) && !isInsideLongerMatch(match, matches),
     )?.end;
     if (isDigitAt(source.text, start) && !matches.some((match) => match.begin === start)) {
-      next = source.boundaries.find((boundary) => boundary > start);
+      const wordEnd = source.gaps.find((gap) => gap > start);
+      next = start + (LEADING_NUMBER.exec(source.text.slice(start, wordEnd))?.[0].length ?? 1);
     }
     if (next === undefined || next >= payeeEnd) return start;
     start = next;
   }
+}
+
+/** True for コジマ ハルカ, but not when the second word is a branch, a location or a trade. */
+function isPersonalName(
+  source: SegmentedText,
+  matches: KeywordMatch[],
+  start: number,
+  end: number,
+) {
+  const surname = matches.find(
+    ({ keyword, begin }) => begin === start && keyword.role === "surname",
+  );
+  if (!surname || !source.gaps.includes(surname.end)) return false;
+  const givenName = source.text.slice(surname.end, end);
+  return (
+    givenName.length <= MAX_GIVEN_NAME_LENGTH &&
+    /^[^a-z\d]+(?<!店|テン)$/.test(givenName) &&
+    !matches.some(
+      ({ keyword: { role }, begin, end: matchEnd }) =>
+        begin >= surname.end &&
+        matchEnd === end &&
+        (role === "word" || role === "override" || role === "location"),
+    )
+  );
 }
 
 /** Folds a description, finds its keywords in one automaton pass and locates the payee. */
@@ -67,14 +98,16 @@ export function scanDescription(description: string): DescriptionScan {
   const occurrences = findOccurrences(source.text);
   const matches = occurrences.filter((match) => isOnWordBoundaries(match, source, occurrences));
   const payeeEnd = findPayeeEnd(source.text);
+  const payeeStart = findPayeeStart(source, matches, payeeEnd);
   return {
     text: source.text,
     boundaries: source.boundaries,
     gaps: source.gaps,
     matches,
-    payeeStart: findPayeeStart(source, matches, payeeEnd),
+    payeeStart,
     payeeEnd,
     isTransfer: matches.some((match) => match.keyword.role === "transfer"),
     hasCompanyMark: unmarkedWords.length !== foldedWords.length,
+    isPersonalName: isPersonalName(source, matches, payeeStart, payeeEnd),
   };
 }

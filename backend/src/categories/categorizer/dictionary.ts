@@ -5,9 +5,11 @@ import { resolveBackendPath } from "../../common/paths";
 import type { Keyword, KeywordMatch } from "./keyword";
 import { parseKeywordFile } from "./keyword-file";
 
+const INITIALS_LENGTH = 3;
+
 interface Dictionary {
   keywordsByText: Map<string, Keyword[]>;
-  sortedTexts: string[];
+  keywordsByInitials: Map<string, Keyword[]>;
   automaton: AhoCorasick;
 }
 
@@ -19,13 +21,25 @@ export function readKeywords(): Keyword[] {
     .flatMap((fileName) => parseKeywordFile(readFileSync(path.join(directory, fileName), "utf8")));
 }
 
-function buildDictionary(): Dictionary {
-  const keywordsByText = new Map<string, Keyword[]>();
-  for (const keyword of readKeywords()) {
-    keywordsByText.set(keyword.text, [...(keywordsByText.get(keyword.text) ?? []), keyword]);
+function groupKeywords(keywords: Keyword[], getKey: (keyword: Keyword) => string) {
+  const groups = new Map<string, Keyword[]>();
+  for (const keyword of keywords) {
+    const key = getKey(keyword);
+    const group = groups.get(key);
+    if (group) group.push(keyword);
+    else groups.set(key, [keyword]);
   }
-  const sortedTexts = [...keywordsByText.keys()].sort();
-  return { keywordsByText, sortedTexts, automaton: new AhoCorasick(sortedTexts) };
+  return groups;
+}
+
+function buildDictionary(): Dictionary {
+  const keywords = readKeywords();
+  const keywordsByText = groupKeywords(keywords, ({ text }) => text);
+  return {
+    keywordsByText,
+    keywordsByInitials: groupKeywords(keywords, ({ text }) => text.slice(0, INITIALS_LENGTH)),
+    automaton: new AhoCorasick([...keywordsByText.keys()]),
+  };
 }
 
 let cachedDictionary: Dictionary | undefined;
@@ -47,18 +61,8 @@ export function findOccurrences(text: string): KeywordMatch[] {
   return occurrences;
 }
 
-export function findKeywordsStartingWith(prefix: string): Keyword[] {
-  const { sortedTexts, keywordsByText } = getDictionary();
-  let low = 0;
-  let high = sortedTexts.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if ((sortedTexts[middle] ?? "") < prefix) low = middle + 1;
-    else high = middle;
-  }
-  const keywords: Keyword[] = [];
-  for (let text = sortedTexts[low]; text?.startsWith(prefix); text = sortedTexts[++low]) {
-    keywords.push(...(keywordsByText.get(text) ?? []));
-  }
-  return keywords;
+/** Finds the keywords that continue `prefix`, which must have at least three characters. */
+export function findLongerKeywords(prefix: string): Keyword[] {
+  const keywords = getDictionary().keywordsByInitials.get(prefix.slice(0, INITIALS_LENGTH)) ?? [];
+  return keywords.filter(({ text }) => text.length > prefix.length && text.startsWith(prefix));
 }

@@ -5,6 +5,7 @@ import {
   CATEGORY_ROLES,
   type Categorization,
   DIRECTIONS,
+  isNameLikeRole,
   type Keyword,
   type KeywordRole,
   type KeywordSection,
@@ -48,9 +49,10 @@ function parseHeader(header: string): KeywordSection {
 
 /** Short keywords occur inside unrelated words, so they need more of a boundary. */
 function getDefaultBoundaryRule(text: string, kanaLength: number, role: KeywordRole): BoundaryRule {
+  if (role === "surname") return "both";
   if (role === "location" || role === "ignore" || kanaLength >= 6) return "none";
   const isLatin = getScript(text.charCodeAt(0)) === "latin";
-  if (isLatin || role === "name" || role === "fallback" || role === "prefix") {
+  if (isLatin || isNameLikeRole(role) || role === "prefix") {
     if (kanaLength < 4) return "both";
     return kanaLength < 5 && role !== "word" ? "start" : "either";
   }

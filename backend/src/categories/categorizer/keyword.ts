@@ -8,13 +8,14 @@ export interface Categorization {
 export const UNCATEGORISED: Categorization = { categoryId: "uncategorised", subcategoryId: null };
 
 /** Roles that give a category, strongest first. docs/categories.md describes every role. */
-export const CATEGORY_ROLES = ["override", "name", "word", "fallback"] as const;
+export const CATEGORY_ROLES = ["override", "name", "word", "fallback", "hint"] as const;
 
 /** Roles that only describe the structure of a description. */
 export const STRUCTURE_ROLES = [
   "prefix",
   "transfer",
   "location",
+  "surname",
   "company",
   "refund",
   "ignore",
@@ -51,6 +52,15 @@ export interface Keyword extends KeywordSection {
   kanaLength: number;
   boundaryRule: BoundaryRule;
   positionRule: PositionRule;
+}
+
+/** True for the roles that are matched like a proper name, with stricter word boundaries. */
+export function isNameLikeRole(role: KeywordRole): boolean {
+  return role === "name" || role === "fallback" || role === "hint";
+}
+
+export function hasCategory({ category }: Keyword): boolean {
+  return category !== UNCATEGORISED;
 }
 
 export interface KeywordMatch {

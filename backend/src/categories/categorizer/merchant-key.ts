@@ -1,5 +1,6 @@
+import { removeBranch } from "./branch-names";
 import { type DescriptionScan, isPrefix, scanDescription } from "./description-scan";
-import type { KeywordMatch } from "./keyword";
+import { hasCategory } from "./keyword";
 import { isPayeeMatch, isPossiblyPerson, selectMatch } from "./match-selection";
 import { isInsideLongerMatch } from "./word-boundaries";
 
@@ -9,22 +10,12 @@ const MIN_KEY_LENGTH = 2;
 
 const BILLING_PERIOD =
   /(?:令和|\br)?\d+ ?(?:年度?|ネン|月分?|[ガカ]ツ(?:ブン)?|日分?|回目?|期分?|号店|ゴウテン)/g;
-const NUMERIC_DATE = /\b\d{1,4}(?: \d{1,2}\b)+/g;
+const NUMERIC_DATE = /\br?\d{1,4}(?: \d{1,2}\b)+/g;
 /** Shorter numbers are usually part of a name, as in カフェ246 and STUDIO 54. */
 const REFERENCE_NUMBER = /(?:\b(?:no ?|[a-z]))?\d{4,}|(?:^| )(?:no ?\d+|\d{3})(?= |$)/g;
 const ORDER_CODE = / (?=(?:[a-z]*\d){2})[a-z\d]{6,}(?= |$)/g;
 const TRAILING_NOTE =
   /(?: (?:id|nfc?|qp|quicpay|返品|返金|取消|ヘンピン|ヘンサイヘ.*|inc|ltd|llc)| ?利用国.*)+$/;
-
-/** 店 ends a branch name, but also trade words such as 商店, 書店 and 酒店. */
-const BRANCH_ENDING =
-  "(?:(?<![商書酒売飯肉花茶貨務理門子器物具品])店|(?<!シヨウ|シヨ|サケ|バイ|ハン|コウム)テン|営業所|エイギヨウシヨ)$";
-const SEPARATE_BRANCH = new RegExp(` [^ ]+${BRANCH_ENDING}`);
-const BRANCH_AFTER_SHOP_WORD = new RegExp(`(?<=..[店屋堂亭軒]|シヨウテン)[^ ]{2,}${BRANCH_ENDING}`);
-const BRANCH_TAIL = new RegExp(BRANCH_ENDING);
-const HEAD_BRANCH = /(?<![山松橋坂岡宮森藤杉])本店$|ホンテン$/;
-/** Shorter kana locations are also given names. */
-const MIN_BARE_LOCATION_KANA_LENGTH = 4;
 
 /** Identifies a dictionary merchant by its entry, so that all spellings and branches agree. */
 function findDictionaryKey(scan: DescriptionScan): string | undefined {
@@ -32,12 +23,13 @@ function findDictionaryKey(scan: DescriptionScan): string | undefined {
   const name = matches.find(
     (match) =>
       match.keyword.role === "name" &&
+      match.keyword.direction !== "in" &&
       match.begin <= scan.payeeStart &&
       !isInsideLongerMatch(match, matches),
   );
   if (!name) return undefined;
   // The same brand's pharmacy, car park or annual fee is another payee.
-  const { keyword } = selectMatch(matches) ?? name;
+  const { keyword } = selectMatch(matches, scan.text) ?? name;
   return keyword.category.categoryId === name.keyword.category.categoryId
     ? name.keyword.entryId
     : name.keyword.entryId + keyword.entryId;
@@ -64,21 +56,6 @@ function removeNumbers(words: string): string {
     .trim();
 }
 
-function removeBranch(words: string, matches: KeywordMatch[]): string {
-  const hasBranchEnding = BRANCH_TAIL.test(words);
-  if (hasBranchEnding && SEPARATE_BRANCH.test(words)) return words.replace(SEPARATE_BRANCH, "");
-  for (const match of matches) {
-    const { role, text, kanaLength } = match.keyword;
-    if (role !== "location" || isInsideLongerMatch(match, matches)) continue;
-    const index = words.indexOf(text, MIN_KEY_LENGTH);
-    const isLastWord = kanaLength >= MIN_BARE_LOCATION_KANA_LENGTH && words.endsWith(` ${text}`);
-    if (index !== -1 && (hasBranchEnding || isLastWord)) return words.slice(0, index);
-  }
-  return hasBranchEnding
-    ? words.replace(BRANCH_AFTER_SHOP_WORD, "").replace(HEAD_BRANCH, "")
-    : words;
-}
-
 function buildTextKey(scan: DescriptionScan): string {
   const words = removeNumbers(getPayeeWords(scan)).replace(TRAILING_NOTE, "");
   if (isPossiblyPerson(scan)) return words.replaceAll(" ", "");
@@ -88,14 +65,15 @@ function buildTextKey(scan: DescriptionScan): string {
   return isGeneric ? words.replaceAll(" ", "") : key;
 }
 
+/** True for a row such as デビット 123456, whose number is all that tells it from other rows. */
+function hasNoPayee({ matches, payeeStart, payeeEnd }: DescriptionScan): boolean {
+  const payeeMatches = matches.filter(({ begin, end }) => begin === payeeStart && end === payeeEnd);
+  return payeeMatches.some(isPrefix) && !payeeMatches.some(({ keyword }) => hasCategory(keyword));
+}
+
 export function buildMerchantKey(scan: DescriptionScan): string {
-  const dictionaryKey = findDictionaryKey(scan);
-  if (dictionaryKey !== undefined) return dictionaryKey;
-  const key = buildTextKey(scan);
-  const keyMatches = scan.matches.filter(({ keyword }) => keyword.text === key);
-  const isOnlyPrefix = keyMatches.length > 0 && keyMatches.every(isPrefix);
-  // A row such as デビット 123456 names no merchant, so its number keeps it apart from others.
-  return key.length < MIN_KEY_LENGTH || isOnlyPrefix ? scan.text || BLANK_KEY : key;
+  const key = findDictionaryKey(scan) ?? (hasNoPayee(scan) ? scan.text : buildTextKey(scan));
+  return key.length >= MIN_KEY_LENGTH ? key : scan.text || BLANK_KEY;
 }
 
 /**

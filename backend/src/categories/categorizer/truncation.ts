@@ -1,5 +1,5 @@
-import type { DescriptionScan } from "./description-scan";
-import { findKeywordsStartingWith } from "./dictionary";
+import { type DescriptionScan, isPrefix } from "./description-scan";
+import { findLongerKeywords } from "./dictionary";
 import type { Keyword, KeywordMatch } from "./keyword";
 import { getKanaLength } from "./segmentation";
 
@@ -15,20 +15,14 @@ const WORD_FRAGMENTS = [
   { fragmentLength: 4, maxWordLength: 5 },
 ];
 
-/** In Unicode, a kana is followed by its voiced form and then by its semi-voiced form. */
-const VOICEABLE_KANA = "カキクケコサシスセソタテトハヒフヘホ";
-const SEMI_VOICEABLE_KANA = "ハヒフヘホ";
-
 /** A half-width voicing mark is a character of its own, so a cut can drop the last one. */
 function findCompletions(fragment: string): Keyword[] {
-  const lastKana = fragment.slice(-1);
-  const completions = findKeywordsStartingWith(fragment);
-  for (const [index, kana] of [VOICEABLE_KANA, SEMI_VOICEABLE_KANA].entries()) {
-    if (!kana.includes(lastKana)) break;
-    const voicedKana = String.fromCharCode(lastKana.charCodeAt(0) + index + 1);
-    completions.push(...findKeywordsStartingWith(fragment.slice(0, -1) + voicedKana));
-  }
-  return completions;
+  const lastIndex = fragment.length - 1;
+  const lastCharacter = fragment.charAt(lastIndex);
+  return findLongerKeywords(fragment.slice(0, lastIndex)).filter(({ text }) => {
+    const character = text.charAt(lastIndex);
+    return character === lastCharacter || character.normalize("NFD").startsWith(lastCharacter);
+  });
 }
 
 function findUnanimousKeyword(keywords: Keyword[]): Keyword | undefined {
@@ -39,17 +33,21 @@ function findUnanimousKeyword(keywords: Keyword[]): Keyword | undefined {
   return isUnanimous ? first : undefined;
 }
 
+function completeName({ text, matches }: DescriptionScan, begin: number): KeywordMatch | undefined {
+  if (matches.some((match) => match.begin === begin && match.end === text.length)) return undefined;
+  const fragment = text.slice(begin);
+  const completions = findCompletions(fragment);
+  const keyword = findUnanimousKeyword(completions);
+  if (!keyword || getKanaLength(fragment) < MIN_NAME_FRAGMENT_KANA_LENGTH) return undefined;
+  const isMostlyPresent = completions.some((other) => other.text.length <= 2 * fragment.length);
+  return isMostlyPresent ? { keyword, begin, end: text.length } : undefined;
+}
+
 /** Matches a payee that is the beginning of longer keywords, if they all share a category. */
 export function findTruncatedName(scan: DescriptionScan): KeywordMatch | undefined {
-  const { text, payeeStart, matches } = scan;
-  if (text.length < MIN_TRUNCATED_TEXT_LENGTH) return undefined;
-  if (matches.some(({ begin, end }) => begin === payeeStart && end === text.length)) {
-    return undefined;
-  }
-  const fragment = text.slice(payeeStart);
-  const keyword = findUnanimousKeyword(findCompletions(fragment));
-  if (!keyword || getKanaLength(fragment) < MIN_NAME_FRAGMENT_KANA_LENGTH) return undefined;
-  return { keyword, begin: payeeStart, end: text.length };
+  // What looks like the last prefix may be the start of the name, as in ペイペイカート.
+  const prefix = scan.matches.find((match) => match.end === scan.payeeStart && isPrefix(match));
+  return (prefix && completeName(scan, prefix.begin)) ?? completeName(scan, scan.payeeStart);
 }
 
 /** Matches a kana trade word that has lost its last characters, as in ミドリガオカヤツキヨ. */

@@ -1,4 +1,4 @@
-import type { KeywordMatch } from "./keyword";
+import { isNameLikeRole, type KeywordMatch } from "./keyword";
 import type { SegmentedText } from "./segmentation";
 
 /** Up to this kana length, unrelated companies share a name. */
@@ -9,10 +9,7 @@ const MIN_LENGTH_BEFORE_BRANCH = 3;
 const KANA_BRANCH = /^[^ーン].+(?<!シヨウ|シヨ|コウム)テン$/;
 
 function canHaveBranch({ keyword }: KeywordMatch): boolean {
-  return (
-    (keyword.role === "name" || keyword.role === "fallback") &&
-    keyword.kanaLength >= MIN_LENGTH_BEFORE_BRANCH
-  );
+  return isNameLikeRole(keyword.role) && keyword.kanaLength >= MIN_LENGTH_BEFORE_BRANCH;
 }
 
 function startsWord(match: KeywordMatch, source: SegmentedText, occurrences: KeywordMatch[]) {
@@ -20,10 +17,8 @@ function startsWord(match: KeywordMatch, source: SegmentedText, occurrences: Key
   return (
     canHaveBranch(match) &&
     occurrences.some(
-      ({ keyword: { role }, begin, end }) =>
-        end === match.begin &&
-        (role === "location" || role === "prefix" || role === "transfer") &&
-        source.boundaries.includes(begin),
+      ({ keyword: { role }, end }) =>
+        end === match.begin && (role === "location" || role === "prefix" || role === "transfer"),
     )
   );
 }
@@ -40,7 +35,7 @@ function endsWord(match: KeywordMatch, source: SegmentedText, occurrences: Keywo
 /** True for the supermarket マルエイ in マルエイコウギヨウ, which is another company. */
 function isPartOfCompanyName({ keyword, end }: KeywordMatch, occurrences: KeywordMatch[]) {
   return (
-    keyword.role === "name" &&
+    isNameLikeRole(keyword.role) &&
     keyword.kanaLength <= MAX_SHORT_NAME_LENGTH &&
     occurrences.some((other) => other.begin === end && other.keyword.role === "company")
   );
