@@ -42,6 +42,8 @@ export async function startCachePersistence(
   } catch {
     // The unreadable cache has been removed, and the queries refetch.
   }
+  // Restored data can predate the last edit, so it is shown but always refetched.
+  await queryClient.invalidateQueries({ refetchType: "none" });
   const unsubscribe = persistQueryClientSubscribe({
     ...options,
     dehydrateOptions: { shouldDehydrateQuery },
