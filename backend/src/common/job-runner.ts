@@ -84,6 +84,9 @@ export function startJobRunner(services: JobRunnerServices, modules: WorkerModul
       await Promise.all(sweepTasks.map((task) => task.stop()));
       await Promise.all(workerPools.map(async (pool) => pool.gracefulShutdown()));
       await heartbeat.stop();
+      // graphile-worker does not await a job's completion query, and `end` drops queries that are
+      // waiting for a connection. This one queues behind them.
+      await queueConnections.query("select");
       await queueConnections.end();
     },
   };

@@ -1,0 +1,63 @@
+import { connectDatabase } from "@tsuzuri/backend/common/database";
+import { createLogger } from "@tsuzuri/backend/common/logger";
+import { migrateDatabase } from "@tsuzuri/backend/common/migrate";
+import { createAdjustableClock } from "@tsuzuri/dev-backend/adjustable-clock";
+import { startDevApi } from "@tsuzuri/dev-backend/dev-api";
+import { getStandInEndpoints, startStandIns } from "@tsuzuri/dev-backend/stand-ins/index";
+import {
+  createLoopbackTlsIdentity,
+  LOOPBACK_ADDRESS,
+} from "@tsuzuri/dev-backend/stand-ins/stand-in";
+import { transientStateStore as state } from "@tsuzuri/dev-backend/state-store";
+import { fork } from "node:child_process";
+import { once } from "node:events";
+import { TEST_START_TIME } from "./backend";
+import { createTestDatabase } from "./database";
+
+/** Starts the real API and the stand-ins on a database of their own. Jobs wait for a worker. */
+export async function startWorkerlessBackend() {
+  const database = await createTestDatabase();
+  const logLines: string[] = [];
+  const logger = createLogger({ write: (line) => logLines.push(line) });
+  const db = connectDatabase(database.url, logger);
+  await migrateDatabase(db);
+  const clock = createAdjustableClock(state, TEST_START_TIME);
+  const core = { db, clock, logger, databaseUrl: database.url };
+  const standInContext = { clock, state, tls: await createLoopbackTlsIdentity() };
+  const standIns = await startStandIns(standInContext);
+  const endpoints = getStandInEndpoints(standIns, standInContext);
+  const api = await startDevApi(core, endpoints, 0);
+
+  /** Starts a worker in a child process, whose output is added to `logLines`. */
+  function spawnWorker() {
+    const options = { databaseUrl: database.url, endpoints, startTime: clock.now() };
+    const child = fork(new URL("worker-process.ts", import.meta.url), [JSON.stringify(options)], {
+      execArgv: ["--import", "tsx"],
+      silent: true,
+    });
+    for (const output of [child.stdout, child.stderr]) {
+      output?.on("data", (chunk) => logLines.push(String(chunk)));
+    }
+    const exit = once(child, "exit");
+    return {
+      async kill(signal: NodeJS.Signals) {
+        child.kill(signal);
+        await exit;
+      },
+    };
+  }
+
+  return {
+    ...core,
+    apiUrl: `http://${LOOPBACK_ADDRESS}:${api.port}`,
+    standIns,
+    endpoints,
+    logLines,
+    spawnWorker,
+    async stop() {
+      for (const service of [api, ...Object.values(standIns)]) await service.stop();
+      await db.$client.end();
+      await database.drop();
+    },
+  };
+}
