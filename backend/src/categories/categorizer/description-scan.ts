@@ -36,6 +36,9 @@ const COMPANY_MARK = new RegExp(
 const LEADING_NUMBER = /^\d+(?:年度?|ネン|月分?|[ガカ]ツ(?:ブン)?)?/;
 const MAX_GIVEN_NAME_LENGTH = 7;
 
+/** Above any real description. It bounds the pairwise comparison of matches. */
+const MAX_SCANNED_LENGTH = 200;
+
 export function isPrefix({ keyword }: KeywordMatch): boolean {
   return keyword.role === "prefix" || keyword.role === "transfer";
 }
@@ -92,7 +95,10 @@ function isPersonalName(
 
 /** Folds a description, finds its keywords in one automaton pass and locates the payee. */
 export function scanDescription(description: string): DescriptionScan {
-  const foldedWords = foldWords(description).replace(CARD_NETWORK_PREFIX, "");
+  const foldedWords = foldWords(description.slice(0, MAX_SCANNED_LENGTH)).replace(
+    CARD_NETWORK_PREFIX,
+    "",
+  );
   const unmarkedWords = foldedWords.replace(COMPANY_MARK, " ");
   const source = segmentText(unmarkedWords);
   const occurrences = findOccurrences(source.text);

@@ -1,4 +1,4 @@
-export type Script = "separator" | "digit" | "latin" | "kana" | "kanji";
+type Script = "separator" | "digit" | "latin" | "kana" | "kanji";
 
 export interface SegmentedText {
   /** Letters and digits only, because statements add and drop spaces and symbols freely. */

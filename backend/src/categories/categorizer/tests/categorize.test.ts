@@ -100,6 +100,10 @@ describe("truncation", () => {
     expect(categorizeOutflow(description, "bank")).toBe(expected);
   });
 
+  it("reads only the first 200 characters", () => {
+    expect(categorizeOutflow(`${"x".repeat(200)} ローソン`)).toBe("uncategorised");
+  });
+
   it("gives no category when the completions disagree", () => {
     expect(categorizeOutflow("ミツイスミトモ", "bank")).toBe("uncategorised");
   });
@@ -155,6 +159,7 @@ describe("inflows", () => {
     ["a card refund", "ニトリ", "credit_card", "daily_goods"],
     ["a card repayment", "口座振替によるご入金", "credit_card", "own_transfer"],
     ["a top-up that names the shop", "チャージ イオン若葉店", "emoney", "own_transfer"],
+    ["an automatic top-up at a station", "ｵｰﾄ 若葉", "emoney", "own_transfer"],
     ["a dividend", "配当金 イオン", "securities", "other_income"],
   ])("categorises %s", (_name, description, accountType, expected) => {
     expect(categorizeInflow(description, accountType)).toBe(expected);
