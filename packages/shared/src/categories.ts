@@ -36,7 +36,7 @@ const CATEGORY_DEFINITIONS = [
   },
   { id: "insurance", kind: "expense", names: { ja: "保険", en: "Insurance" } },
   { id: "fees", kind: "expense", names: { ja: "手数料", en: "Fees" } },
-  { id: "card_payment", kind: "expense", names: { ja: "カード引き落とし", en: "Card bills" } },
+  { id: "card_payment", kind: "expense", names: { ja: "カード引落し", en: "Card bills" } },
   { id: "top_up", kind: "expense", names: { ja: "チャージ", en: "Top-ups" } },
   { id: "uncategorised", kind: "expense", names: { ja: "未分類", en: "Uncategorised" } },
   { id: "salary", kind: "income", names: { ja: "給与", en: "Salary" } },

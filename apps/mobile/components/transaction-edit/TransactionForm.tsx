@@ -75,8 +75,9 @@ export function TransactionForm({ transaction }: { transaction: Transaction }) {
       <FormProvider {...form}>
         <TransactionSummary transaction={transaction} />
         <CountingNotice transaction={transaction} />
+        {/* An entry's amount and date are often corrected. A statement's rarely are. */}
+        {!transaction.original && <StatementFields />}
         <CategoryFields />
-        <StatementFields />
         <FormTextField
           control={form.control}
           name="memo"
@@ -99,7 +100,10 @@ export function TransactionForm({ transaction }: { transaction: Transaction }) {
           />
         </ListCard>
         {transaction.original ? (
-          <OriginalValues original={transaction.original} />
+          <>
+            <StatementFields />
+            <OriginalValues original={transaction.original} />
+          </>
         ) : (
           <DeleteEntryButton
             transactionId={transaction.id}

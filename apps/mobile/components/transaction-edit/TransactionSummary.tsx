@@ -27,7 +27,9 @@ export function TransactionSummary({ transaction }: { transaction: Transaction }
         <Text variant="caption" color="textMuted">
           {`${formatWeekdayDate(transaction.date)} · ${sourceName}`}
         </Text>
-        <LedgerBadges transaction={transaction} />
+        <View style={styles.badges}>
+          <LedgerBadges transaction={transaction} />
+        </View>
       </View>
       {transaction.pending && (
         <Text variant="small" color="textMuted">
@@ -40,5 +42,6 @@ export function TransactionSummary({ transaction }: { transaction: Transaction }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xxs },
-  details: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  details: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, rowGap: spacing.xs },
+  badges: { flexDirection: "row", gap: spacing.xs },
 });
