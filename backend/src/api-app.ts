@@ -10,6 +10,7 @@ import { createErrorHandler, createRequestLogger } from "./common/http-middlewar
 import { mountRoutes } from "./common/routing";
 import type { CoreServices } from "./common/services";
 import type { SealingKeys } from "./credentials/sealing-keys";
+import { createGroupRoutes } from "./groups/routes";
 import { createInsightRoutes } from "./insights/routes";
 import type { InstitutionCatalog } from "./institutions/catalog";
 import { createInstitutionRoutes } from "./institutions/routes";
@@ -47,6 +48,7 @@ export function createApiApp(services: ApiServices): Express {
     ...createInstitutionRoutes(services),
     ...createAccountRoutes(services),
     ...createSyncRoutes(services),
+    ...createGroupRoutes(services),
     ...createCategoryRoutes(services, [removeCategoryFromRows]),
     ...createTransactionRoutes(services),
     ...createInsightRoutes(services),

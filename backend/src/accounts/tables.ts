@@ -9,7 +9,6 @@ import type {
 } from "@tsuzuri/shared";
 import { sql } from "drizzle-orm";
 import {
-  bigint,
   boolean,
   date,
   index,
@@ -22,10 +21,7 @@ import {
 } from "drizzle-orm/pg-core";
 import type { FlattenedJWE } from "jose";
 import { userIdColumn } from "../auth/tables";
-import { instantColumn, yenColumn } from "../common/columns";
-
-/** Orders rows that were created within one millisecond. */
-const sequenceColumn = () => bigint({ mode: "number" }).generatedAlwaysAsIdentity();
+import { instantColumn, sequenceColumn, yenColumn } from "../common/columns";
 
 /** A linked account: one login, or a file account if it has no row in `storedLogins`. */
 export const accounts = pgTable(

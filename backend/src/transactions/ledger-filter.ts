@@ -1,9 +1,10 @@
 /** The one place that says which ledger rows a request may see. Lists and totals both use it. */
 import type { DateRange, LedgerScope } from "@tsuzuri/shared";
-import { and, between, eq, gte, type SQL } from "drizzle-orm";
+import { and, between, eq, gte, inArray, isNull, or, type SQL } from "drizzle-orm";
 import { accounts } from "../accounts/tables";
 import type { Queryable } from "../common/database";
 import { HttpError, NotFoundError } from "../common/http-error";
+import { loadOwnedGroup } from "../groups/queries";
 import { loadEntitlements } from "../subscriptions/entitlements";
 import { ledger } from "./tables";
 
@@ -27,8 +28,14 @@ export function assertDateIsVisible(date: string, historyStartDate: string | nul
   throw new HttpError(402, "history_locked", message, { historyStartDate });
 }
 
-async function resolveScope(db: Queryable, { userId, accountId, groupId }: LedgerRequest) {
-  if (groupId) throw new NotFoundError("Group");
+async function resolveGroupScope(db: Queryable, { userId, groupId }: LedgerRequest) {
+  if (!groupId) return undefined;
+  const { accountIds, includesCash } = await loadOwnedGroup(db, userId, groupId);
+  const isMemberRow = inArray(ledger.accountId, accountIds);
+  return includesCash ? or(isMemberRow, isNull(ledger.accountId)) : isMemberRow;
+}
+
+async function resolveAccountScope(db: Queryable, { userId, accountId }: LedgerRequest) {
   if (!accountId) return undefined;
   const isOwnAccount = and(eq(accounts.id, accountId), eq(accounts.userId, userId));
   if ((await db.$count(accounts, isOwnAccount)) === 0) throw new NotFoundError("Account");
@@ -41,7 +48,10 @@ export async function resolveLedgerFilter(
   request: LedgerRequest,
 ): Promise<LedgerFilter> {
   const { userId, now, range } = request;
-  const scopeCondition = await resolveScope(db, request);
+  const scopeCondition = and(
+    await resolveGroupScope(db, request),
+    await resolveAccountScope(db, request),
+  );
   const { historyStartDate } = await loadEntitlements(db, userId, now);
   if (range) assertDateIsVisible(range.to, historyStartDate);
   const isPartlyHidden = historyStartDate !== null && (!range || range.from < historyStartDate);

@@ -1,6 +1,7 @@
 import { accountRoutes } from "./accounts";
 import { authRoutes } from "./auth";
 import { categoryRoutes } from "./categories";
+import { groupRoutes } from "./groups";
 import { insightRoutes } from "./insights";
 import { institutionRoutes } from "./institutions";
 import { serviceRoutes } from "./service";
@@ -10,6 +11,7 @@ export * from "./accounts";
 export * from "./auth";
 export * from "./categories";
 export * from "./definition";
+export * from "./groups";
 export * from "./insights";
 export * from "./institutions";
 export * from "./service";
@@ -20,6 +22,7 @@ export const routes = {
   ...accountRoutes,
   ...authRoutes,
   ...categoryRoutes,
+  ...groupRoutes,
   ...insightRoutes,
   ...institutionRoutes,
   ...serviceRoutes,
