@@ -15,7 +15,7 @@ type LinkOptions = BankLoginOptions & {
 
 /** Creates a login at the stand-in bank and links it, without waiting for the first sync. */
 export async function startLinking(
-  backend: Pick<TestBackend, "standIns">,
+  backend: LinkBackend,
   user: TestUser,
   options: LinkOptions = {},
 ) {
