@@ -10,6 +10,9 @@ import { learnedRules, type LearnedRule } from "./tables";
 /** Keeps a key within the size of an index entry. */
 const MAX_KEY_LENGTH = 300;
 
+/** Matches folded text. */
+export const REMITTANCE_WORD = /振込|フリコミ|送金|ソウキン/;
+
 export type LearnedRules = Map<string, LearnedRule[]>;
 
 interface DescribedAmount {
@@ -64,8 +67,10 @@ export function categorizeWithRules(
     ...(rules.get(toRuleKey("description", foldedDescription)) ?? []),
     ...(rules.get(toRuleKey("merchant", keywordResult.merchantKey)) ?? []),
   ];
-  // A refund follows the rule of its purchase, but a salary or a repayment is not a refund.
-  const canReverse = findBuiltInCategory(keywordResult.categoryId)?.kind === "expense";
+  // A refund follows the rule of its purchase, but a salary or a remittance is not a refund.
+  const canReverse =
+    findBuiltInCategory(keywordResult.categoryId)?.kind === "expense" &&
+    !REMITTANCE_WORD.test(foldedDescription);
   const rule =
     candidates.find(({ isInflow }) => isInflow === row.amount > 0) ??
     candidates.find(({ kind }) => canReverse && kind !== "income");

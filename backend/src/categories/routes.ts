@@ -1,9 +1,4 @@
-import {
-  MAX_USER_CATEGORIES,
-  routes,
-  type Category,
-  type NewCategory,
-} from "@tsuzuri/shared";
+import { MAX_USER_CATEGORIES, routes, type Category, type NewCategory } from "@tsuzuri/shared";
 import { and, eq, or } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { runWithUserLock } from "../auth/user-lock";

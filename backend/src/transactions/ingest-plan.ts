@@ -19,7 +19,11 @@ export interface IngestPlan {
   missingPendingRows: StoredRow[];
 }
 
-export function planIngest(storedRows: StoredRow[], { pairs, newRows }: StatementMatch, { isSync }: { isSync: boolean }): IngestPlan {
+export function planIngest(
+  storedRows: StoredRow[],
+  { pairs, newRows }: StatementMatch,
+  { isSync }: { isSync: boolean },
+): IngestPlan {
   const revisions: Revision[] = [];
   const relistedUploadRows: StoredRow[] = [];
   for (const [stored, incoming] of pairs) {

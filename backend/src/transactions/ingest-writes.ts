@@ -8,14 +8,13 @@ import { getAccountType } from "./account-type";
 import { hasAnyId, insertTransactions, updateTransactions } from "./bulk-writes";
 import type { IngestPlan, Revision } from "./ingest-plan";
 import { createExternalIdAllocator, isDerivedId } from "./matching/identity";
-import { findTakenIds, type StoredRow } from "./matching/stored-rows";
+import { findTakenIds, HIDDEN_ROW_RETENTION_DAYS, type StoredRow } from "./matching/stored-rows";
 import { createRowCategorizer, toBankColumns } from "./bank-columns";
 import { transactions, uploadOverlaps } from "./tables";
 import { NO_VERDICT } from "./verdicts/update-verdicts";
 
 const DAY_MS = 86_400_000;
 const NEW_BADGE_DAYS = 3;
-const HIDDEN_ROW_RETENTION_DAYS = 60;
 
 export interface IngestContext {
   account: AccountRecord;

@@ -2,6 +2,7 @@
 import type { SubAccountRecord } from "../accounts/tables";
 import type { Queryable } from "../common/database";
 import type { Statement } from "../statements/statement";
+import { copyUserEdits } from "./copy-edits";
 import { planIngest } from "./ingest-plan";
 import {
   deleteExpiredHiddenRows,
@@ -45,9 +46,11 @@ async function ingestStatement(
 ) {
   const options = { isSync: context.origin.kind === "sync" };
   const storedRows = await loadStoredRows(tx, subAccount, statement.rows);
-  const plan = planIngest(storedRows, matchStatement(storedRows, statement, options), options);
+  const match = matchStatement(storedRows, statement, options);
+  const plan = planIngest(storedRows, match, options);
   const addedRows = await writeRows(tx, context, subAccount, { ...plan, storedRows });
   await writeListing(tx, context, plan);
+  await copyUserEdits(tx, match.postedFormsByPendingRow);
 
   const revisions = plan.revisions.filter((revision) => revision.isVisible);
   const changes: LedgerChange[] = [

@@ -33,9 +33,12 @@ function matchRowsAfterCursor(cursor: string): SQL {
 /** Each word must be in the description or the memo, or be the amount. */
 function matchSearchWords(query: string): SQL | undefined {
   const conditions = query.split(/\s+/).map((word) => {
+    const foldedWord = foldText(word);
+    // Folding drops hyphens and apostrophes, so a word made of them is searched as typed.
+    if (!foldedWord) return sql`strpos(${ledger.description} || ${ledger.memo}, ${word}) > 0`;
     const amount = parseTypedYen(word);
     return or(
-      sql`strpos(${ledger.searchText}, ${foldText(word)}) > 0`,
+      sql`strpos(${ledger.searchText}, ${foldedWord}) > 0`,
       amount === null ? undefined : sql`abs(${ledger.amount}) = ${Math.abs(amount)}`,
     );
   });

@@ -45,7 +45,10 @@ async function reassignRelistedRows(tx: Queryable, input: UndoInput, uploadSeque
     .innerJoin(uploadOverlaps, eq(uploadOverlaps.uploadId, uploads.id))
     .where(and(eq(uploads.accountId, input.account.id), gt(uploads.sequence, uploadSequence)))
     .orderBy(uploads.sequence);
-  const rows = await tx.select({ id: transactions.id }).from(transactions).where(isWrittenBy(input));
+  const rows = await tx
+    .select({ id: transactions.id })
+    .from(transactions)
+    .where(isWrittenBy(input));
   const unassignedIds = new Set(rows.map((row) => row.id));
   const updates = overlaps.flatMap(({ uploadId, transactionIds }) =>
     transactionIds.filter((id) => unassignedIds.delete(id)).map((id) => ({ id, uploadId })),

@@ -3,6 +3,7 @@ import type { ReviewItem, SuggestedPair } from "@tsuzuri/shared";
 import { and, count, desc, eq, inArray, isNotNull, isNull, sql } from "drizzle-orm";
 import type { Queryable } from "../common/database";
 import { HttpError } from "../common/http-error";
+import { copyUserEdits } from "./copy-edits";
 import { resolveLedgerFilter, type LedgerFilter } from "./ledger-filter";
 import { loadOwnRow, loadVisibleRow, type LedgerCaller } from "./queries";
 import { serializeTransaction } from "./serialize";
@@ -106,12 +107,9 @@ export async function answerSuggestion(
     )
     .where(eq(transactions.id, row.id));
 
-  // The synced row now counts in place of the entry, so it takes the category that the user chose.
-  if (answer.isConfirmed && row.source !== "synced" && !counterpart.isCategoryEdited) {
-    await tx
-      .update(transactions)
-      .set({ userCategoryId: row.categoryId, userSubcategoryId: row.subcategoryId })
-      .where(eq(transactions.id, counterpart.id));
+  // The synced row now counts in place of the entry, so it takes the entry's category and memo.
+  if (answer.isConfirmed && row.source !== "synced") {
+    await copyUserEdits(tx, new Map([[row, counterpart]]));
   }
   await updateVerdicts(tx, caller.userId, [{ date: row.originalDate, amount: row.originalAmount }]);
 }

@@ -65,7 +65,7 @@ export const transactions = pgTable(
     autoSubcategoryId: text(),
     isCategoryLearned: boolean().notNull().default(false),
 
-    // User-owned: never written by a sync or an upload.
+    // User-owned: never overwritten by a sync or an upload.
     userDate: date(),
     userAmount: yenColumn(),
     userDescription: text(),

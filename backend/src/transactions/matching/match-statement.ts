@@ -5,6 +5,7 @@ import { createMerchantComparer, type MerchantComparer } from "../merchant-compa
 import { pairRows, type PairingPass } from "../pair-rows";
 import { isDerivedId, prepareIncomingRows, type MatchableRow } from "./identity";
 import {
+  createReplacementPasses,
   createSettlementPasses,
   createStalePendingPasses,
   isAmountWithin,
@@ -20,6 +21,8 @@ export interface StatementMatch {
   /** Each stored row that the statement lists, with the form in which it lists it. */
   pairs: Map<StoredRow, MatchableRow>;
   newRows: MatchableRow[];
+  /** Each unlisted pending row whose posted form was stored while the bank listed both. */
+  postedFormsByPendingRow: Map<StoredRow, StoredRow>;
 }
 
 interface MatchContext extends MerchantComparer {
@@ -108,15 +111,18 @@ function dropSupersededRows(rows: MatchableRow[], comparer: MerchantComparer): M
   return rows.filter((row) => !pairs.has(row));
 }
 
-function listPostedForms(storedRows: StoredRow[], { pairs, newRows }: StatementMatch) {
+function listPostedForms(storedRows: StoredRow[], pairs: StatementMatch["pairs"], newRows: MatchableRow[]) {
   const storedForms = storedRows.map((stored): PostedForm => {
     const incoming = pairs.get(stored);
     const pendingFormKey = stored.pending ? stored.contentKey : stored.pendingFormKey;
     return { ...(incoming ?? stored), pendingFormKey, isStored: true, isListed: !!incoming };
   });
-  const newForms = newRows.map(
-    (row): PostedForm => ({ ...row, pendingFormKey: null, isStored: false, isListed: true }),
-  );
+  const newForms = newRows.map((row): PostedForm => ({
+    ...row,
+    pendingFormKey: null,
+    isStored: false,
+    isListed: true,
+  }));
   return [...storedForms, ...newForms].filter((row) => !row.pending);
 }
 
@@ -143,8 +149,16 @@ export function matchStatement(
   const newRows = settled.unpairedRight;
 
   const newPendingRows = newRows.filter((row) => row.pending);
-  if (newPendingRows.length === 0) return { pairs, newRows };
-  const postedForms = listPostedForms(storedRows, { pairs, newRows });
+  const postedForms = newPendingRows.length > 0 ? listPostedForms(storedRows, pairs, newRows) : [];
   const stale = pairRows(newPendingRows, postedForms, createStalePendingPasses(comparer));
-  return { pairs, newRows: newRows.filter((row) => !stale.pairs.has(row)) };
+  const replaced = pairRows(
+    settled.unpairedLeft.filter((row) => isSync && row.hiddenAt === null),
+    storedRows.filter((row) => !row.pending && row.pendingFormKey === null),
+    createReplacementPasses(comparer),
+  );
+  return {
+    pairs,
+    newRows: newRows.filter((row) => !stale.pairs.has(row)),
+    postedFormsByPendingRow: replaced.pairs,
+  };
 }

@@ -1,7 +1,7 @@
 import type { MerchantComparer } from "../merchant-comparison";
 import { listDayOffsets, type PairingPass } from "../pair-rows";
 import type { MatchableRow } from "./identity";
-import { MAX_DATE_SHIFT_DAYS } from "./stored-rows";
+import { HIDDEN_ROW_RETENTION_DAYS, MAX_DATE_SHIFT_DAYS, type StoredRow } from "./stored-rows";
 
 export const MAX_AMOUNT_SHIFT_PERCENT = 20;
 /** Tried in this order, so that a pending row settles as the nearest amount. */
@@ -17,10 +17,10 @@ export function isAmountWithin(earlier: MatchableRow, later: MatchableRow, perce
   return Math.abs(later.amount - earlier.amount) * 100 <= Math.abs(earlier.amount) * percent;
 }
 
-function createAmountSteps<Posted extends MatchableRow>(
+function createAmountSteps<Pending extends MatchableRow, Posted extends MatchableRow>(
   dayOffsets: number[],
-  canPair: (pendingRow: MatchableRow, postedRow: Posted) => boolean,
-): PairingPass<MatchableRow, Posted>[] {
+  canPair: (pendingRow: Pending, postedRow: Posted) => boolean,
+): PairingPass<Pending, Posted>[] {
   return AMOUNT_SHIFT_STEPS_PERCENT.map((percent) => ({
     getKey: getDirection,
     dayOffsets,
@@ -45,11 +45,26 @@ export function createSettlementPasses(
     !incoming.pending && mayBeSameMerchant(stored, incoming);
 
   const closePasses = [
+    // A hotel or a pre-order can post weeks later, which only an unchanged id shows.
+    {
+      getKey: (row: MatchableRow) => row.usableId,
+      dayOffsets: listDayOffsets({ daysAfter: HIDDEN_ROW_RETENTION_DAYS }),
+      canPair: (stored: MatchableRow, incoming: MatchableRow) =>
+        isAmountWithin(stored, incoming, MAX_AMOUNT_SHIFT_PERCENT) && isLaterForm(stored, incoming),
+    },
     { getKey: getAmount, dayOffsets, canPair: isLaterForm },
     ...createAmountSteps(dayOffsets, isLaterForm),
     { getKey: getAmount, dayOffsets, canPair: mayBePostedForm },
   ];
   return isSync ? [...closePasses, ...createAmountSteps(dayOffsets, mayBePostedForm)] : closePasses;
+}
+
+/** Pairs a pending row that is no longer listed with a posted row that was stored after it. */
+export function createReplacementPasses({ isSameMerchant }: MerchantComparer) {
+  return createAmountSteps<StoredRow, StoredRow>(
+    SAME_DAY_OR_LATER,
+    (row, posted) => posted.sequence > row.sequence && isSameMerchant(row, posted),
+  );
 }
 
 export interface PostedForm extends MatchableRow {
@@ -78,7 +93,7 @@ export function createStalePendingPasses({
       dayOffsets,
       canPair: (row, posted) => posted.pendingFormKey === null && isSameMerchant(row, posted),
     },
-    ...createAmountSteps<PostedForm>(
+    ...createAmountSteps<MatchableRow, PostedForm>(
       dayOffsets,
       (row, posted) =>
         posted.pendingFormKey === null && posted.isStored && isSameMerchant(row, posted),

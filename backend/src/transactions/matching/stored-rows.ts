@@ -9,8 +9,12 @@ import { createRowKeyBuilder, parseRawId, type MatchableRow } from "./identity";
 /** How far the date of one payment can move between two statements. */
 export const MAX_DATE_SHIFT_DAYS = 7;
 
+/** How long a pending row that the bank no longer lists stays matchable. */
+export const HIDDEN_ROW_RETENTION_DAYS = 60;
+
 export interface StoredRow extends MatchableRow {
   id: string;
+  sequence: number;
   externalId: string;
   hiddenAt: Date | null;
   pendingFormKey: string | null;
@@ -47,13 +51,14 @@ export async function loadStoredRows(
         ),
       );
   const [firstRow, lastRow] = [statementRows[0], statementRows.at(-1)];
-  const isNearPeriod = firstRow && lastRow
-    ? between(
-        transactions.originalDate,
-        shiftDate(firstRow.date, -MAX_DATE_SHIFT_DAYS),
-        shiftDate(lastRow.date, MAX_DATE_SHIFT_DAYS),
-      )
-    : sql`false`;
+  const isNearPeriod =
+    firstRow && lastRow
+      ? between(
+          transactions.originalDate,
+          shiftDate(firstRow.date, -MAX_DATE_SHIFT_DAYS),
+          shiftDate(lastRow.date, MAX_DATE_SHIFT_DAYS),
+        )
+      : sql`false`;
   // A union, because each half has an index of its own.
   const records = await selectRows(and(not(transactions.pending), isNearPeriod))
     .unionAll(selectRows(sql`${transactions.pending}`))

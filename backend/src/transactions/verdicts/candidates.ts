@@ -4,7 +4,7 @@ import { memoize } from "../../common/collections";
 import type { Queryable } from "../../common/database";
 import { transactions, type TransactionRecord } from "../tables";
 import type { LinkedAccount } from "./linked-accounts";
-import { parseWording, type Wording } from "./wording";
+import { namesAccount, parseWording, type Wording } from "./wording";
 
 const CANDIDATE_COLUMNS = {
   id: transactions.id,
@@ -44,7 +44,11 @@ export function isCountedByUser(
 }
 
 export function namesAccountOf(row: Candidate, other: Candidate): boolean {
-  return other.account !== null && row.getWording().namedAccounts.includes(other.account);
+  return other.account !== null && namesAccount(row.getWording(), other.account);
+}
+
+export function namesAnyBrand(row: Candidate): boolean {
+  return row.getWording().brands.length > 0;
 }
 
 export const CATEGORY_COLUMNS = {
@@ -109,7 +113,7 @@ export async function loadCandidates(
   const findAccount = memoize(
     (id: string | null) => linkedAccounts.find((account) => account.subAccountId === id) ?? null,
   );
-  const getWording = memoize((description: string) => parseWording(description, linkedAccounts));
+  const getWording = memoize(parseWording);
   return records.map((record) =>
     Object.assign(record, {
       account: findAccount(record.subAccountId),

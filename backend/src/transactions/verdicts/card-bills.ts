@@ -85,7 +85,8 @@ export function assignBillsToCards<Row extends Bill>(
     })
     .sort((a, b) => Number(b.isCycleTotal) - Number(a.isCycleTotal) || a.distance - b.distance);
 
-  const toCardMonth = (cardId: string | null, bill: Bill) => `${cardId} ${getBillingMonth(bill.date)}`;
+  const toCardMonth = (cardId: string | null, bill: Bill) =>
+    `${cardId} ${getBillingMonth(bill.date)}`;
   const usedCardMonths = new Set(bills.map((bill) => toCardMonth(bill.repaidSubAccountId, bill)));
   const cardsByBill = new Map<Row, LinkedAccount>();
   for (const { bill, card } of options) {

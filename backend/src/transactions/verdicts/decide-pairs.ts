@@ -1,4 +1,7 @@
-/** Decides which rows pair. The result depends only on the rows, never on earlier results. */
+/**
+ * Decides which rows pair. The result depends only on the rows and their own accounts, never on
+ * earlier results or on which other accounts are linked, so the order of events cannot matter.
+ */
 import type { Verdict } from "@tsuzuri/shared";
 import { createMerchantComparer } from "../merchant-comparison";
 import { listDayOffsets, pairRows } from "../pair-rows";

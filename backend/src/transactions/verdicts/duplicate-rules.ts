@@ -1,7 +1,7 @@
 /** Rules for one purchase that two accounts list. The account nearer to the shop keeps it. */
 import type { InstitutionType } from "@tsuzuri/shared";
 import type { MerchantComparer } from "../merchant-comparison";
-import { hasTransferCategory, namesAccountOf, type Candidate } from "./candidates";
+import { hasTransferCategory, namesAccountOf, namesAnyBrand, type Candidate } from "./candidates";
 import type { PairRule } from "./pair-rule";
 
 function isOn(row: Candidate, ...types: InstitutionType[]): boolean {
@@ -37,7 +37,7 @@ export function createDuplicateRules({ isSameMerchant, mayBeSameMerchant }: Merc
       (row, purchase) => namesAccountOf(row, purchase) && isSameMerchant(row, purchase),
       (row, purchase) => namesAccountOf(row, purchase) && mayBeSameMerchant(row, purchase),
       (row, purchase) =>
-        row.day === purchase.day && !row.getWording().hasBrand && isSameMerchant(row, purchase),
+        row.day === purchase.day && !namesAnyBrand(row) && isSameMerchant(row, purchase),
     ],
   };
 

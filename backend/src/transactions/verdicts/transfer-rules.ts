@@ -1,12 +1,7 @@
 /** Rules for an outflow and an inflow that are one move between the user's own accounts. */
-import {
-  hasTransferCategory,
-  isCountedByUser,
-  namesAccountOf,
-  type Candidate,
-} from "./candidates";
+import { hasTransferCategory, isCountedByUser, namesAccountOf, namesAnyBrand, type Candidate } from "./candidates";
 import type { PairRule } from "./pair-rule";
-import { isSameParty } from "./wording";
+import { extractParty, isSameParty, namesBank } from "./wording";
 
 const TRANSFER_WINDOW = { daysBefore: 0, daysAfter: 5 };
 /** A wallet or a card is credited at once, but its funding account may post after a weekend. */
@@ -37,16 +32,16 @@ function mayBeFundingCredit(row: Candidate): boolean {
   return row.amount > 0 && isOpenToGuess(row) && (hasTransferCategory(row) || isUncategorised(row));
 }
 
-/** Whether `leg` names a third account of the user, which `otherLeg` does not. */
+function getParty(leg: Candidate, otherLeg: Candidate): string {
+  return extractParty(leg.getWording(), [otherLeg.account, leg.account]);
+}
+
+/** Whether `leg` names a third institution, linked or not, which `otherLeg` does not. */
 function pointsElsewhere(leg: Candidate, otherLeg: Candidate): boolean {
   if (namesAccountOf(leg, otherLeg)) return false;
-  return leg
-    .getWording()
-    .namedAccounts.some(
-      (account) =>
-        account.institutionId !== leg.account?.institutionId &&
-        !otherLeg.getWording().namedAccounts.includes(account),
-    );
+  const party = getParty(leg, otherLeg);
+  const namesThirdBrand = namesAnyBrand(leg) && !namesAccountOf(leg, leg);
+  return (namesThirdBrand || namesBank(party)) && party !== getParty(otherLeg, leg);
 }
 
 function namesOtherAccount(outflow: Candidate, inflow: Candidate): boolean {
@@ -55,12 +50,12 @@ function namesOtherAccount(outflow: Candidate, inflow: Candidate): boolean {
   if ((namesPayee && !isOnBank(inflow)) || (namesPayer && !isOnBank(outflow))) return true;
   if (!namesPayee && !namesPayer) return false;
   // Other people use the same bank, so the legs must not name two different people.
-  const [sent, received] = [outflow.getWording(), inflow.getWording()];
-  return sent.party === "" || received.party === "" || isSameParty(sent, received);
+  const [payee, payer] = [getParty(outflow, inflow), getParty(inflow, outflow)];
+  return payee === "" || payer === "" || isSameParty(payee, payer);
 }
 
 function namesSameParty(outflow: Candidate, inflow: Candidate): boolean {
-  return isSameParty(outflow.getWording(), inflow.getWording());
+  return isSameParty(getParty(outflow, inflow), getParty(inflow, outflow));
 }
 
 /** Whether `leg` says that it is an own transfer, and nothing in `otherLeg` contradicts that. */
@@ -70,9 +65,9 @@ function declaresOwnTransfer(leg: Candidate, otherLeg: Candidate): boolean {
   if (wording.isSelfAddressed && isOtherTransfer) return true;
   if (leg.categoryId === "own_transfer") {
     const isSameLogin = leg.account?.accountId === otherLeg.account?.accountId;
-    return isSameLogin || (isOtherTransfer && otherWording.party === "");
+    return isSameLogin || (isOtherTransfer && otherWording.names === "");
   }
-  return [wording, otherWording].every(({ isBookTransfer, party }) => isBookTransfer && !party);
+  return [wording, otherWording].every(({ isBookTransfer, names }) => isBookTransfer && !names);
 }
 
 const TOP_UP_RULE: PairRule = {
@@ -82,7 +77,7 @@ const TOP_UP_RULE: PairRule = {
   window: FUNDING_WINDOW,
   conditions: [
     (outflow, credit) => outflow.categoryId === "top_up" && namesAccountOf(outflow, credit),
-    (outflow) => outflow.categoryId === "top_up" && !outflow.getWording().hasBrand,
+    (outflow) => outflow.categoryId === "top_up" && !namesAnyBrand(outflow),
     (outflow, credit) => hasTransferCategory(credit) && namesAccountOf(outflow, credit),
   ],
 };

@@ -4,7 +4,12 @@ import type { Queryable } from "../../common/database";
 import { updateTransactions } from "../bulk-writes";
 import { transactions } from "../tables";
 import { CATEGORY_COLUMNS, isCountedByUser } from "./candidates";
-import { assignBillsToCards, BILL_LOOKBACK_DAYS, getBillingMonth, type CardDay } from "./card-bills";
+import {
+  assignBillsToCards,
+  BILL_LOOKBACK_DAYS,
+  getBillingMonth,
+  type CardDay,
+} from "./card-bills";
 import type { LinkedAccount } from "./linked-accounts";
 
 /** Loads all the bills of each billing month that `range` touches. */

@@ -1,13 +1,15 @@
 /** Reads from a description whom a payment was with. Patterns apply to folded text. */
 import { foldWords } from "@tsuzuri/shared";
 import { findBrandsInDescription } from "../../categories/categorizer/payment-brands";
+import { REMITTANCE_WORD } from "../../categories/learning";
 import type { LinkedAccount } from "./linked-accounts";
 
-const REMITTANCE_WORD = /振込|フリコミ|送金|ソウキン/;
 const BOOK_TRANSFER_WORD = /(?<!口座|コウザ)(?:振替|フリカエ)/;
 const SELF_WORD = /本人|ホンニン|自己名義|自分|自口座|資金移動|シキンイドウ|口座間/;
 const DEBIT_CARD_WORD = /デビツト|debit|visa|jcb|mastercard|^[a-z]\d{6}/;
-const BANK_WORD = /銀行|ギンコウ|信金|シンキン|信用金庫|労金|ロウキン|農協|ユウチヨ/;
+/** Legal forms, and the large banks that statements name without one. */
+const BANK_WORD =
+  /銀行|ギンコウ|信金|シンキン|信用金庫|労金|ロウキン|農協|ユウチヨ|ミズホ|リソナ|三菱|ミツビシ|ufj|三井住友|ミツイスミトモ|楽天|ラクテン/;
 const BRANCH_NAME = /(?<=^| |銀行|ギンコウ)(?:(?!銀行|ギンコウ)[^ ])+(?:支店|シテン|営業部)/g;
 /** Words that say how money moved, not to whom. */
 const CHANNEL_WORDS = new RegExp(
@@ -26,38 +28,22 @@ const NAME_SUFFIX = /^(?:銀行|ギンコウ|bank)?(?:ヘノ?$|カラノ?$|ヨ�
 const MIN_PARTIAL_NAME_LENGTH = 5;
 
 export interface Wording {
-  /** The user's other accounts that the description names. */
-  namedAccounts: LinkedAccount[];
-  /** Whether it names any card issuer, wallet or carrier, linked or not. */
-  hasBrand: boolean;
-  /** What remains without channel words and the names of the user's institutions. */
-  party: string;
+  /** The card issuers, wallets and carriers that the description names. */
+  brands: string[];
+  /** What remains without channel words: the names of people and institutions. */
+  names: string;
   isRemittance: boolean;
   isBookTransfer: boolean;
   isSelfAddressed: boolean;
   isDebitCardUse: boolean;
 }
 
-function removeInstitutionName(text: string, name: string): string {
-  const index = text.indexOf(name);
-  if (index === -1) return text;
-  return text.slice(0, index) + text.slice(index + name.length).replace(NAME_SUFFIX, "");
-}
-
-export function parseWording(description: string, linkedAccounts: LinkedAccount[]): Wording {
+export function parseWording(description: string): Wording {
   const words = foldWords(description);
   const text = words.replaceAll(" ", "");
-  const brands = findBrandsInDescription(description);
-  const party = words.replace(BRANCH_NAME, "").replace(CHANNEL_WORDS, "");
-  const namedAccounts = linkedAccounts.filter(
-    (account) =>
-      account.brands.some((brand) => brands.includes(brand)) ||
-      account.names.some((name) => party.includes(name)),
-  );
   return {
-    namedAccounts,
-    hasBrand: brands.length > 0,
-    party: namedAccounts.flatMap(({ names }) => names).reduce(removeInstitutionName, party),
+    brands: findBrandsInDescription(description),
+    names: words.replace(BRANCH_NAME, "").replace(CHANNEL_WORDS, ""),
     isRemittance: REMITTANCE_WORD.test(text),
     isBookTransfer: BOOK_TRANSFER_WORD.test(text),
     isSelfAddressed: SELF_WORD.test(text),
@@ -65,13 +51,35 @@ export function parseWording(description: string, linkedAccounts: LinkedAccount[
   };
 }
 
-/** Allows for a truncated name and for extra words, unless those name an unlinked bank. */
-export function isSameParty(first: Wording, second: Wording): boolean {
-  if (first.party === second.party) return first.party !== "";
-  const isFirstShorter = first.party.length < second.party.length;
-  const shorter = isFirstShorter ? first.party : second.party;
-  const longer = isFirstShorter ? second.party : first.party;
+export function namesAccount(wording: Wording, account: LinkedAccount): boolean {
   return (
-    shorter.length >= MIN_PARTIAL_NAME_LENGTH && longer.includes(shorter) && !BANK_WORD.test(longer)
+    account.brands.some((brand) => wording.brands.includes(brand)) ||
+    account.names.some((name) => wording.names.includes(name))
   );
+}
+
+function removeInstitutionName(text: string, name: string): string {
+  const index = text.indexOf(name);
+  if (index === -1) return text;
+  // A short prefix is part of the institution's name, as in ミツビシufj.
+  const prefix = index < MIN_PARTIAL_NAME_LENGTH ? "" : text.slice(0, index);
+  return prefix + text.slice(index + name.length).replace(NAME_SUFFIX, "");
+}
+
+/** Returns whom the description names besides the institutions of `accounts`. */
+export function extractParty(wording: Wording, accounts: (LinkedAccount | null)[]): string {
+  return accounts
+    .flatMap((account) => account?.names ?? [])
+    .reduce(removeInstitutionName, wording.names);
+}
+
+export function namesBank(party: string): boolean {
+  return BANK_WORD.test(party);
+}
+
+/** Allows for a truncated name and for extra words. */
+export function isSameParty(first: string, second: string): boolean {
+  if (first === second) return first !== "";
+  const [shorter, longer] = first.length < second.length ? [first, second] : [second, first];
+  return shorter.length >= MIN_PARTIAL_NAME_LENGTH && longer.includes(shorter);
 }
