@@ -17,9 +17,15 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   const { isSubmitting } = form.formState;
 
   function showFailure(failure: unknown) {
-    const fieldName = failure instanceof RequestFailure ? fieldsByErrorCode[failure.code] : undefined;
+    const fieldName =
+      failure instanceof RequestFailure ? fieldsByErrorCode[failure.code] : undefined;
     if (fieldName === undefined) setError(failure);
-    else form.setError(fieldName, { type: "server", message: getErrorText(failure) }, { shouldFocus: true });
+    else
+      form.setError(
+        fieldName,
+        { type: "server", message: getErrorText(failure) },
+        { shouldFocus: true },
+      );
   }
 
   function submitForm() {

@@ -8,6 +8,14 @@ import { createGeneralKey } from "@/lib/query-keys";
 export function useServiceInfo(): ServiceInfo {
   const { t } = useTranslation();
   const api = useApi();
-  const { data } = useQuery({ queryKey: createGeneralKey("getServiceInfo"), queryFn: () => api.getServiceInfo() });
-  return data ?? { operatorName: t("auth.genericOperatorName"), partnerBankName: t("auth.genericPartnerBankName") };
+  const { data } = useQuery({
+    queryKey: createGeneralKey("getServiceInfo"),
+    queryFn: () => api.getServiceInfo(),
+  });
+  return (
+    data ?? {
+      operatorName: t("auth.genericOperatorName"),
+      partnerBankName: t("auth.genericPartnerBankName"),
+    }
+  );
 }

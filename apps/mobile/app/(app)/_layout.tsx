@@ -1,4 +1,5 @@
 import { Stack } from "expo-router";
+import { useLanguageSync } from "@/hooks/useLanguageSync";
 import { useSyncWatcher } from "@/hooks/useSyncWatcher";
 
 /** A screen that is opened by a link or a notification has the tabs beneath it. */
@@ -6,5 +7,6 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 export default function SignedInLayout() {
   useSyncWatcher();
+  useLanguageSync();
   return <Stack screenOptions={{ headerShown: false }} />;
 }

@@ -21,7 +21,11 @@ export function AccountDetailScreen() {
         <Screen title={account.displayName} onRefresh={() => syncAccounts([account])}>
           <AccountSummaryCard account={account} />
           {account.readOnly && (
-            <Banner tone="neutral" icon="lock-closed" message={t("accounts.errors.account_read_only")} />
+            <Banner
+              tone="neutral"
+              icon="lock-closed"
+              message={t("accounts.errors.account_read_only")}
+            />
           )}
           <AccountProblemBanner account={account} hasAlternatives />
           <OmissionBanners omissions={account.omissions} />

@@ -49,7 +49,13 @@ function LoginActivity({ account: { id, displayName } }: { account: LinkedAccoun
       <QueryContent
         query={usesQuery}
         isEmpty={(loginUses) => loginUses.length === 0}
-        empty={<EmptyState icon="time-outline" tone="neutral" title={t("accountDetail.loginUses.empty")} />}
+        empty={
+          <EmptyState
+            icon="time-outline"
+            tone="neutral"
+            title={t("accountDetail.loginUses.empty")}
+          />
+        }
       >
         {(loginUses) => (
           <ListCard>
@@ -75,7 +81,10 @@ function LoginUseRow({ loginUse }: { loginUse: LoginUse }) {
       subtitle={t(`accountDetail.loginUses.triggers.${trigger}`)}
       trailing={
         <View>
-          <Badge tone={OUTCOME_TONES[outcome]} label={t(`accountDetail.loginUses.outcomes.${outcome}`)} />
+          <Badge
+            tone={OUTCOME_TONES[outcome]}
+            label={t(`accountDetail.loginUses.outcomes.${outcome}`)}
+          />
         </View>
       }
     >

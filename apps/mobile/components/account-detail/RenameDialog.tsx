@@ -6,7 +6,13 @@ import { useAccountUpdate } from "@/components/accounts/useAccountUpdate";
 import { ConfirmDialog, FormTextField } from "@/components/ui";
 import { useApi } from "@/context/runtime";
 
-export function RenameDialog({ account, onClose }: { account: LinkedAccount; onClose: () => void }) {
+export function RenameDialog({
+  account,
+  onClose,
+}: {
+  account: LinkedAccount;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   const api = useApi();
   const { control, handleSubmit } = useForm({

@@ -19,12 +19,21 @@ interface CodeEntryScreenProps extends PropsWithChildren {
 }
 
 /** The step of a flow that asks for a mailed code. */
-export function CodeEntryScreen({ title, email, onSubmit, onResend, children }: CodeEntryScreenProps) {
+export function CodeEntryScreen({
+  title,
+  email,
+  onSubmit,
+  onResend,
+  children,
+}: CodeEntryScreenProps) {
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: "" } });
   const submission = useFormSubmit(form, ({ code }) => onSubmit(code), { invalid_code: "code" });
   return (
-    <Screen title={title} footer={<SubmitButton label={t("auth.code.submit")} submission={submission} />}>
+    <Screen
+      title={title}
+      footer={<SubmitButton label={t("auth.code.submit")} submission={submission} />}
+    >
       <Text>{t("auth.code.instruction", { email })}</Text>
       <CodeField control={form.control} name="code" onSubmitEditing={submission.submitForm} />
       <ResendCodeButton onResend={onResend} />

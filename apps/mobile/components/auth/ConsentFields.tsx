@@ -22,7 +22,11 @@ export function ConsentFields({ control }: { control: Control<z.infer<typeof sig
           render={({ field, fieldState }) => (
             <Checkbox
               label={t(`auth.consents.${consentName}.label`, serviceInfo)}
-              description={consentName === "bankSharing" ? t("auth.consents.bankSharing.description") : undefined}
+              description={
+                consentName === "bankSharing"
+                  ? t("auth.consents.bankSharing.description")
+                  : undefined
+              }
               error={fieldState.invalid ? t(`auth.consents.${consentName}.required`) : undefined}
               isChecked={field.value}
               onChange={field.onChange}

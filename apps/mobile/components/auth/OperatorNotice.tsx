@@ -5,5 +5,11 @@ import { useServiceInfo } from "@/hooks/useServiceInfo";
 export function OperatorNotice() {
   const { t } = useTranslation();
   const serviceInfo = useServiceInfo();
-  return <Banner tone="neutral" title={t("auth.operatorNotice", serviceInfo)} message={t("auth.noMergeNotice", serviceInfo)} />;
+  return (
+    <Banner
+      tone="neutral"
+      title={t("auth.operatorNotice", serviceInfo)}
+      message={t("auth.noMergeNotice", serviceInfo)}
+    />
+  );
 }

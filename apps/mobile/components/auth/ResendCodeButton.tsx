@@ -9,7 +9,12 @@ export function ResendCodeButton({ onResend }: { onResend: () => Promise<unknown
     <>
       {resend.isSuccess && <Banner tone="success" message={t("auth.code.resent")} />}
       <ErrorBanner error={resend.error} />
-      <Button label={t("auth.code.resend")} variant="text" isLoading={resend.isPending} onPress={resend.mutate} />
+      <Button
+        label={t("auth.code.resend")}
+        variant="text"
+        isLoading={resend.isPending}
+        onPress={resend.mutate}
+      />
     </>
   );
 }

@@ -18,11 +18,16 @@ export function SignUpScreen() {
   const language = useLanguage();
   const form = useForm({
     resolver: zodResolver(signUpSchema),
-    defaultValues: { email: "", password: "", consents: { terms: false, privacy: false, bankSharing: false } },
+    defaultValues: {
+      email: "",
+      password: "",
+      consents: { terms: false, privacy: false, bankSharing: false },
+    },
   });
   const submission = useFormSubmit(
     form,
-    async (values) => sessionManager.start(await api.signUp({ body: { ...values, language, deviceName } })),
+    async (values) =>
+      sessionManager.start(await api.signUp({ body: { ...values, language, deviceName } })),
     { email_taken: "email", password_too_common: "password" },
   );
 
@@ -31,12 +36,19 @@ export function SignUpScreen() {
       title={t("auth.signUp.title")}
       footer={
         <>
-          {form.formState.errors.consents && <Banner tone="danger" message={t("auth.consents.allRequired")} />}
+          {form.formState.errors.consents && (
+            <Banner tone="danger" message={t("auth.consents.allRequired")} />
+          )}
           <SubmitButton label={t("auth.signUp.submit")} submission={submission} />
         </>
       }
     >
-      <EmailField control={form.control} name="email" returnKeyType="next" onSubmitEditing={() => form.setFocus("password")} />
+      <EmailField
+        control={form.control}
+        name="email"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus("password")}
+      />
       <NewPasswordField control={form.control} name="password" label={t("auth.fields.password")} />
       <ConsentFields control={form.control} />
       <OperatorNotice />

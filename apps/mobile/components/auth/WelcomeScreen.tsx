@@ -29,18 +29,31 @@ export function WelcomeScreen() {
       footer={
         <>
           <Button label={t("auth.welcome.signUp")} onPress={() => router.navigate("/sign-up")} />
-          <Button label={t("auth.signIn.title")} variant="secondary" onPress={() => router.navigate("/sign-in")} />
+          <Button
+            label={t("auth.signIn.title")}
+            variant="secondary"
+            onPress={() => router.navigate("/sign-in")}
+          />
         </>
       }
     >
       <View style={styles.hero}>
         <Image aria-hidden source={appIcon} style={styles.appIcon} />
-        <Text role="heading" variant="display">{t("common.appName")}</Text>
-        <Text color="textMuted" align="center">{t("auth.welcome.tagline", serviceInfo)}</Text>
+        <Text role="heading" variant="display">
+          {t("common.appName")}
+        </Text>
+        <Text color="textMuted" align="center">
+          {t("auth.welcome.tagline", serviceInfo)}
+        </Text>
       </View>
       <ListCard>
         {BENEFITS.map(({ key, icon }) => (
-          <ListRow key={key} leading={<IconCircle name={icon} />} title={t(`auth.welcome.${key}.title`)} subtitle={t(`auth.welcome.${key}.description`)} />
+          <ListRow
+            key={key}
+            leading={<IconCircle name={icon} />}
+            title={t(`auth.welcome.${key}.title`)}
+            subtitle={t(`auth.welcome.${key}.description`)}
+          />
         ))}
       </ListCard>
       <OperatorNotice />
@@ -49,6 +62,12 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.xs, paddingVertical: spacing.lg },
+  hero: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+    paddingVertical: spacing.lg,
+  },
   appIcon: { width: 72, height: 72, marginBottom: spacing.sm, borderRadius: radius.sheet },
 });

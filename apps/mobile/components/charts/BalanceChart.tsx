@@ -26,7 +26,14 @@ function Cursor({ layout, point }: { layout: PlotLayout; point: BalancePoint }) 
   const y = bottom - getFraction(point.balance, domain.y) * (bottom - padding.top);
   return (
     <>
-      <Line x1={x} x2={x} y1={padding.top} y2={bottom} stroke={colors.controlBorder} strokeDasharray="3" />
+      <Line
+        x1={x}
+        x2={x}
+        y1={padding.top}
+        y2={bottom}
+        stroke={colors.controlBorder}
+        strokeDasharray="3"
+      />
       <Circle cx={x} cy={y} r={5} fill={colors.primary} stroke={colors.surface} strokeWidth={2} />
     </>
   );
@@ -48,7 +55,10 @@ export function BalanceChart({ points }: { points: BalancePoint[] }) {
 
   const range = { from: first.date, to: last.date };
   const dayCount = toEpochDay(range.to) - toEpochDay(range.from);
-  const yenAxis = computeYenAxis(points.map(({ balance }) => balance), language);
+  const yenAxis = computeYenAxis(
+    points.map(({ balance }) => balance),
+    language,
+  );
   const padding = { top: 10, right: 12, bottom: 24, left: estimateAxisWidth(yenAxis.ticks) };
   const cursorDate = selectedDate ?? range.to;
   const { balance } = points.findLast(({ date }) => date <= cursorDate) ?? first;
@@ -75,7 +85,11 @@ export function BalanceChart({ points }: { points: BalancePoint[] }) {
         <BottomAxis layout={layout} ticks={computeDateTicks(range, language)} />
         <VictoryArea
           {...layout}
-          data={points.map((point) => ({ x: toEpochDay(point.date), y: point.balance, y0: baseline }))}
+          data={points.map((point) => ({
+            x: toEpochDay(point.date),
+            y: point.balance,
+            y0: baseline,
+          }))}
           interpolation="stepAfter"
           groupComponent={<G />}
           dataComponent={<Area pathComponent={<ChartPath />} />}

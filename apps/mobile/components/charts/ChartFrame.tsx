@@ -14,7 +14,8 @@ interface ChartFrameProps {
 /** An SVG canvas as wide as its parent. */
 export function ChartFrame({ label, height, onScrub, children }: ChartFrameProps) {
   const [width, setWidth] = useState(0);
-  const handleTouch = (event: GestureResponderEvent) => onScrub?.(event.nativeEvent.locationX, width);
+  const handleTouch = (event: GestureResponderEvent) =>
+    onScrub?.(event.nativeEvent.locationX, width);
 
   return (
     <View

@@ -55,7 +55,9 @@ export function computeYenAxis(values: number[], language: Language) {
   function formatTick(value: number): string {
     const magnitude = Math.abs(value);
     const digits =
-      unit && value !== 0 ? groupDigits(magnitude / unit.size) + unit.suffix : groupDigits(magnitude);
+      unit && value !== 0
+        ? groupDigits(magnitude / unit.size) + unit.suffix
+        : groupDigits(magnitude);
     return value < 0 ? `−${digits}` : digits;
   }
 

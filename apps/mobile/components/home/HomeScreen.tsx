@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useSyncAccounts } from "@/components/accounts/useSyncAccounts";
 import { TabScreen } from "@/components/navigation/TabScreen";
+import { ConfirmEmailPrompt } from "@/components/security/ConfirmEmailPrompt";
 import { useAccounts } from "@/hooks/useAccounts";
 import { AssetsCard } from "./AssetsCard";
 import { LatestTransactions } from "./LatestTransactions";
@@ -13,6 +14,7 @@ export function HomeScreen() {
   const { syncAccounts } = useSyncAccounts();
   return (
     <TabScreen title={t("common.tabs.home")} onRefresh={() => syncAccounts(accounts)}>
+      <ConfirmEmailPrompt />
       <StoppedAccountsBanner />
       <AssetsCard />
       <MonthSpendingCard />

@@ -60,7 +60,7 @@ export function BankLoginFields({ form, institutionName, onLoginIdChange }: Bank
           inputMode={format?.numeric ? "numeric" : "email"}
           returnKeyType="next"
           submitBehavior="submit"
- onChange={onLoginIdChange}
+          onChange={onLoginIdChange}
           onSubmitEditing={() => form.setFocus("password")}
         />
         <FormTextField

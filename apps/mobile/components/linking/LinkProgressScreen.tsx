@@ -37,7 +37,11 @@ function IncompleteLink({ account }: { account: LinkedAccount }) {
       footer={<Button label={t("common.close")} variant="secondary" onPress={goBack} />}
     >
       <View style={styles.summary}>
-        <IconCircle name={isWorking ? "link" : "unlink"} tone={isWorking ? "info" : "neutral"} size={56} />
+        <IconCircle
+          name={isWorking ? "link" : "unlink"}
+          tone={isWorking ? "info" : "neutral"}
+          size={56}
+        />
         {isWorking && <Text variant="heading">{t("linking.progress.working")}</Text>}
         <Text color="textMuted" align="center">
           {account.displayName}
@@ -58,7 +62,12 @@ function CompletedLink({ account }: { account: LinkedAccount }) {
       footer={
         <>
           <Button label={t("common.done")} onPress={goBack} />
-          <Button label={t("linking.progress.addAnother")} variant="text" isCompact {...addAccount} />
+          <Button
+            label={t("linking.progress.addAnother")}
+            variant="text"
+            isCompact
+            {...addAccount}
+          />
         </>
       }
     >

@@ -12,7 +12,11 @@ export function TabScreen({ headerActions, ...props }: Omit<ScreenProps, "isTab"
       headerActions={
         <>
           {headerActions}
-          <IconButton icon="settings-outline" label={t("settings.title")} onPress={() => router.navigate("/settings")} />
+          <IconButton
+            icon="settings-outline"
+            label={t("settings.title")}
+            onPress={() => router.navigate("/settings")}
+          />
         </>
       }
     />

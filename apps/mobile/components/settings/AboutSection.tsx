@@ -10,7 +10,11 @@ export function AboutSection() {
   return (
     <Section title={t("settings.about")} footnote={t("auth.operatorNotice", serviceInfo)}>
       <ListCard>
-        <ListRow title={t("settings.version")} value={appVersion} />
+        <ListRow
+          icon="information-circle-outline"
+          title={t("settings.version")}
+          value={appVersion}
+        />
       </ListCard>
     </Section>
   );

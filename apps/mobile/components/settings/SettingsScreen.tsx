@@ -1,15 +1,35 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { ListCard, Screen } from "@/components/ui";
+import { ListCard, ListRow, Screen, Section } from "@/components/ui";
 import { AboutSection } from "./AboutSection";
+import { LanguageRow } from "./LanguageRow";
+import { SecuritySection } from "./SecuritySection";
 import { SignOutRow } from "./SignOutRow";
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t("settings.title")}>
+      <Section title={t("settings.general")}>
+        <ListCard>
+          <ListRow
+            icon="person-outline"
+            title={t("profile.title")}
+            onPress={() => router.navigate("/settings/profile")}
+          />
+          <LanguageRow />
+        </ListCard>
+      </Section>
+      <SecuritySection />
       <AboutSection />
       <ListCard>
         <SignOutRow />
+        <ListRow
+          icon="trash-outline"
+          title={t("security.deletion.title")}
+          titleColor="danger"
+          onPress={() => router.navigate("/settings/delete-account")}
+        />
       </ListCard>
     </Screen>
   );

@@ -14,7 +14,11 @@ export function SubmitButton({ submission, ...buttonProps }: SubmitButtonProps) 
   return (
     <>
       <ErrorBanner error={submission.error} />
-      <Button {...buttonProps} isLoading={submission.isSubmitting} onPress={submission.submitForm} />
+      <Button
+        {...buttonProps}
+        isLoading={submission.isSubmitting}
+        onPress={submission.submitForm}
+      />
     </>
   );
 }

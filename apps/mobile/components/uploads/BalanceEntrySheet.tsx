@@ -10,13 +10,7 @@ import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { useAccountUpdate } from "@/components/accounts/useAccountUpdate";
-import {
-  BottomSheet,
-  Button,
-  ErrorBanner,
-  FormTextField,
-  SegmentedControl,
-} from "@/components/ui";
+import { BottomSheet, Button, ErrorBanner, FormTextField, SegmentedControl } from "@/components/ui";
 import { useApi } from "@/context/runtime";
 import { SubAccountField } from "./SubAccountField";
 

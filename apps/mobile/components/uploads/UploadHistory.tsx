@@ -93,7 +93,12 @@ export function UploadHistory({ accountId, onUndone }: UploadHistoryProps) {
         <Section title={t("uploads.history.title")}>
           <ListCard>
             {uploads.map((upload) => (
-              <UploadRow key={upload.id} accountId={accountId} upload={upload} onUndone={onUndone} />
+              <UploadRow
+                key={upload.id}
+                accountId={accountId}
+                upload={upload}
+                onUndone={onUndone}
+              />
             ))}
           </ListCard>
           <ShowMoreButton query={uploadsQuery} />

@@ -68,16 +68,22 @@ function UploadForm({ account }: { account: LinkedAccount }) {
           trailing={<Balance value={account.balance} />}
         />
         {account.linkMethod === "file" && !upload.isSuccess && (
-          <ListRow title={balanceAction.label} titleColor="primary" onPress={balanceAction.onPress} />
+          <ListRow
+            title={balanceAction.label}
+            titleColor="primary"
+            onPress={balanceAction.onPress}
+          />
         )}
       </ListCard>
-      <SubAccountField account={account} value={subAccount?.id}
-          isDisabled={upload.isPending}
-          onChange={(id) => {
-            setSelectedId(id);
-            upload.reset();
-          }}
-        />
+      <SubAccountField
+        account={account}
+        value={subAccount?.id}
+        isDisabled={upload.isPending}
+        onChange={(id) => {
+          setSelectedId(id);
+          upload.reset();
+        }}
+      />
       {needsBalance && <Banner message={t("uploads.balance.prompt")} action={balanceAction} />}
       {upload.isSuccess ? (
         <>

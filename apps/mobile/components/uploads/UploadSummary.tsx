@@ -42,7 +42,10 @@ export function UploadSummary({ fileName, result }: { fileName: string; result: 
       {(["added", "updated", "unchanged"] as const).map((name) => (
         <SummaryLine key={name} label={t(`uploads.result.${name}`)}>
           <Text>
-            {t("uploads.result.rowCount", { count: result[name], total: groupDigits(result[name]) })}
+            {t("uploads.result.rowCount", {
+              count: result[name],
+              total: groupDigits(result[name]),
+            })}
           </Text>
         </SummaryLine>
       ))}

@@ -84,7 +84,8 @@ export const accounts: Translation<typeof source> = {
   },
   nextRetry: "{{message}} The next try is around {{time}}.",
   errors: {
-    sync_too_soon: "Accounts sync once in 5 minutes. You can sync again in {{retryAfterMinutes}} min.",
+    sync_too_soon:
+      "Accounts sync once in 5 minutes. You can sync again in {{retryAfterMinutes}} min.",
     link_limit_reached: "The free plan includes up to {{limit}} accounts.",
     account_read_only: "This account is over the free plan’s limit, so you can only view it.",
     no_stored_login: "This account has no stored login.",

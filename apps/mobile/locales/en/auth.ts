@@ -54,7 +54,16 @@ export const auth: Translation<typeof source> = {
     codeTitle: "Check your email",
     sessionExpired: "You’ve been signed out. Sign in again to continue.",
   },
+  reset: {
+    link: "Forgot your password?",
+    title: "Reset password",
+    instruction:
+      "Enter the address that you registered. If you’ve confirmed it, we’ll send you a code.",
+    codeInstruction: "If {{email}} is a confirmed address, a six-digit code is on its way.",
+    submit: "Set new password",
+  },
   code: {
+    send: "Send code",
     instruction: "Enter the six-digit code that we sent to {{email}}.",
     submit: "Confirm",
     resend: "Send a new code",

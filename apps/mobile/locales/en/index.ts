@@ -7,6 +7,8 @@ export { common } from "./common";
 export { home } from "./home";
 export { ledger } from "./ledger";
 export { linking } from "./linking";
+export { profile } from "./profile";
+export { security } from "./security";
 export { settings } from "./settings";
 export { transactionEdit } from "./transaction-edit";
 export { uploads } from "./uploads";

@@ -3,7 +3,9 @@ import type { Translation } from "../translation";
 
 export const settings: Translation<typeof source> = {
   title: "Settings",
-  account: "Your account",
+  general: "General",
+  language: "Language",
+  deviceLanguage: "Same as this device",
   about: "About",
   version: "Version",
   signOut: {

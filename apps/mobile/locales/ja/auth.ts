@@ -2,13 +2,23 @@ export const auth = {
   genericOperatorName: "運営会社",
   genericPartnerBankName: "提携銀行",
   operatorNotice: "つづりは、{{partnerBankName}}ではなく{{operatorName}}が運営しています。",
-  noMergeNotice: "{{operatorName}}の一般向け家計簿サービスのアカウントは、閲覧・移行・統合できません。新しく登録してください。",
+  noMergeNotice:
+    "{{operatorName}}の一般向け家計簿サービスのアカウントは、閲覧・移行・統合できません。新しく登録してください。",
   welcome: {
     tagline: "{{partnerBankName}}のお客さまのための家計簿",
     signUp: "新規登録",
-    automatic: { title: "つなぐだけで、家計簿に", description: "銀行・カード・電子マネーの明細を取り込み、自動で分類します。" },
-    countedOnce: { title: "同じお金を二度数えない", description: "カードの引き落としや口座間の振替を見分けて集計します。" },
-    secure: { title: "預かるのはログイン情報だけ", description: "振込用の暗証番号やワンタイムパスワード、カード番号はお聞きしません。" },
+    automatic: {
+      title: "つなぐだけで、家計簿に",
+      description: "銀行・カード・電子マネーの明細を取り込み、自動で分類します。",
+    },
+    countedOnce: {
+      title: "同じお金を二度数えない",
+      description: "カードの引き落としや口座間の振替を見分けて集計します。",
+    },
+    secure: {
+      title: "預かるのはログイン情報だけ",
+      description: "振込用の暗証番号やワンタイムパスワード、カード番号はお聞きしません。",
+    },
   },
   fields: {
     email: "メールアドレス",
@@ -24,10 +34,14 @@ export const auth = {
   consents: {
     allRequired: "登録には3つすべての同意が必要です。",
     terms: { label: "利用規約に同意する", required: "利用規約への同意が必要です" },
-    privacy: { label: "プライバシーポリシーに同意する", required: "プライバシーポリシーへの同意が必要です" },
+    privacy: {
+      label: "プライバシーポリシーに同意する",
+      required: "プライバシーポリシーへの同意が必要です",
+    },
     bankSharing: {
       label: "{{partnerBankName}}へのデータ提供に同意する",
-      description: "ご案内をお届けするため、年代・地域・年収帯とカテゴリ別の月間合計を提供します。ログイン情報や個々の明細は提供しません。",
+      description:
+        "ご案内をお届けするため、年代・地域・年収帯とカテゴリ別の月間合計を提供します。ログイン情報や個々の明細は提供しません。",
       required: "銀行へのデータ提供への同意が必要です",
     },
   },
@@ -37,7 +51,16 @@ export const auth = {
     codeTitle: "確認コードの入力",
     sessionExpired: "ログアウトされました。続けるには、もう一度ログインしてください。",
   },
+  reset: {
+    link: "パスワードをお忘れの方",
+    title: "パスワードの再設定",
+    instruction:
+      "登録したメールアドレスを入力してください。確認済みのアドレスに、再設定用のコードをお送りします。",
+    codeInstruction: "{{email}} が確認済みのアドレスであれば、6桁のコードが届きます。",
+    submit: "再設定してログイン",
+  },
   code: {
+    send: "コードを送信",
     instruction: "{{email}} に届いた6桁のコードを入力してください。",
     submit: "確認する",
     resend: "コードを再送する",
@@ -46,7 +69,8 @@ export const auth = {
   errors: {
     email_taken: "このメールアドレスはすでに登録されています。",
     email_already_confirmed: "このメールアドレスは確認済みです。",
-    invalid_code: "コードが正しくないか、有効期限が切れています。入力し直すか、コードを再送してください。",
+    invalid_code:
+      "コードが正しくないか、有効期限が切れています。入力し直すか、コードを再送してください。",
     invalid_credentials: "メールアドレスまたはパスワードが正しくありません。",
     password_too_common: "推測されやすいパスワードです。別のものにしてください。",
     wrong_password: "パスワードが正しくありません。",

@@ -1,6 +1,8 @@
 export const settings = {
   title: "設定",
-  account: "アカウント",
+  general: "一般",
+  language: "言語",
+  deviceLanguage: "端末の設定に合わせる",
   about: "このアプリについて",
   version: "バージョン",
   signOut: {

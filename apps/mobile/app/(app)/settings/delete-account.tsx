@@ -1,0 +1,1 @@
+export { DeleteUserScreen as default } from "@/components/security/DeleteUserScreen";

@@ -1,0 +1,38 @@
+export const profile = {
+  title: "プロフィール",
+  purpose:
+    "すべて任意です。予算の提案に使います。データ提供に同意している間は、年代・年収帯・地域が{{partnerBankName}}に提供されます。",
+  saved: "プロフィールを保存しました",
+  householdSize: "世帯人数",
+  personCount: "{{count}}人",
+  ageBand: "年代",
+  ageBands: {
+    "20s": "20代以下",
+    "30s": "30代",
+    "40s": "40代",
+    "50s": "50代",
+    "60s": "60代",
+    "70s": "70代以上",
+  },
+  incomeBand: "世帯年収",
+  incomeBands: {
+    under_3m: "300万円未満",
+    "3m_5m": "300万〜500万円",
+    "5m_7m": "500万〜700万円",
+    "7m_10m": "700万〜1,000万円",
+    over_10m: "1,000万円以上",
+  },
+  region: "地域",
+  regions: {
+    hokkaido: "北海道",
+    tohoku: "東北",
+    kanto: "関東",
+    hokuriku: "北陸",
+    tokai: "東海",
+    kinki: "近畿",
+    chugoku: "中国",
+    shikoku: "四国",
+    kyushu: "九州",
+    okinawa: "沖縄",
+  },
+};
