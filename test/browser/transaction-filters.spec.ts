@@ -65,3 +65,10 @@ test("closing a search returns to the month", async ({ page }) => {
   await page.getByRole("button", { name: "Close" }).click();
   await expect(getLedgerRows(page)).toHaveCount(2);
 });
+
+test("filters survive a visit to another tab", async ({ page }) => {
+  await chooseOption(page, "Category", "Food");
+  await page.getByRole("tab", { name: "Accounts" }).click();
+  await page.getByRole("tab", { name: "Transactions" }).click();
+  await expect(getLedgerRows(page)).toHaveText([/Lunch/]);
+});

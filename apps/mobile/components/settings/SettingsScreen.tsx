@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ListCard, ListRow, Screen, Section } from "@/components/ui";
 import { AboutSection } from "./AboutSection";
 import { LanguageRow } from "./LanguageRow";
+import { LedgerSection } from "./LedgerSection";
 import { SecuritySection } from "./SecuritySection";
 import { SignOutRow } from "./SignOutRow";
 
@@ -20,6 +21,7 @@ export function SettingsScreen() {
           <LanguageRow />
         </ListCard>
       </Section>
+      <LedgerSection />
       <SecuritySection />
       <AboutSection />
       <ListCard>

@@ -3,6 +3,7 @@ import { MAX_MEMO_LENGTH, type Transaction } from "@tsuzuri/shared";
 import { useState } from "react";
 import { Controller, FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { DeleteButton } from "@/components/transactions/DeleteButton";
 import {
   FormTextField,
   ListCard,
@@ -23,7 +24,6 @@ import {
 } from "@/lib/transaction-form";
 import { CategoryFields } from "./CategoryFields";
 import { CountingNotice } from "./CountingNotice";
-import { DeleteEntryButton } from "./DeleteEntryButton";
 import { OriginalValues } from "./OriginalValues";
 import { PastRowsDialog, type PastRowsOffer } from "./PastRowsDialog";
 import { StatementFields } from "./StatementFields";
@@ -105,8 +105,12 @@ export function TransactionForm({ transaction }: { transaction: Transaction }) {
             <OriginalValues original={transaction.original} />
           </>
         ) : (
-          <DeleteEntryButton
-            transactionId={transaction.id}
+          <DeleteButton
+            label={t("transactionEdit.delete")}
+            operationName="deleteTransaction"
+            id={transaction.id}
+            title={t("transactionEdit.deleteTitle")}
+            message={t("transactionEdit.deleteMessage")}
             onDeleted={() => closeScreen(t("transactionEdit.deleted"))}
           />
         )}

@@ -4,8 +4,8 @@ import { ConfirmDialog } from "@/components/ui";
 import { useApi } from "@/context/runtime";
 import { refreshLedgerAfterDelete } from "@/lib/query-keys";
 
-interface DeleteDialogProps {
-  operationName: "deleteTransaction" | "deleteCategory";
+export interface DeleteDialogProps {
+  operationName: "deleteTransaction" | "deleteCategory" | "deleteGroup";
   id: string;
   title: string;
   message: string;

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Chip, SelectSheet, type SelectOption } from "@/components/ui";
+import { Button, Chip, SelectSheet, type SelectOption } from "@/components/ui";
 
 interface FilterChipProps {
   label: string;
@@ -8,9 +8,11 @@ interface FilterChipProps {
   options: SelectOption<string>[];
   value: string | undefined;
   onChange: (value: string | undefined) => void;
+  /** Shown under the options. */
+  action?: { label: string; onPress: () => void };
 }
 
-export function FilterChip({ label, allLabel, options, value, onChange }: FilterChipProps) {
+export function FilterChip({ label, allLabel, options, value, onChange, action }: FilterChipProps) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
   return (
@@ -29,6 +31,18 @@ export function FilterChip({ label, allLabel, options, value, onChange }: Filter
         value={value ?? null}
         onSelect={(selectedValue) => onChange(selectedValue ?? undefined)}
         onClose={() => setIsOpen(false)}
+        footer={
+          action && (
+            <Button
+              label={action.label}
+              variant="secondary"
+              onPress={() => {
+                setIsOpen(false);
+                action.onPress();
+              }}
+            />
+          )
+        }
       />
     </>
   );

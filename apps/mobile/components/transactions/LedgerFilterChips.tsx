@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { InstitutionIcon } from "@/components/accounts/InstitutionIcon";
 import { CategoryIcon } from "@/components/categories/CategoryIcon";
+import { GroupFilterChip } from "@/components/groups/GroupFilterChip";
 import { IconButton } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useAccounts } from "@/hooks/useAccounts";
@@ -42,6 +43,7 @@ export function LedgerFilterChips({ filters, onChange }: LedgerFilterChipsProps)
         value={filters.categoryId}
         onChange={(categoryId) => onChange({ categoryId })}
       />
+      <GroupFilterChip value={filters.groupId} onChange={(groupId) => onChange({ groupId })} />
       {hasActiveFilter(filters) && (
         <IconButton
           icon="close-circle"

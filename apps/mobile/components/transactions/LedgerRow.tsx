@@ -18,12 +18,7 @@ interface LedgerRowProps {
   hasAccountName?: boolean;
 }
 
-/** A transaction's summary, for use where it is not pressable. */
-export function LedgerRowContent({
-  transaction,
-  hasDate = false,
-  hasAccountName = true,
-}: LedgerRowProps) {
+function LedgerRowContent({ transaction, hasDate = false, hasAccountName = true }: LedgerRowProps) {
   const { t } = useTranslation();
   const { getCategoryName } = useCategories();
   const { formatShortDate } = useDateFormatter();

@@ -4,13 +4,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { TabScreen } from "@/components/navigation/TabScreen";
+import { ReviewPrompt } from "@/components/review/ReviewPrompt";
 import { Divider, EmptyState, IconButton, MonthSelector } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useServices } from "@/context/runtime";
 import { useColors } from "@/hooks/useColors";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
+import { useLedgerFilters } from "@/hooks/useLedgerFilters";
 import { useToday } from "@/hooks/useToday";
-import { ledgerFiltersSchema, type LedgerFilters } from "@/lib/ledger-filters";
+import type { LedgerFilters } from "@/lib/ledger-filters";
 import { EmptyLedger } from "./EmptyLedger";
 import { LedgerFilterChips } from "./LedgerFilterChips";
 import { LedgerList } from "./LedgerList";
@@ -27,9 +29,8 @@ export function TransactionsScreen() {
   const colors = useColors();
   const { clock } = useServices();
   const today = useToday();
-  const params = useLocalSearchParams();
-  const { month = toMonth(today), ...filters } = ledgerFiltersSchema.parse(params);
-  const isSearching = params.mode === "search";
+  const { month = toMonth(today), ...filters } = useLedgerFilters();
+  const isSearching = useLocalSearchParams().mode === "search";
   const [searchText, setSearchText] = useState("");
   const searchQuery = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS) || undefined;
 
@@ -54,6 +55,7 @@ export function TransactionsScreen() {
         <LedgerFilterChips filters={filters} onChange={changeFilters} />
       </View>
       <Divider />
+      {!isSearching && <ReviewPrompt />}
     </>
   );
 

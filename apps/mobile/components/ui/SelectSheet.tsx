@@ -23,6 +23,7 @@ interface SelectSheetProps<Value extends OptionValue> {
   /** Called after `onClose`. */
   onSelect: (value: Value) => void;
   onClose: () => void;
+  footer?: ReactNode;
 }
 
 export function SelectSheet<Value extends OptionValue>({

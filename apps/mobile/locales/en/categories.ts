@@ -12,7 +12,7 @@ export const categories: Translation<typeof source> = {
     income: "Income",
     transfer: "Transfers (not counted)",
   },
-  custom: "Yours",
+  custom: "Your categories",
   name: "Name",
   invalidName: "Enter a name of up to {{maxLength}} characters",
   kind: "Type",

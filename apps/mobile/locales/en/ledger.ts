@@ -2,6 +2,8 @@ import type { ledger as source } from "../ja/ledger";
 import type { Translation } from "../translation";
 
 export const ledger: Translation<typeof source> = {
+  title: "Ledger",
+  listSeparator: ", ",
   income: "Income",
   spending: "Spending",
   net: "Net",

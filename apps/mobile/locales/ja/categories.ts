@@ -9,7 +9,7 @@ export const categories = {
     income: "収入",
     transfer: "振替（収支に含めません）",
   },
-  custom: "自分で追加",
+  custom: "追加したカテゴリ",
   name: "名前",
   invalidName: "{{maxLength}}文字以内で入力してください",
   kind: "種類",

@@ -1,4 +1,6 @@
 export const ledger = {
+  title: "家計簿",
+  listSeparator: "、",
   income: "収入",
   spending: "支出",
   net: "収支",

@@ -1,0 +1,1 @@
+export { GroupEditScreen as default } from "@/components/groups/GroupEditScreen";

@@ -1,0 +1,13 @@
+import { useTranslation } from "react-i18next";
+import { Banner } from "@/components/ui";
+
+export function GroupLimitBanner({ hasReadOnlyGroups }: { hasReadOnlyGroups: boolean }) {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      icon="lock-closed"
+      title={t("groups.limitTitle")}
+      message={t(hasReadOnlyGroups ? "groups.downgradeMessage" : "groups.limitMessage")}
+    />
+  );
+}

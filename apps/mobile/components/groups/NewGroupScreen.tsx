@@ -1,0 +1,5 @@
+import { GroupForm } from "./GroupForm";
+
+export function NewGroupScreen() {
+  return <GroupForm />;
+}

@@ -1,0 +1,50 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet } from "react-native";
+import { Icon, Text } from "@/components/ui";
+import { opacities, sizes, spacing } from "@/constants/theme";
+import { useColors } from "@/hooks/useColors";
+import { useReviewItems, useSuggestedPairs } from "@/hooks/useReview";
+
+/** Leads to Review, and renders nothing while there is nothing to review. */
+export function ReviewPrompt() {
+  const { t } = useTranslation();
+  const { foreground, background } = useColors().tones.info;
+  const merchantCount = useReviewItems().data?.total ?? 0;
+  const pairCount = useSuggestedPairs().data?.total ?? 0;
+  const summaries = [
+    ...(merchantCount > 0 ? [t("review.prompt.merchants", { count: merchantCount })] : []),
+    ...(pairCount > 0 ? [t("review.prompt.pairs", { count: pairCount })] : []),
+  ];
+
+  if (summaries.length === 0) return null;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.navigate(merchantCount > 0 ? "/review" : "/review?list=pairs")}
+      style={({ pressed }) => [
+        styles.row,
+        { backgroundColor: background },
+        pressed && { opacity: opacities.pressed },
+      ]}
+    >
+      <Icon name="checkmark-done" size={18} tint={foreground} />
+      <Text variant="label" style={[styles.summary, { color: foreground }]}>
+        {summaries.join(" · ")}
+      </Text>
+      <Icon name="chevron-forward" size={16} tint={foreground} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  summary: { flex: 1 },
+});

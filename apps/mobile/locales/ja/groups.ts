@@ -1,0 +1,37 @@
+export const groups = {
+  title: "グループ",
+  group: "グループ",
+  everything: "すべての口座と現金",
+  manage: "グループを作成・編集",
+  create: "グループを作成",
+  newTitle: "新しいグループ",
+  edit: "グループの編集",
+  emptyTitle: "グループはまだありません",
+  emptyMessage:
+    "口座を「家計」「自分用」などにまとめると、入出金や分析をグループごとに見られます。",
+  name: "グループ名",
+  namePlaceholder: "例：家計",
+  members: "含める口座",
+  membersRequired: "口座か現金を1つ以上選んでください",
+  noMembers: "口座がありません",
+  cash: "現金",
+  cashHint: "手入力とレシートの記録",
+  saved: "グループを保存しました",
+  delete: "このグループを削除",
+  deleteTitle: "「{{name}}」を削除しますか？",
+  deleteMessage: "口座と明細はそのまま残ります。",
+  deleted: "グループを削除しました",
+  limitTitle: "無料プランのグループは1つです",
+  limitMessage: "プレミアムなら、いくつでも作成できます。",
+  downgradeMessage:
+    "ほかのグループは閲覧のみになります。編集できるグループを替えるには、そのグループを開いてください。",
+  readOnly: "閲覧のみ",
+  readOnlyMessage:
+    "無料プランで編集できるグループは1つです。このグループを選ぶと、今のグループが閲覧のみになります。",
+  makeEditable: "このグループを選ぶ",
+  errors: {
+    group_limit_reached: "無料プランのグループは1つです。プレミアムなら、いくつでも作成できます。",
+    group_read_only: "このグループは、無料プランでは閲覧のみです。",
+    too_many_groups: "作成できるグループは{{limit}}件までです。",
+  },
+};

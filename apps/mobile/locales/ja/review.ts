@@ -1,0 +1,36 @@
+export const review = {
+  title: "明細の整理",
+  prompt: { merchants: "未分類のお店 {{count}}件", pairs: "振替・重複の候補 {{count}}件" },
+  merchants: {
+    title: "未分類",
+    summary: "{{count}}件の合計 · 最新 {{date}}",
+    instruction: "カテゴリを選ぶと、このお店の明細をまとめて分類します。",
+    skip: "あとで",
+    saved: "「{{category}}」にしました",
+    change: "変更",
+    skipped: "あとにしたお店が{{count}}件あります",
+    restart: "もう一度見る",
+    doneTitle: "未分類のお店はありません",
+    doneMessage: "選んだカテゴリは、今後の明細にも自動で使われます。",
+  },
+  pairs: {
+    title: "振替・重複",
+    transfer: {
+      question: "ご自身の口座間の振替ですか？",
+      effect: "振替にすると、どちらも収支に含めません。",
+      confirm: "振替にする",
+      confirmed: "振替にしました",
+    },
+    duplicate: {
+      question: "同じ支払いですか？",
+      effect: "同じなら、下の明細だけを数えます。",
+      confirm: "同じ支払い",
+      confirmed: "1件として数えます",
+    },
+    dismiss: "別々の明細",
+    dismissed: "別々の明細として数えます",
+    doneTitle: "確認する候補はありません",
+    doneMessage: "振替や重複かもしれない明細が見つかると、ここに表示されます。",
+  },
+  errors: { pair_not_suggested: "この候補は、すでに確認済みか、内容が変わっています。" },
+};
