@@ -56,6 +56,7 @@ CREATE TABLE "sub_accounts" (
 	"key" text,
 	"name" text,
 	"kind" text NOT NULL,
+	"opening_balance" bigint,
 	CONSTRAINT "sub_accounts_key_unique" UNIQUE("account_id","key")
 );
 --> statement-breakpoint

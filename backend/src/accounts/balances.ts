@@ -8,6 +8,10 @@ export interface SubAccountBalance extends DatedBalance {
   subAccountId: string;
 }
 
+export function sumAmounts(amounts: number[]): number {
+  return amounts.reduce((sum, amount) => sum + amount, 0);
+}
+
 /**
  * Banks date after-hours movements on the next business day. Such a balance is stored under
  * `today`, or it would outrank every balance reported until then.
@@ -77,25 +81,32 @@ export async function findBalanceOnOrAfter(
   return balance;
 }
 
-/** Returns the account's total on each date with a balance, carrying other sub-accounts forward. */
+/** Returns the account's total on each date on which any of its sub-accounts has a balance. */
 export async function loadBalanceHistory(
   db: Queryable,
   accountId: string,
 ): Promise<BalancePoint[]> {
   const rows = await db
-    .select({ subAccountId: balances.subAccountId, date: balances.date, amount: balances.amount })
+    .select({
+      subAccountId: balances.subAccountId,
+      date: balances.date,
+      amount: balances.amount,
+      openingBalance: subAccounts.openingBalance,
+    })
     .from(balances)
     .innerJoin(subAccounts, eq(subAccounts.id, balances.subAccountId))
     .where(eq(subAccounts.accountId, accountId))
     .orderBy(balances.date, balances.sequence);
 
-  const amountsBySubAccount = new Map<string, number>();
+  // An unknown balance is not 0: starting from 0 would draw a jump on the day of linking.
+  const amountsById = new Map<string, number>();
+  for (const { subAccountId, amount, openingBalance } of rows) {
+    if (!amountsById.has(subAccountId)) amountsById.set(subAccountId, openingBalance ?? amount);
+  }
   const totalsByDate = new Map<string, number>();
-  let total = 0;
   for (const { subAccountId, date, amount } of rows) {
-    total += amount - (amountsBySubAccount.get(subAccountId) ?? 0);
-    amountsBySubAccount.set(subAccountId, amount);
-    totalsByDate.set(date, total);
+    amountsById.set(subAccountId, amount);
+    totalsByDate.set(date, sumAmounts([...amountsById.values()]));
   }
   return [...totalsByDate].map(([date, balance]) => ({ date, balance }));
 }

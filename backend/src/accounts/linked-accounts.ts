@@ -12,6 +12,7 @@ import { NotFoundError } from "../common/http-error";
 import type { CoreServices } from "../common/services";
 import type { InstitutionCatalog } from "../institutions/catalog";
 import { loadReadOnlyAccountIds, type AccountRequest } from "./account-access";
+import { sumAmounts } from "./balances";
 import { accounts, balances, storedLogins, subAccounts, type AccountRecord } from "./tables";
 
 export interface AccountServices extends CoreServices {
@@ -23,10 +24,6 @@ export function getNextSyncAllowedAt({ lastSyncStartedAt }: AccountRecord, now: 
   if (!lastSyncStartedAt) return null;
   const allowedAt = addSeconds(lastSyncStartedAt, MIN_SYNC_INTERVAL_SECONDS);
   return allowedAt > now ? allowedAt : null;
-}
-
-function sumAmounts(amounts: number[]): number {
-  return amounts.reduce((sum, amount) => sum + amount, 0);
 }
 
 function getKnownBalances(items: SubAccount[]): number[] {

@@ -113,6 +113,8 @@ export const subAccounts = pgTable(
     key: text(),
     name: text(),
     kind: text().$type<SubAccountKind>().notNull(),
+    /** The balance before the first row of `balances`. Null means the same as that row. */
+    openingBalance: yenColumn(),
   },
   (table) => [unique("sub_accounts_key_unique").on(table.accountId, table.key)],
 );

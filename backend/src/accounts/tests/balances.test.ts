@@ -87,14 +87,37 @@ describe("the balance history", () => {
     expect((await user.api.listBalances({ params: account.params })).items).toHaveLength(2);
   });
 
-  test("carries a sub-account's balance over the days on which only another changed", async () => {
-    const deposit = { date: "2027-01-04", amount: 1_000_000, description: "預入" };
-    const { params } = await linkAccount(backend, user, {
+  async function listDistinctTotals({ params }) {
+    const { items } = await user.api.listBalances({ params });
+    return [...new Set(items.map((item) => item.balance))];
+  }
+
+  test("includes a time deposit on the days before it was first fetched", async () => {
+    const link = await linkAccount(backend, user, {
       balance: 200,
       transactions: [PURCHASE],
-      subAccounts: [{ ...TIME_DEPOSIT, transactions: [deposit] }],
+      subAccounts: [TIME_DEPOSIT],
     });
-    const { items } = await user.api.listBalances({ params });
-    expect(items).toContainEqual({ date: PURCHASE.date, balance: 1_000_200 });
+    expect(await listDistinctTotals(link)).toEqual([1_000_200]);
+  });
+
+  test("counts money once that moved to a time deposit before linking", async () => {
+    const transfer = { date: "2027-01-06", description: "定期預入" };
+    const link = await linkAccount(backend, user, {
+      balance: 200,
+      transactions: [PURCHASE, { ...transfer, amount: -1_000_000 }],
+      subAccounts: [{ ...TIME_DEPOSIT, transactions: [{ ...transfer, amount: 1_000_000 }] }],
+    });
+    expect(await listDistinctTotals(link)).toEqual([1_000_200]);
+  });
+
+  test("counts money once that moves to a time deposit opened after linking", async () => {
+    const link = await linkAccount(backend, user, { balance: 1_000_200, transactions: [PURCHASE] });
+    await link.syncAgain({
+      balance: 200,
+      transactions: [PURCHASE, { date: "2027-01-07", amount: -1_000_000, description: "定期預入" }],
+      subAccounts: [TIME_DEPOSIT],
+    });
+    expect(await listDistinctTotals(link)).toEqual([1_000_200]);
   });
 });

@@ -9,6 +9,14 @@ import type { DatedBalance, Statement } from "../../statements/statement";
 import { ingestStatements } from "../../transactions/ingest";
 import { findContinuation } from "../sub-account-matching";
 
+/** Returns the statement's first balance without that day's rows, or null if it has no balance. */
+function computeOpeningBalance({ balances: [first], rows }: Statement): number | null {
+  if (!first) return null;
+  return rows
+    .filter((row) => row.date === first.date)
+    .reduce((balance, row) => balance - row.amount, first.amount);
+}
+
 /** Stores new and renamed sub-accounts, and returns all of the account's. */
 async function upsertSubAccounts(
   tx: DatabaseTransaction,
@@ -28,9 +36,16 @@ async function upsertSubAccounts(
     const { key } = continuation;
     await tx.update(subAccounts).set({ key }).where(eq(subAccounts.id, uploaded.id));
   }
+  // A sub-account that an earlier sync did not list has been opened since.
+  const hasSyncedBefore = stored.some(({ key }) => key !== null);
+  const values = changed.map(({ statement, ...subAccount }) => ({
+    ...subAccount,
+    accountId,
+    openingBalance: hasSyncedBefore ? 0 : computeOpeningBalance(statement),
+  }));
   await tx
     .insert(subAccounts)
-    .values(changed.map(({ key, name, kind }) => ({ accountId, key, name, kind })))
+    .values(values)
     .onConflictDoUpdate({
       target: [subAccounts.accountId, subAccounts.key],
       set: { name: sql`excluded.name`, kind: sql`excluded.kind` },
