@@ -1,18 +1,22 @@
 import { shiftDateByMonths, type DateRange } from "@tsuzuri/shared";
-import { readStatementPages } from "../statements/read-statement";
-import type { DatedBalance, Statement } from "../statements/statement";
+import { readStatement, readStatementPages } from "../statements/read-statement";
+import type { DatedBalance, ReadOptions, Statement } from "../statements/statement";
 import { openAccountList, type ListedSubAccount } from "./account-list";
 import type { SiteVisit } from "./browser/site-visit";
 import type { FetchedSubAccount, FetchRequest } from "./connector";
 import { SiteError } from "./errors";
+import { mergeStatements } from "./merge-statements";
+import type { StatementSource } from "./profiles/site-profile";
 import { fetchStatementPages } from "./statement-pages";
 
 function getLaterDate(date: string, otherDate: string | undefined): string {
   return otherDate !== undefined && otherDate > date ? otherDate : date;
 }
 
-function createEmptyStatement(): Statement {
-  return { rows: [], hasStableIds: false, period: null, balances: [], omissions: [] };
+function readPages(pages: Buffer[], source: StatementSource, options: ReadOptions): Statement {
+  const isSingleStatement = pages.length > 0 && !source.previousMonth;
+  if (isSingleStatement) return readStatementPages(pages, options);
+  return mergeStatements(pages.toReversed().map((page) => readStatement(page, options)));
 }
 
 /**
@@ -49,8 +53,7 @@ async function fetchSubAccount(
 
   const isCreditCard = group.kind === "card" && institution.type !== "debit_card";
   const accountType = isCreditCard ? "credit_card" : institution.type;
-  const statement =
-    pages.length > 0 ? readStatementPages(pages, { today, accountType }) : createEmptyStatement();
+  const statement = readPages(pages, group.statement, { today, accountType });
   if (historyMonths !== undefined) {
     statement.period = getCompletePeriod(statement.period, dates, since === undefined);
   }

@@ -1,7 +1,8 @@
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { describe, expect, onTestFinished, test } from "vitest";
+import { resolveBackendPath } from "../../common/paths";
 import { loadSiteProfiles } from "../profiles/loading";
 import { parseSiteProfile } from "../profiles/validation";
 import { createSampleProfile } from "./sample-profile";
@@ -83,6 +84,12 @@ describe("a profile", () => {
   ])("is refused when %s is %j", (fieldPath, value, expectedMessage) => {
     expect(() => parseChangedProfile(fieldPath, value)).toThrow(expectedMessage);
   });
+});
+
+test("the example in the manual is a valid profile", () => {
+  const manual = readFileSync(resolveBackendPath("../docs/site-profiles.md"), "utf8");
+  const [, example] = /```json\n(.+?)```/s.exec(manual);
+  expect(parseSiteProfile(JSON.parse(example)).subAccounts).toHaveLength(1);
 });
 
 describe("a profile directory", () => {

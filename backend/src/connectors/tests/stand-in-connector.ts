@@ -35,14 +35,14 @@ export function getSubAccounts(result: FetchResult) {
 }
 
 /** Starts the stand-in bank for the calling test file. No database is involved. */
-export async function startStandInBank(institution: FetchRequest["institution"]) {
+export async function startStandInBank(defaultInstitution: FetchRequest["institution"]) {
   const tls = await createLoopbackTlsIdentity();
   const clock = { now: () => new Date(`${TODAY}T03:00:00Z`) };
   const bank = await startBankStandIn({ clock, state: transientStateStore, tls });
   afterAll(() => bank.stop());
   const options = { profiles: createDevSiteProfiles(bank.origins), certificateAuthority: tls.cert };
 
-  function createLogin(loginOptions?: BankLoginOptions) {
+  function createLogin(loginOptions?: BankLoginOptions, institution = defaultInstitution) {
     const login = createBankLogin({ standIns: { bank } }, loginOptions);
     const fetchResult = (overrides?: FetchOverrides) =>
       runFetch(options, { institution, login: login.credentials, ...overrides });

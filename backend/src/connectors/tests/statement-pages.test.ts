@@ -18,6 +18,24 @@ describe("a statement", () => {
     expect(getSubAccounts(await site.fetchResult())[0].statement.rows).toHaveLength(2);
   });
 
+  test("counts an instalment purchase once, although each monthly bill repeats it", async () => {
+    const renderBill = (instalmentNumber) => `<table id="rows">
+      <tr><th>利用日<th>利用店名・商品名<th>利用者<th>支払方法<th>利用金額<th>支払手数料<th>支払総額
+      <tr><td>2026/10/09<td>家電<td>本人<td>分割24回払い(${instalmentNumber}回目)<td>72000<td>0<td>72000</table>`;
+    const site = await startScriptedSite({
+      "/rows": `${renderBill(2)}<a id="next" href="/more">前月</a>`,
+      "/more": renderBill(1),
+    });
+    site.profile.subAccounts[0].statement = {
+      steps: [{ link: "a" }],
+      table: "#rows",
+      previousMonth: { link: "#next" },
+      historyMonths: 12,
+    };
+    const [{ statement }] = getSubAccounts(await site.fetchResult());
+    expect(statement.rows).toMatchObject([{ amount: -72_000 }]);
+  });
+
   test.each([
     ["a blank page", { "/rows": "" }, "unrecognized_page"],
     [

@@ -6,6 +6,9 @@ import { createLoginStore } from "./logins";
 import type { BankOrigins } from "./profiles";
 import { createSessionStore } from "./sessions";
 import { createSiteServices } from "./site-services";
+import { createHoshizoraSite } from "./sites/hoshizora";
+import { createKomorebiSite } from "./sites/komorebi";
+import { createSeseragiSite } from "./sites/seseragi";
 import { createStandardSite } from "./sites/standard";
 
 /** Starts the HTTPS websites that stand in for every institution. */
@@ -25,6 +28,9 @@ export async function startBankStandIn({ clock, state, tls }: StandInContext) {
 
   app.use(express.text({ type: "application/x-www-form-urlencoded" }));
   app.use("/standard", createStandardSite(services));
+  app.use("/komorebi", createKomorebiSite(services));
+  app.use("/seseragi", createSeseragiSite(services, origins.secondary));
+  app.use("/hoshizora", createHoshizoraSite(services));
 
   return {
     ...logins,

@@ -30,6 +30,7 @@ export const behaviorSchema = z.object({
       "secret_question",
       "notice",
       "locked",
+      "session_in_use",
     ])
     .optional(),
   /** Delays the reply to the password. */

@@ -6,6 +6,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import type { LoginBehavior, LoginStore } from "./logins";
 import { InjectedFailure, Refusal } from "./refusals";
 import type { BankSession, SessionStore } from "./sessions";
+import { listSubAccounts } from "./statement-rows";
 
 export function createSiteServices(logins: LoginStore, sessions: SessionStore, clock: Clock) {
   function throwInjectedFailure(
@@ -36,6 +37,17 @@ export function createSiteServices(logins: LoginStore, sessions: SessionStore, c
     return { session, login };
   }
 
+  /** Returns the sub-account whose statement is requested. */
+  function requireStatement(request: Request, accountNumber: string, token?: string) {
+    const { session, login } = requireLogin(request, token);
+    throwInjectedFailure(session.loginId, "statement");
+    const subAccount = listSubAccounts(login, "").find(
+      (candidate) => candidate.accountNumber === accountNumber,
+    );
+    if (!subAccount) throw new Refusal("invalid_session");
+    return subAccount;
+  }
+
   function acceptLoginId(session: BankSession, loginId: string): void {
     throwInjectedFailure(loginId, "login_id");
     if (logins.findLogin(loginId)?.state === "maintenance") throw new Refusal("maintenance");
@@ -64,10 +76,10 @@ export function createSiteServices(logins: LoginStore, sessions: SessionStore, c
     sessions,
     requireSession,
     requireLogin,
+    requireStatement,
     acceptLoginId,
     verifyPassword,
     logOut,
-    throwInjectedFailure,
     getToday: () => toLedgerDate(clock.now()),
   };
 }

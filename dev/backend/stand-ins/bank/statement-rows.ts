@@ -9,7 +9,7 @@ export interface BankSubAccount extends BankLedger {
   accountNumber: string;
 }
 
-interface BankRow extends BankTransaction {
+export interface BankRow extends BankTransaction {
   runningBalance: number | null;
 }
 
@@ -44,6 +44,10 @@ export function listRows({ balance, transactions }: BankLedger): BankRow[] {
     if (runningBalance !== null) runningBalance += transaction.amount;
     return { ...transaction, runningBalance };
   });
+}
+
+export function listPostedRows({ balance, transactions }: BankLedger): BankRow[] {
+  return listRows({ balance, transactions: transactions.filter(({ pending }) => !pending) });
 }
 
 export function formatBalance(balance: BankLedger["balance"]): string {

@@ -6,6 +6,9 @@ import { parseSiteProfile } from "@tsuzuri/backend/connectors/profiles/validatio
 import { loadBuiltInInstitutions } from "@tsuzuri/backend/institutions/catalog";
 import { institutionTypeSchema } from "@tsuzuri/shared";
 import { PARTNER_BANK } from "../institutions";
+import { createHoshizoraProfile } from "./hoshizora";
+import { createKomorebiProfile } from "./komorebi";
+import { createSeseragiProfile } from "./seseragi";
 import { createStandardProfile } from "./standard";
 
 export interface BankOrigins {
@@ -26,5 +29,11 @@ export function createDevSiteProfiles(origins: BankOrigins): SiteProfileIndex {
       institutions.map(({ id }) => id),
     );
   });
-  return indexSiteProfiles(standardProfiles.map(parseSiteProfile));
+  const profiles = [
+    ...standardProfiles,
+    createKomorebiProfile(origins.primary),
+    createSeseragiProfile(origins.primary, origins.secondary),
+    createHoshizoraProfile(origins.primary),
+  ];
+  return indexSiteProfiles(profiles.map(parseSiteProfile));
 }

@@ -42,6 +42,7 @@ export function createStandardProfile(
     knownPages: [
       { meaning: "wrong_login", selector: "#message", text: "パスワードが正しくありません" },
       { meaning: "maintenance", selector: "#message", text: "システムメンテナンス" },
+      { meaning: "session_in_use", selector: "#message", text: "すでにログイン中" },
       { meaning: "one_time_code", selector: "#message", text: "ワンタイムパスワード" },
       { meaning: "password_expired", selector: "#message", text: "有効期限が切れています" },
       { meaning: "extra_verification", selector: "#message", text: "合言葉" },

@@ -5,16 +5,15 @@
 import { Router, type Response } from "express";
 import { escapeHtml, parseForm, renderHiddenInput, sendFile, sendHtml } from "../html";
 import type { BankLedger, StandInLogin } from "../logins";
-import { createRefusalHandler, Refusal, type RefusalReason } from "../refusals";
+import { createRefusalHandler, type RefusalReason } from "../refusals";
 import type { BankSession } from "../sessions";
 import type { SiteServices } from "../site-services";
 import { formatBalance, formatCsv, listRows, listSubAccounts } from "../statement-rows";
 
-const MAIN_ACCOUNT_NAME = "代表口座";
-
 const REFUSAL_MESSAGES: Record<RefusalReason, string> = {
   wrong_login: "ログインIDまたはパスワードが正しくありません。",
   maintenance: "ただいまシステムメンテナンスのため、サービスを休止しております。",
+  session_in_use: "すでにログイン中です。しばらくしてからお試しください。",
   needs_otp: "ワンタイムパスワードを入力してください。",
   password_expired: "パスワードの有効期限が切れています。新しいパスワードを登録してください。",
   secret_question: "ご本人確認のため、合言葉を入力してください。",
@@ -33,7 +32,7 @@ function renderForm(session: BankSession, action: string, controls: string): str
 }
 
 function renderAccountList(session: BankSession, login: StandInLogin): string {
-  const items = listSubAccounts(login, MAIN_ACCOUNT_NAME).map((subAccount) => {
+  const items = listSubAccounts(login, "代表口座").map((subAccount) => {
     const { kind, name, accountNumber, balance } = subAccount;
     const controls = `${renderHiddenInput("account", accountNumber)}
       <label>照会開始日 <input type="date" name="from"></label><button>明細をダウンロード</button>`;
@@ -95,12 +94,7 @@ export function createStandardSite(services: SiteServices): Router {
 
   site.post("/statement", (request, response) => {
     const getField = parseForm(request, "UTF-8");
-    const { session, login } = services.requireLogin(request, getField("_token"));
-    services.throwInjectedFailure(session.loginId, "statement");
-    const subAccount = listSubAccounts(login, MAIN_ACCOUNT_NAME).find(
-      ({ accountNumber }) => accountNumber === getField("account"),
-    );
-    if (!subAccount) throw new Refusal("invalid_session");
+    const subAccount = services.requireStatement(request, getField("account"), getField("_token"));
     const csv = formatStatement(subAccount, getField("from"));
     sendFile(response, "UTF-8", "meisai.csv", csv);
   });
