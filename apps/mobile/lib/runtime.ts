@@ -2,6 +2,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import { createClient, type TsuzuriClient } from "@tsuzuri/api-client";
 import { createStore, type AppStore } from "@/store";
 import { startStatePersistence } from "@/store/persistence";
+import { startEntrySender } from "./entry-sender";
 import { createQueryClient } from "./query-client";
 import type { AppServices } from "./services";
 import { createSessionManager, type SessionManager } from "./session-manager";
@@ -26,6 +27,7 @@ export function createRuntime(services: AppServices): Runtime {
     getToken: () => store.getState().session.current?.token ?? null,
     onSessionExpired: () => void sessionManager.expire(),
   });
+  startEntrySender(store, api, queryClient);
   // If the keychain is unreadable, the app starts signed out.
   const restoration = Promise.allSettled([startStatePersistence(store), sessionManager.restore()]);
   return { services, store, queryClient, api, sessionManager, restoration };

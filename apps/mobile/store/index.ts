@@ -1,11 +1,12 @@
 import { combineSlices, configureStore } from "@reduxjs/toolkit";
 import { useDispatch, useSelector } from "react-redux";
+import { entryQueueSlice } from "./entry-queue";
 import { preferencesSlice } from "./preferences";
 import { sessionSlice } from "./session";
 
 export function createStore() {
   return configureStore({
-    reducer: combineSlices(sessionSlice, preferencesSlice),
+    reducer: combineSlices(sessionSlice, preferencesSlice, entryQueueSlice),
     devTools: false,
   });
 }

@@ -2,16 +2,27 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
 import { parseStoredJson } from "@/lib/stored-json";
 import type { AppStore } from ".";
+import { entriesRestored, queuedEntrySchema } from "./entry-queue";
 import { preferencesChanged, preferencesSchema } from "./preferences";
 
 const STORAGE_KEY = "tsuzuri.state";
 
-const storedStateSchema = z.object({ version: z.literal(1), preferences: preferencesSchema });
+/** Unsent entries exist nowhere else, so every later release must be able to read this version. */
+const storedStateSchema = z.object({
+  version: z.literal(1),
+  preferences: preferencesSchema,
+  queuedEntries: z.array(queuedEntrySchema).default([]),
+});
 
 /** The session is omitted: its token belongs in the secure store. */
 function saveState(store: AppStore): Promise<void> {
-  const { preferences } = store.getState();
-  return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ version: 1, preferences }));
+  const { preferences, entryQueue } = store.getState();
+  const storedState: z.infer<typeof storedStateSchema> = {
+    version: 1,
+    preferences,
+    queuedEntries: entryQueue.items,
+  };
+  return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(storedState));
 }
 
 /** Loads the stored state into `store`, and then stores each change. */
@@ -19,6 +30,7 @@ export async function startStatePersistence(store: AppStore): Promise<void> {
   const storedState = parseStoredJson(storedStateSchema, await AsyncStorage.getItem(STORAGE_KEY));
   if (storedState !== null) {
     store.dispatch(preferencesChanged(storedState.preferences));
+    store.dispatch(entriesRestored(storedState.queuedEntries));
   }
   store.subscribe(() => void saveState(store));
 }

@@ -1,4 +1,6 @@
 import { useTranslation } from "react-i18next";
+import { UnsentEntryRow } from "@/components/entry/UnsentEntryRow";
+import { useUnsentEntries } from "@/components/entry/useUnsentEntries";
 import { LedgerRow } from "@/components/transactions/LedgerRow";
 import { openTransactions } from "@/components/transactions/open-transactions";
 import { EmptyState, ListCard, QueryContent, Section, SkeletonList } from "@/components/ui";
@@ -9,32 +11,34 @@ const ROW_COUNT = 5;
 export function LatestTransactions() {
   const { t } = useTranslation();
   const latestQuery = useLatestTransactions({ limit: ROW_COUNT });
+  const transactions = latestQuery.data?.items ?? [];
+  const unsentEntries = useUnsentEntries(transactions);
+  const rows = [
+    ...unsentEntries.map((item) => <UnsentEntryRow key={item.entry.id} item={item} />),
+    ...transactions.map((transaction) => (
+      <LedgerRow key={transaction.id} transaction={transaction} hasDate />
+    )),
+  ];
+
   return (
     <Section
       title={t("home.latest.title")}
       action={{ label: t("home.latest.seeAll"), onPress: () => openTransactions({}) }}
     >
-      <QueryContent
-        query={latestQuery}
-        skeleton={<SkeletonList rowCount={ROW_COUNT} />}
-        isEmpty={({ items }) => items.length === 0}
-        empty={
-          <EmptyState
-            icon="receipt-outline"
-            tone="neutral"
-            title={t("home.latest.empty")}
-            message={t("home.latest.emptyMessage")}
-          />
-        }
-      >
-        {({ items }) => (
-          <ListCard>
-            {items.map((transaction) => (
-              <LedgerRow key={transaction.id} transaction={transaction} hasDate />
-            ))}
-          </ListCard>
-        )}
-      </QueryContent>
+      {rows.length > 0 ? (
+        <ListCard>{rows.slice(0, ROW_COUNT)}</ListCard>
+      ) : (
+        <QueryContent query={latestQuery} skeleton={<SkeletonList rowCount={ROW_COUNT} />}>
+          {() => (
+            <EmptyState
+              icon="receipt-outline"
+              tone="neutral"
+              title={t("home.latest.empty")}
+              message={t("home.latest.emptyMessage")}
+            />
+          )}
+        </QueryContent>
+      )}
     </Section>
   );
 }

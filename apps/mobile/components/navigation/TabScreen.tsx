@@ -1,24 +1,28 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { QuickEntryButton } from "@/components/entry/QuickEntryButton";
 import { IconButton, Screen, type ScreenProps } from "@/components/ui";
 
 /** The frame of every tab. The tab's own `headerActions` come before the shared ones. */
 export function TabScreen({ headerActions, ...props }: Omit<ScreenProps, "isTab" | "footer">) {
   const { t } = useTranslation();
   return (
-    <Screen
-      {...props}
-      isTab
-      headerActions={
-        <>
-          {headerActions}
-          <IconButton
-            icon="settings-outline"
-            label={t("settings.title")}
-            onPress={() => router.navigate("/settings")}
-          />
-        </>
-      }
-    />
+    <>
+      <Screen
+        {...props}
+        isTab
+        headerActions={
+          <>
+            {headerActions}
+            <IconButton
+              icon="settings-outline"
+              label={t("settings.title")}
+              onPress={() => router.navigate("/settings")}
+            />
+          </>
+        }
+      />
+      <QuickEntryButton />
+    </>
   );
 }

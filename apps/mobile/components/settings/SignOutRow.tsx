@@ -1,11 +1,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ConfirmDialog, ListRow } from "@/components/ui";
+import { Banner, ConfirmDialog, ListRow } from "@/components/ui";
 import { useSessionManager } from "@/context/runtime";
+import { useAppSelector } from "@/store";
+import { selectUnsentEntries } from "@/store/selectors";
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const sessionManager = useSessionManager();
+  const unsentCount = useAppSelector(selectUnsentEntries).length;
+  const hasUnsentEntries = unsentCount > 0;
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -20,10 +24,20 @@ export function SignOutRow() {
         isVisible={isConfirming}
         title={t("settings.signOut.title")}
         message={t("settings.signOut.message")}
-        confirmLabel={t("settings.signOut.action")}
+        confirmLabel={t(
+          hasUnsentEntries ? "entry.unsent.signOutAnyway" : "settings.signOut.action",
+        )}
+        isDestructive={hasUnsentEntries}
         onConfirm={() => void sessionManager.signOut()}
         onCancel={() => setIsConfirming(false)}
-      />
+      >
+        {hasUnsentEntries && (
+          <Banner
+            tone="warning"
+            message={t("entry.unsent.signOutWarning", { count: unsentCount })}
+          />
+        )}
+      </ConfirmDialog>
     </>
   );
 }

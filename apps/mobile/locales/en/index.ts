@@ -4,6 +4,7 @@ export { auth } from "./auth";
 export { categories } from "./categories";
 export { charts } from "./charts";
 export { common } from "./common";
+export { entry } from "./entry";
 export { groups } from "./groups";
 export { home } from "./home";
 export { ledger } from "./ledger";

@@ -1,0 +1,1 @@
+export { UnsentEntryScreen as default } from "@/components/entry/UnsentEntryScreen";

@@ -1,0 +1,35 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { CategoryIcon } from "@/components/categories/CategoryIcon";
+import { CategoryPicker } from "@/components/categories/CategoryPicker";
+import { PickerField } from "@/components/ui";
+import { useCategories } from "@/hooks/useCategories";
+
+interface CategoryFieldProps {
+  categoryId: string;
+  onChange: (categoryId: string) => void;
+  isInflow?: boolean;
+}
+
+export function CategoryField({ categoryId, onChange, isInflow }: CategoryFieldProps) {
+  const { t } = useTranslation();
+  const { getCategoryName } = useCategories();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <PickerField
+        label={t("categories.category")}
+        valueText={getCategoryName(categoryId) || undefined}
+        leading={<CategoryIcon categoryId={categoryId} size={28} />}
+        onPress={() => setIsOpen(true)}
+      />
+      <CategoryPicker
+        isVisible={isOpen}
+        isInflow={isInflow}
+        value={categoryId}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { getLatestEntryDate, MAX_DESCRIPTION_LENGTH } from "@tsuzuri/shared";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import {
+  Button,
+  Card,
+  DateField,
+  FormTextField,
+  Screen,
+  SegmentedControl,
+  type ScreenProps,
+} from "@/components/ui";
+import { useServices } from "@/context/runtime";
+import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
+import { amountTextSchema, formatAmountText, type EntryFormValues } from "@/lib/entry-form";
+import { AmountInput } from "./AmountInput";
+import { CategoryField } from "./CategoryField";
+import { Keypad } from "./Keypad";
+import type { useEntryForm } from "./useEntryForm";
+import { useLastCategoryIds } from "./useLastCategoryIds";
+
+const DIRECTIONS = ["outflow", "inflow"] as const;
+
+interface EntryFormScreenProps extends Pick<ScreenProps, "title" | "headerActions" | "children"> {
+  entryForm: ReturnType<typeof useEntryForm>;
+}
+
+/** The keypad form for a new or an unsent entry. `children` go above the fields. */
+export function EntryFormScreen({ entryForm, children, ...screenProps }: EntryFormScreenProps) {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const lastCategoryIds = useLastCategoryIds();
+  const { form, saveEntry, discardDialog } = entryForm;
+  const [direction, amountText, categoryId, date] = useWatch({
+    control: form.control,
+    name: ["direction", "amount", "categoryId", "date"],
+  });
+  const isInflow = direction === "inflow";
+  const isAmountValid = amountTextSchema.safeParse(amountText).success;
+
+  const setField = (name: keyof EntryFormValues, value: string) =>
+    form.setValue(name, value, { shouldDirty: true });
+  const changeAmount = (text: string) => setField("amount", formatAmountText(text));
+
+  function changeDirection(newDirection: EntryFormValues["direction"]) {
+    if (newDirection === direction) return;
+    setField("direction", newDirection);
+    setField("categoryId", lastCategoryIds[newDirection]);
+  }
+
+  return (
+    <Screen
+      {...screenProps}
+      footer={
+        <>
+          {!isKeyboardVisible && <Keypad text={amountText} onChangeText={changeAmount} />}
+          <Button label={t("common.save")} isDisabled={!isAmountValid} onPress={saveEntry} />
+        </>
+      }
+    >
+      {children}
+      <Card>
+        <SegmentedControl
+          label={t("entry.direction")}
+          options={DIRECTIONS.map((value) => ({ value, label: t(`entry.${value}`) }))}
+          value={direction}
+          onChange={changeDirection}
+        />
+        <AmountInput
+          text={amountText}
+          onChangeText={changeAmount}
+          isInflow={isInflow}
+          isInvalid={amountText !== "" && !isAmountValid}
+        />
+      </Card>
+      <CategoryField
+        categoryId={categoryId}
+        isInflow={isInflow}
+        onChange={(value) => setField("categoryId", value)}
+      />
+      <DateField
+        label={t("transactionEdit.date")}
+        value={date}
+        maximumDate={getLatestEntryDate(clock.now())}
+        onChange={(value) => setField("date", value)}
+      />
+      <FormTextField
+        control={form.control}
+        name="description"
+        label={t("transactionEdit.description")}
+        placeholder={t("entry.descriptionPlaceholder")}
+        invalidMessage={t("entry.descriptionInvalid", { maximum: MAX_DESCRIPTION_LENGTH })}
+        returnKeyType="done"
+      />
+      {discardDialog}
+    </Screen>
+  );
+}
