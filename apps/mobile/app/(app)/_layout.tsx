@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import { useLanguageSync } from "@/hooks/useLanguageSync";
+import { useOfflinePrefetch } from "@/hooks/useOfflinePrefetch";
 import { useSyncWatcher } from "@/hooks/useSyncWatcher";
 
 /** A screen that is opened by a link or a notification has the tabs beneath it. */
@@ -8,5 +9,6 @@ export const unstable_settings = { anchor: "(tabs)" };
 export default function SignedInLayout() {
   useSyncWatcher();
   useLanguageSync();
+  useOfflinePrefetch();
   return <Stack screenOptions={{ headerShown: false }} />;
 }

@@ -62,8 +62,8 @@ export function EntryFormScreen({ entryForm, children, ...screenProps }: EntryFo
       {children}
       <Card>
         <SegmentedControl
-          label={t("entry.direction")}
-          options={DIRECTIONS.map((value) => ({ value, label: t(`entry.${value}`) }))}
+          label={t("transactionEdit.direction")}
+          options={DIRECTIONS.map((value) => ({ value, label: t(`transactionEdit.${value}`) }))}
           value={direction}
           onChange={changeDirection}
         />
@@ -90,7 +90,7 @@ export function EntryFormScreen({ entryForm, children, ...screenProps }: EntryFo
         name="description"
         label={t("transactionEdit.description")}
         placeholder={t("entry.descriptionPlaceholder")}
-        invalidMessage={t("entry.descriptionInvalid", { maximum: MAX_DESCRIPTION_LENGTH })}
+        invalidMessage={t("transactionEdit.invalidText", { maxLength: MAX_DESCRIPTION_LENGTH })}
         returnKeyType="done"
       />
       {discardDialog}

@@ -46,7 +46,8 @@ function UnsentEntryEditor({ entry, errorCode }: QueuedEntry) {
       <ConfirmDialog
         isVisible={isConfirmingDeletion}
         isDestructive
-        title={t("entry.unsent.deleteTitle")}
+        title={t("transactionEdit.deleteTitle")}
+        message={t("transactionEdit.deleteMessage")}
         confirmLabel={t("common.delete")}
         onConfirm={deleteEntry}
         onCancel={() => setIsConfirmingDeletion(false)}

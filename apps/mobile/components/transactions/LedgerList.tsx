@@ -4,6 +4,8 @@ import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSyncAccounts } from "@/components/accounts/useSyncAccounts";
+import { UnsentEntryList } from "@/components/entry/UnsentEntryList";
+import { useUnsentEntries } from "@/components/entry/useUnsentEntries";
 import { Button, Divider, QueryContent } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import { useAccounts } from "@/hooks/useAccounts";
@@ -42,9 +44,11 @@ export function LedgerList({ query, header, empty }: LedgerListProps) {
   const isLocked = isHistoryLocked(pagesQuery.error);
   const pages = isLocked ? undefined : pagesQuery.data?.pages;
   const hiddenBefore = pages?.[0]?.hiddenBefore;
+  const transactions = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const unsentEntries = useUnsentEntries(transactions);
   const { items, dayIndices } = useMemo(
-    () => buildLedgerList(pages?.flatMap((page) => page.items) ?? [], { hasNextPage }),
-    [pages, hasNextPage],
+    () => buildLedgerList(transactions, { hasNextPage }),
+    [transactions, hasNextPage],
   );
 
   const queryHash = JSON.stringify(query);
@@ -87,6 +91,7 @@ export function LedgerList({ query, header, empty }: LedgerListProps) {
       ListHeaderComponent={
         <>
           {header}
+          <UnsentEntryList items={unsentEntries} />
           {query.month !== undefined && historyBanner}
         </>
       }
@@ -95,7 +100,9 @@ export function LedgerList({ query, header, empty }: LedgerListProps) {
           {isLocked ? (
             <LockedMonthNotice />
           ) : (
-            <QueryContent query={pagesQuery}>{() => empty}</QueryContent>
+            <QueryContent query={pagesQuery}>
+              {() => unsentEntries.length === 0 && empty}
+            </QueryContent>
           )}
         </View>
       }

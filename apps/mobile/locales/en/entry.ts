@@ -3,12 +3,8 @@ import type { Translation } from "../translation";
 
 export const entry: Translation<typeof source> = {
   title: "Quick entry",
-  direction: "Expense or income",
-  outflow: "Expense",
-  inflow: "Income",
   backspace: "Backspace",
   descriptionPlaceholder: "Shop or item (optional)",
-  descriptionInvalid: "Use up to {{maximum}} characters",
   saved: "Recorded {{amount}}",
   savedOffline: "Recorded {{amount}}. It will be sent when you’re back online.",
   unsent: {
@@ -16,7 +12,6 @@ export const entry: Translation<typeof source> = {
     pending: "Pending sync",
     rejected: "Needs fixing",
     editTitle: "Edit unsent entry",
-    deleteTitle: "Delete this entry?",
     signOutWarning: "{{count}} entries haven’t been sent. They will be lost if you sign out.",
     signOutWarning_one: "1 entry hasn’t been sent. It will be lost if you sign out.",
     signOutAnyway: "Discard and sign out",

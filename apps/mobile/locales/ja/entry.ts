@@ -1,11 +1,7 @@
 export const entry = {
   title: "かんたん入力",
-  direction: "支出または収入",
-  outflow: "支出",
-  inflow: "収入",
   backspace: "1桁消す",
   descriptionPlaceholder: "お店や品物（任意）",
-  descriptionInvalid: "{{maximum}}文字以内で入力してください",
   saved: "{{amount}} を記録しました",
   savedOffline: "{{amount}} を記録しました。オンラインになると送信します。",
   unsent: {
@@ -13,7 +9,6 @@ export const entry = {
     pending: "送信待ち",
     rejected: "修正が必要",
     editTitle: "未送信の入力を編集",
-    deleteTitle: "この入力を削除しますか？",
     signOutWarning: "未送信の入力が{{count}}件あります。ログアウトすると失われます。",
     signOutAnyway: "破棄してログアウト",
   },
