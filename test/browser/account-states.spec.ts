@@ -33,6 +33,18 @@ test("Done, try again syncs once the notice has been read", async ({ page, backe
   await expect(page.getByTestId("account-row")).toContainText("¥4,200");
 });
 
+test("Upload instead can turn a blocked link into a file account", async ({ page, backend, user }) => {
+  const link = await linkAccount(backend, user, { state: "needs_otp" });
+  await page.goto("/accounts");
+
+  await getButton(page, "Upload instead").click();
+  await getButton(page, /^Remove login, keep history/).click();
+  await getButton(page, "Remove login").click();
+
+  await expect(page.getByText("Login removed")).toBeVisible();
+  expect(await link.getAccount()).toMatchObject({ linkMethod: "file", syncState: "ok" });
+});
+
 test("a 429 after a sync from another device says when to try again", async ({
   page,
   backend,

@@ -66,6 +66,12 @@ test.describe("a bank's file account", () => {
     await expect(page.getByText("Nothing new in this file")).toBeVisible();
   });
 
+  test("rows older than the free history are reported as stored but hidden", async ({ page }) => {
+    await chooseStatementFile(page, "日付,摘要,入出金額\n2025/03/04,ローソン,-100\n");
+
+    await expect(page.getByText("Transactions before 7 Jan 2026 are saved")).toBeVisible();
+  });
+
   test("an upload can be undone", async ({ page, user }) => {
     await chooseStatementFile(page, sample);
 

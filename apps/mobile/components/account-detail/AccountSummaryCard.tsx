@@ -9,6 +9,7 @@ import { useLastUpdateText } from "@/components/accounts/useLastUpdateText";
 import { useSyncAccounts } from "@/components/accounts/useSyncAccounts";
 import { Button, Card, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
+import { useDateFormatter } from "@/hooks/useDateFormatter";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { isSyncing } from "@/hooks/useSyncWatcher";
 
@@ -41,6 +42,12 @@ function UpdateButton({ account }: { account: LinkedAccount }) {
 }
 
 export function AccountSummaryCard({ account }: { account: LinkedAccount }) {
+  const { t } = useTranslation();
+  const { formatShortDate } = useDateFormatter();
+  const { linkMethod, subAccounts } = account;
+  // A file's closing balance can be much older than its upload.
+  const balanceDate = linkMethod === "file" && subAccounts.length === 1 && subAccounts[0]?.balanceDate;
+
   return (
     <Card testID="account-summary">
       <View style={styles.header}>
@@ -52,7 +59,14 @@ export function AccountSummaryCard({ account }: { account: LinkedAccount }) {
           </Text>
         </View>
       </View>
-      <Balance value={account.balance} isHeadline />
+      <View>
+        <Balance value={account.balance} isHeadline />
+        {balanceDate && (
+          <Text variant="small" color="textMuted">
+            {t("accountDetail.balanceDate", { date: formatShortDate(balanceDate) })}
+          </Text>
+        )}
+      </View>
       {!account.readOnly && findProblem(account) === null && <UpdateButton account={account} />}
     </Card>
   );

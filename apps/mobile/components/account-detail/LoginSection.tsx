@@ -1,43 +1,9 @@
 import type { LinkedAccount } from "@tsuzuri/shared";
 import { router } from "expo-router";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useAccountUpdate } from "@/components/accounts/useAccountUpdate";
+import { RemoveLoginRow } from "@/components/accounts/RemoveLoginRow";
 import { useInstitution } from "@/components/accounts/useInstitution";
-import { ConfirmDialog, ListCard, ListRow, Section } from "@/components/ui";
-import { useApi } from "@/context/runtime";
-
-function RemoveLoginRow({ accountId }: { accountId: string }) {
-  const { t } = useTranslation();
-  const api = useApi();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const removal = useAccountUpdate({
-    sendUpdate: () => api.removeCredentials({ params: { id: accountId } }),
-    successMessage: t("accountDetail.removeLogin.done"),
-    onSuccess: () => setIsConfirming(false),
-  });
-
-  return (
-    <>
-      <ListRow
-        icon="unlink-outline"
-        title={t("accountDetail.removeLogin.action")}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isVisible={isConfirming}
-        isDestructive
-        title={t("accountDetail.removeLogin.title")}
-        message={t("accountDetail.removeLogin.message")}
-        confirmLabel={t("accountDetail.removeLogin.confirm")}
-        isLoading={removal.isPending}
-        error={removal.error}
-        onConfirm={() => removal.mutate()}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
-  );
-}
+import { ListCard, ListRow, Section } from "@/components/ui";
 
 export function LoginSection({ account }: { account: LinkedAccount }) {
   const { t } = useTranslation();

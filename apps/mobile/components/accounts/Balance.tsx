@@ -7,7 +7,7 @@ export function Balance({ value, isHeadline }: { value: number | null; isHeadlin
   if (value !== null) return <Amount value={value} variant={isHeadline ? "display" : "bodyBold"} />;
   return (
     <Text variant={isHeadline ? "heading" : "small"} color="textMuted">
-      {t("accounts.unknownBalance")}
+      {t(isHeadline ? "accounts.unknownBalance" : "accounts.unknownBalanceShort")}
     </Text>
   );
 }

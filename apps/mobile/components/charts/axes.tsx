@@ -1,5 +1,6 @@
 import { VictoryAxis } from "victory-native";
 import { typography } from "@/constants/theme";
+import { useColors } from "@/hooks/useColors";
 import { GridLine, HiddenPart, TickLabel } from "./primitives";
 import type { AxisTick } from "./ticks";
 
@@ -27,7 +28,6 @@ function createTickProps(ticks: AxisTick[]) {
     crossAxis: false,
     axisComponent: <HiddenPart />,
     tickComponent: <HiddenPart />,
-    style: { tickLabels: { padding: LABEL_GAP } },
   };
 }
 
@@ -48,6 +48,7 @@ export function ValueAxis({ layout, ticks }: AxisProps) {
       domain={layout.domain.y}
       orientation="left"
       offsetX={layout.padding.left}
+      style={{ grid: { stroke: useColors().border }, tickLabels: { padding: LABEL_GAP } }}
       gridComponent={<GridLine />}
       tickLabelComponent={<TickLabel dy={FONT_SIZE / 3} />}
     />
@@ -63,6 +64,7 @@ export function BottomAxis({ layout, ticks }: AxisProps) {
       domain={layout.domain.x}
       orientation="bottom"
       offsetY={layout.padding.bottom}
+      style={{ tickLabels: { padding: LABEL_GAP } }}
       gridComponent={<HiddenPart />}
       tickLabelComponent={<TickLabel dy={FONT_SIZE} />}
     />

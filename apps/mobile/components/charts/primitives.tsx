@@ -15,8 +15,8 @@ export function ChartPath({ d, style = {} }: { d?: string; style?: PathStyle }) 
   return <Path d={d} strokeLinejoin="round" {...paint} />;
 }
 
-export function GridLine({ x1, y1, x2, y2 }: LineProps) {
-  return <Line x1={x1} y1={y1} x2={x2} y2={y2} stroke={useColors().border} />;
+export function GridLine({ x1, y1, x2, y2, style }: LineProps & { style?: PathStyle }) {
+  return <Line x1={x1} y1={y1} x2={x2} y2={y2} stroke={style?.stroke} />;
 }
 
 interface TickLabelProps extends Pick<TextProps, "x" | "y" | "dy" | "textAnchor"> {

@@ -49,7 +49,8 @@ export function InstitutionSearchScreen() {
           value={searchText}
           onChangeText={setSearchText}
         />
-        <ChipRow>
+        <View style={styles.types}>
+<ChipRow>
           {[undefined, ...INSTITUTION_TYPES].map((type) => (
             <Chip
               key={type ?? "all"}
@@ -58,7 +59,9 @@ export function InstitutionSearchScreen() {
               onPress={() => setSelectedType(type)}
             />
           ))}
-        </ChipRow>
+        <View style={styles.typesEnd} />
+</ChipRow>
+</View>
       </View>
       <QueryContent
         query={searchQuery}
@@ -103,6 +106,9 @@ export function InstitutionSearchScreen() {
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  // The chips run to the edge of the screen, which shows that they scroll.
+  types: { marginRight: -spacing.lg },
+  typesEnd: { width: spacing.sm },
   count: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   fallback: { padding: spacing.lg },
 });

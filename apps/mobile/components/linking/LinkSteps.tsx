@@ -5,12 +5,12 @@ import { Card, Icon, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 
-const STEPS = ["saveStep", "connectStep", "fetchStep"] as const;
+const STEPS = ["saveStep", "queueStep", "fetchStep", "categorizeStep"] as const;
 
 export function LinkSteps({ syncState }: { syncState: SyncState }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const currentStep = syncState === "pending" ? "connectStep" : "fetchStep";
+  const currentStep = syncState === "pending" ? "queueStep" : "fetchStep";
   const currentIndex = STEPS.indexOf(currentStep);
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AccountLoader } from "@/components/accounts/AccountLoader";
 import { Balance } from "@/components/accounts/Balance";
 import { InstitutionIcon } from "@/components/accounts/InstitutionIcon";
+import { RemoveLoginRow } from "@/components/accounts/RemoveLoginRow";
 import { Banner, Button, ListCard, ListRow, Screen } from "@/components/ui";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useToday } from "@/hooks/useToday";
@@ -73,6 +74,9 @@ function UploadForm({ account }: { account: LinkedAccount }) {
             titleColor="primary"
             onPress={balanceAction.onPress}
           />
+        )}
+        {account.syncState === "needs_action" && (
+          <RemoveLoginRow accountId={account.id} subtitle={t("uploads.switchToFiles")} />
         )}
       </ListCard>
       <SubAccountField

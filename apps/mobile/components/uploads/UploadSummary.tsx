@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Amount, Card, Divider, IconCircle, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
+import { useDateFormatter } from "@/hooks/useDateFormatter";
+import { useLatestTransactions } from "@/hooks/useTransactions";
 import { useUploadPeriod } from "./useUploadPeriod";
 
 function SummaryLine({ label, children }: PropsWithChildren<{ label: string }>) {
@@ -20,6 +22,9 @@ function SummaryLine({ label, children }: PropsWithChildren<{ label: string }>) 
 export function UploadSummary({ fileName, result }: { fileName: string; result: UploadResult }) {
   const { t } = useTranslation();
   const period = useUploadPeriod(result);
+  const { formatDate } = useDateFormatter();
+  const { subAccountId } = result;
+  const historyStartDate = useLatestTransactions({ subAccountId, limit: 1 }).data?.hiddenBefore;
   const hasChanges = result.added + result.updated > 0;
 
   return (
@@ -53,6 +58,11 @@ export function UploadSummary({ fileName, result }: { fileName: string; result: 
         <SummaryLine label={t("uploads.result.balance")}>
           <Amount value={result.balance} />
         </SummaryLine>
+      )}
+      {historyStartDate && result.fromDate && result.fromDate < historyStartDate && (
+        <Text variant="caption" color="warning">
+          {t("uploads.result.hiddenRows", { date: formatDate(historyStartDate) })}
+        </Text>
       )}
     </Card>
   );

@@ -23,8 +23,9 @@ export function useStatementUpload(accountId: string, subAccountId: string | und
       const body = await file.readBytes();
       return api.uploadStatement({ params: { id: accountId }, query: { subAccountId }, body });
     },
+    onSuccess: () => refreshLedger(),
     // After a timeout the server may still have stored the file.
-    onSettled: () => refreshLedger(),
+    onError: () => void refreshLedger(),
   });
 
   async function chooseFile(): Promise<void> {

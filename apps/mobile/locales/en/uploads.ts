@@ -6,6 +6,7 @@ export const uploads: Translation<typeof source> = {
   chooseFile: "Choose a file",
   chooseAnotherFile: "Choose another file",
   subAccount: "Sub-account",
+  switchToFiles: "Clears the warning if you’ll only upload files from now on.",
   steps: {
     download: "Download your statement from the institution’s website or app.",
     choose: "Choose that file in Tsuzuri: CSV, OFX or HTML, up to {{megabytes}} MB.",
@@ -19,6 +20,7 @@ export const uploads: Translation<typeof source> = {
     updated: "Updated",
     unchanged: "Already recorded",
     balance: "Closing balance",
+    hiddenRows: "Transactions before {{date}} are saved, but the free plan doesn’t show them.",
     rowCount: "{{total}} transactions",
     rowCount_one: "1 transaction",
   },
@@ -27,8 +29,6 @@ export const uploads: Translation<typeof source> = {
   omissions: {
     foreign_currency: "{{count}} transactions in another currency were left out.",
     foreign_currency_one: "1 transaction in another currency was left out.",
-    points: "{{count}} entries for points were left out.",
-    points_one: "1 entry for points was left out.",
     not_completed: "{{count}} payments that didn’t go through were left out.",
     not_completed_one: "1 payment that didn’t go through was left out.",
   },

@@ -1,7 +1,7 @@
 export const linking = {
   search: {
     label: "金融機関を検索",
-    placeholder: "名前・よみがな・ローマ字で検索",
+    placeholder: "名前やよみがなで検索",
     allTypes: "すべて",
     resultCount: "{{total}}件の金融機関・サービス",
     partner: "提携銀行",
@@ -14,7 +14,7 @@ export const linking = {
   login: {
     intro: "{{institution}}のサイトで使っているログイン情報を入力してください。",
     password: "ログインパスワード",
-    passwordHint: "暗証番号やワンタイムパスワードは入力しないでください。",
+    passwordHint: "カードや振込の暗証番号、ワンタイムパスワードは入力しないでください。",
     passwordTooLong: "パスワードが長すぎます。",
     invalidFormat: "形式が違います（{{hint}}）",
     submit: "連携する",
@@ -57,8 +57,9 @@ export const linking = {
     working: "連携しています",
     workingNote: "この画面を閉じても、連携は続きます。",
     saveStep: "ログイン情報を暗号化して保存",
-    connectStep: "金融機関に接続",
-    fetchStep: "明細を取得して分類",
+    queueStep: "接続の準備",
+    fetchStep: "ログインして明細を取得",
+    categorizeStep: "カテゴリに分類",
     success: "連携できました",
     addAnother: "続けて口座を追加",
   },

@@ -5,6 +5,7 @@ export const uploads = {
   chooseFile: "ファイルを選ぶ",
   chooseAnotherFile: "別のファイルを選ぶ",
   subAccount: "対象の口座",
+  switchToFiles: "今後ファイルだけで管理する場合は、削除すると警告が消えます。",
   steps: {
     download: "金融機関のサイトやアプリで、入出金明細・利用明細をダウンロードします。",
     choose: "そのファイルをつづりで選びます。CSV・OFX・HTML形式、{{megabytes}}MBまで。",
@@ -18,13 +19,13 @@ export const uploads = {
     updated: "更新",
     unchanged: "登録済み",
     balance: "明細の残高",
+    hiddenRows: "{{date}}より前の明細も保存しましたが、無料プランでは表示されません。",
     rowCount: "{{total}}件",
   },
   period: "{{from}}〜{{to}}",
   noRows: "明細なし",
   omissions: {
     foreign_currency: "外貨の明細{{count}}件は取り込んでいません。",
-    points: "ポイントの明細{{count}}件は取り込んでいません。",
     not_completed: "成立しなかった取引{{count}}件は取り込んでいません。",
   },
   balance: {
