@@ -8,7 +8,9 @@ const MIN_ROMAJI_SUBSTRING_LENGTH = 4;
 
 const Score = { exact: 5, prefix: 4, romajiPrefix: 3, substring: 2, romajiSubstring: 1, none: 0 };
 
-const STOP_WORDS = new Set(["the", "of"]);
+const STOP_WORDS = new Set(["the", "of", "co", "ltd"]);
+/** White space, or a change between Latin letters and Japanese script. */
+const WORD_BOUNDARY = /\s+|(?<=[a-z]{2})(?=[ぁ-龠])|(?<=[ぁ-龠])(?=[a-z]{2})/i;
 const COMPANY_SUFFIX = /株式会社|\(株\)/g;
 const JAPANESE_BY_ENGLISH_WORD = new Map([
   ["bank", "銀行"],
@@ -59,7 +61,11 @@ function createTermScorer(term: string): (keys: SearchKeys) => number {
 
 /** Matches the whole query, or every one of its words. An exact match of the whole ranks first. */
 function createQueryScorer(query: string): (keys: SearchKeys) => number {
-  const words = query.normalize("NFKC").replace(COMPANY_SUFFIX, " ").split(/\s+/).map(toTextKey);
+  const words = query
+    .normalize("NFKC")
+    .replace(COMPANY_SUFFIX, " ")
+    .split(WORD_BOUNDARY)
+    .map(toTextKey);
   const phrase = words.join("");
   if (!phrase) return () => Score.none;
   const scorePhrase = createTermScorer(phrase);

@@ -83,7 +83,10 @@ export function LinkByLogin({
           label={t("linking.target.label")}
           hint={t("linking.target.hint")}
           options={[
-            ...fileAccounts.map(({ id, displayName }) => ({ value: id, label: displayName })),
+            ...fileAccounts.map(({ id, displayName }) => ({
+              value: id,
+              label: t("linking.target.fileAccount", { name: displayName }),
+            })),
             { value: null, label: t("linking.target.newAccount") },
           ]}
           value={fileAccountId}

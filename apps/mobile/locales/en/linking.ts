@@ -32,6 +32,7 @@ export const linking: Translation<typeof source> = {
   target: {
     label: "Use this login for",
     hint: "You already upload files from here. Choose that account to keep its history and sync it from now on.",
+    fileAccount: "Your existing “{{name}}”",
     newAccount: "A separate, new account",
   },
   duplicate: {

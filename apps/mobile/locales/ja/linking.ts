@@ -7,7 +7,7 @@ export const linking = {
     partner: "提携銀行",
     fileOnly: "ファイル取込のみ",
     emptyTitle: "見つかりませんでした",
-    emptyMessage: "名前の一部やよみがなで、もう一度お試しください。",
+    emptyMessage: "名前の一部やよみがなでお試しください。",
     searchAllTypes: "すべての種類から探す",
   },
   method: { label: "連携方法", login: "ログインで自動連携", file: "ファイルで取込" },
@@ -28,6 +28,7 @@ export const linking = {
   target: {
     label: "連携先",
     hint: "ファイルで取り込んだ口座があります。その口座を選ぶと、明細を引き継いで自動更新に切り替わります。",
+    fileAccount: "登録済みの「{{name}}」",
     newAccount: "別の口座として追加",
   },
   duplicate: {

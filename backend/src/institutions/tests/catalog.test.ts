@@ -93,8 +93,16 @@ test("an extra institution cannot reuse an id", () => {
 
 test.each(
   Object.entries({
-    みずほ銀行: ["みずほ", "ミズホ", "ﾐｽﾞﾎ", "mizuho", "ＭＩＺＵＨＯ", "mizuh", "Mizuho Bank"],
-    三菱UFJ銀行: ["UFJ", "ｕｆｊ", "三菱ＵＦＪ", "MUFG", "mitsubishi ufj", "みつびし", "0005"],
+    みずほ銀行: [
+      "みずほ",
+      "ミズホ",
+      "ﾐｽﾞﾎ",
+      "mizuho",
+      "ＭＩＺＵＨＯ",
+      "mizuh",
+      "Mizuho Bank, Ltd.",
+    ],
+    三菱UFJ銀行: ["UFJ", "ｕｆｊ", "三菱ＵＦＪ", "MUFG", "mitsubishi ufj", "みつびしUFJ", "0005"],
     三井住友銀行: ["SMBC", "mitsui sumitomo", "株式会社三井住友銀行", " 三井住友　銀行 "],
     京都銀行: ["きょうと", "キョウト", "ｷｮｳﾄ", "kyoto", "kyouto", "Kyōto", "Bank of Kyoto"],
     北海道銀行: ["ほっかいどう", "hokkaido", "ほっかいどうぎんこう"],
