@@ -158,6 +158,54 @@ CREATE TABLE "groups" (
 	"is_preferred" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "alert_settings" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"new_tx_push" boolean NOT NULL,
+	"show_details" boolean NOT NULL,
+	"muted_account_ids" uuid[] NOT NULL,
+	"quiet_hours" jsonb,
+	"large_move_threshold" bigint,
+	"reminder_time" text
+);
+--> statement-breakpoint
+CREATE TABLE "deliveries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"notice_id" uuid NOT NULL,
+	"channel" text NOT NULL,
+	"device_id" uuid,
+	"state" text DEFAULT 'queued' NOT NULL,
+	"reason" text,
+	"attempt_count" integer DEFAULT 1 NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "deliveries_recipient_unique" UNIQUE NULLS NOT DISTINCT("notice_id","device_id")
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"platform" text NOT NULL,
+	"token" text NOT NULL,
+	"environment" text NOT NULL,
+	"registered_at" timestamp (3) with time zone NOT NULL,
+	"is_disabled" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "devices_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notices_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"account_id" uuid,
+	"transaction_id" uuid,
+	"row_count" integer,
+	"is_read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "notices_transaction_id_unique" UNIQUE("transaction_id")
+);
+--> statement-breakpoint
 CREATE TABLE "subscriptions" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"store" text NOT NULL,
@@ -247,6 +295,14 @@ ALTER TABLE "user_categories" ADD CONSTRAINT "user_categories_user_id_users_id_f
 ALTER TABLE "group_accounts" ADD CONSTRAINT "group_accounts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_accounts" ADD CONSTRAINT "group_accounts_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_settings" ADD CONSTRAINT "alert_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_leases" ADD CONSTRAINT "sync_leases_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -268,6 +324,14 @@ CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used
 CREATE INDEX "user_categories_user_id_index" ON "user_categories" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "group_accounts_account_id_index" ON "group_accounts" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "groups_user_id_index" ON "groups" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "deliveries_device_id_index" ON "deliveries" USING btree ("device_id");--> statement-breakpoint
+CREATE INDEX "deliveries_due_at_index" ON "deliveries" USING btree ("due_at") WHERE "deliveries"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "devices_session_id_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "notices_user_id_sequence_index" ON "notices" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "notices_account_id_index" ON "notices" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "notices_created_at_index" ON "notices" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "notices_unread_index" ON "notices" USING btree ("user_id") WHERE not "notices"."is_read";--> statement-breakpoint
 CREATE INDEX "login_attempts_login_fingerprint_index" ON "login_attempts" USING btree ("login_fingerprint");--> statement-breakpoint
 CREATE INDEX "transactions_user_id_date_sequence_index" ON "transactions" USING btree ("user_id","date","sequence");--> statement-breakpoint
 CREATE INDEX "transactions_account_id_original_date_index" ON "transactions" USING btree ("account_id","original_date");--> statement-breakpoint

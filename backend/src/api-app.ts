@@ -14,6 +14,7 @@ import { createGroupRoutes } from "./groups/routes";
 import { createInsightRoutes } from "./insights/routes";
 import type { InstitutionCatalog } from "./institutions/catalog";
 import { createInstitutionRoutes } from "./institutions/routes";
+import { createNotificationRoutes } from "./notifications/routes";
 import { createServiceRoutes } from "./service/routes";
 import { loadEntitlements } from "./subscriptions/entitlements";
 import { createSyncRoutes } from "./sync/routes";
@@ -51,6 +52,7 @@ export function createApiApp(services: ApiServices): Express {
     ...createGroupRoutes(services),
     ...createCategoryRoutes(services, [removeCategoryFromRows]),
     ...createTransactionRoutes(services),
+    ...createNotificationRoutes(services),
     ...createInsightRoutes(services),
   ];
   mountRoutes(app, implementations, { user: createSessionAuthenticator(services) });

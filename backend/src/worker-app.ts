@@ -4,11 +4,14 @@ import type { MailTransport } from "./common/mail";
 import { createRateLimitSweep } from "./common/rate-limit";
 import type { Connector } from "./connectors/connector";
 import type { Vault } from "./credentials/worker/vault";
+import { createNotificationWorkerModule } from "./notifications/worker/module";
+import type { PushGateways } from "./notifications/worker/push-gateway";
 import { createSyncWorkerModule } from "./sync/worker/module";
 
 /** Everything that an entry point hands to the worker. */
 export interface WorkerServices extends JobRunnerServices {
   mail: MailTransport;
+  pushGateways: PushGateways;
   connector: Connector;
   vault: Vault;
 }
@@ -17,6 +20,7 @@ export function startWorker(services: WorkerServices): JobRunner {
   return startJobRunner(services, [
     { jobs: [], sweeps: [createRateLimitSweep(services)] },
     createAuthWorkerModule(services),
+    createNotificationWorkerModule(services),
     createSyncWorkerModule(services),
   ]);
 }

@@ -8,6 +8,8 @@ import { parseSettings } from "./common/settings";
 import { loadSiteProfiles } from "./connectors/profiles/loading";
 import { createSiteConnector } from "./connectors/site-connector";
 import { createVault } from "./credentials/worker/vault";
+import { createApnsGateway } from "./notifications/worker/apns";
+import { createFcmGateway } from "./notifications/worker/fcm";
 import { startWorker } from "./worker-app";
 import { workerSettings } from "./worker-settings";
 
@@ -18,6 +20,7 @@ await runProcess(async (logger) => {
   await migrateDatabase(db);
 
   const mail = createSmtpTransport(settings);
+  const apns = createApnsGateway(settings);
   const connector = createSiteConnector({ profiles });
   const worker = startWorker({
     db,
@@ -25,6 +28,7 @@ await runProcess(async (logger) => {
     clock: systemClock,
     databaseUrl: settings.DATABASE_URL,
     mail,
+    pushGateways: { ios: apns, android: createFcmGateway(settings, systemClock) },
     connector,
     vault: createVault(settings),
   });
@@ -34,6 +38,7 @@ await runProcess(async (logger) => {
     async stop() {
       await worker.stop();
       await connector.stop();
+      await apns.stop();
       mail.close();
       await db.$client.end();
     },

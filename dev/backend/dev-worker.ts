@@ -1,10 +1,13 @@
 import type { JobRunner, JobRunnerServices } from "@tsuzuri/backend/common/job-runner";
 import { createSmtpTransport } from "@tsuzuri/backend/common/mail";
 import { createSiteConnector } from "@tsuzuri/backend/connectors/site-connector";
+import { createApnsGateway } from "@tsuzuri/backend/notifications/worker/apns";
+import { createFcmGateway } from "@tsuzuri/backend/notifications/worker/fcm";
 import { startWorker, type WorkerServices } from "@tsuzuri/backend/worker-app";
 import { devVault } from "./dev-keys";
 import type { StandInEndpoints } from "./stand-ins";
 import { createDevSiteProfiles } from "./stand-ins/bank/profiles";
+import { createStandInFetch } from "./stand-ins/google-oauth";
 
 /** Starts the real worker, wired to the stand-ins. */
 export function startDevWorker(
@@ -13,6 +16,12 @@ export function startDevWorker(
   overrides: Partial<WorkerServices> = {},
 ): JobRunner {
   const mail = createSmtpTransport(endpoints.smtp, endpoints.certificateAuthority);
+  const apns = createApnsGateway(endpoints.apns.settings, endpoints.apns.server);
+  const fcm = createFcmGateway(
+    endpoints.fcm.settings,
+    core.clock,
+    createStandInFetch(endpoints.fcm.origin),
+  );
   const connector = createSiteConnector({
     profiles: createDevSiteProfiles(endpoints.bankOrigins),
     certificateAuthority: endpoints.certificateAuthority,
@@ -20,6 +29,7 @@ export function startDevWorker(
   const worker = startWorker({
     ...core,
     mail,
+    pushGateways: { ios: apns, android: fcm },
     connector,
     vault: devVault,
     ...overrides,
@@ -29,6 +39,7 @@ export function startDevWorker(
     async stop() {
       await worker.stop();
       await connector.stop();
+      await apns.stop();
       mail.close();
     },
   };

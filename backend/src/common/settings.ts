@@ -1,8 +1,24 @@
+import { createPrivateKey } from "node:crypto";
 import { z } from "zod";
 
 export class SettingsError extends Error {}
 
 export const portSetting = z.coerce.number().int().min(0).max(65_535);
+
+function isPrivateKey(pem: string): boolean {
+  try {
+    createPrivateKey(pem);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** A PEM private key. A line break may be written as `\n`, as in a service account's JSON file. */
+export const privateKeySetting = z
+  .string()
+  .transform((pem) => pem.replaceAll("\\n", "\n"))
+  .refine(isPrivateKey, "Expected a PEM private key");
 
 /** Settings that both the API and the worker read. */
 export const coreSettings = {

@@ -1,10 +1,12 @@
 import { startBankStandIn } from "./bank";
+import { startPushStandIn } from "./push";
 import { startSmtpStandIn } from "./smtp";
 import type { StandInContext } from "./stand-in";
 
 export async function startStandIns(context: StandInContext) {
   return {
     bank: await startBankStandIn(context),
+    push: await startPushStandIn(context),
     smtp: await startSmtpStandIn(context),
   };
 }
@@ -15,6 +17,7 @@ export function getStandInEndpoints(standIns: StandIns, { tls }: StandInContext)
   return {
     certificateAuthority: tls.cert,
     bankOrigins: standIns.bank.origins,
+    ...standIns.push.endpoints,
     smtp: standIns.smtp.settings,
   };
 }

@@ -3,6 +3,8 @@ export * from "./bank-login";
 export * from "./categories";
 export * from "./dates";
 export * from "./institution-types";
+export * from "./notice-text";
+export * from "./notification-schemas";
 export * from "./plan";
 export * from "./profile";
 export * from "./routes";

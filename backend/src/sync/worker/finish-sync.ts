@@ -4,6 +4,7 @@ import { accounts, loginUses, storedLogins } from "../../accounts/tables";
 import { runWithUserLock, UserDeletedError } from "../../auth/user-lock";
 import type { DatabaseTransaction } from "../../common/database";
 import type { CoreServices } from "../../common/services";
+import { announceStoppedLink } from "../../notifications/announce";
 import { deleteAttempt, hasUnverifiedAttempt } from "./login-attempts";
 import { storeFetchedStatements } from "./store-fetched";
 import {
@@ -40,6 +41,9 @@ async function applyResult(tx: DatabaseTransaction, syncId: string, result: Sync
 
   const { account, login } = link;
   if (result.outcome === "ok") await storeFetchedStatements(tx, account, result.subAccounts, now);
+  if (result.outcome === "auth_failed" || result.outcome === "needs_action") {
+    await announceStoppedLink(tx, account, now);
+  }
   const changes = computeAccountChanges(result, { account, trigger: use.trigger, now });
   await updateAccount(tx, account.id, changes);
   await tx
@@ -48,7 +52,7 @@ async function applyResult(tx: DatabaseTransaction, syncId: string, result: Sync
     .where(isUsedLogin);
 }
 
-/** Stores a sync's result, with its rows and balances, in one transaction. */
+/** Stores a sync's result, with its rows, balances and notices, in one transaction. */
 export async function finishSync(
   { db, clock }: CoreServices,
   { syncId, userId }: { syncId: string; userId: string },

@@ -5,6 +5,7 @@ import { loadSubAccounts } from "../../accounts/sub-accounts";
 import { subAccounts, type AccountRecord, type SubAccountRecord } from "../../accounts/tables";
 import type { DatabaseTransaction } from "../../common/database";
 import type { FetchedSubAccount } from "../../connectors/connector";
+import { announceSyncedRows } from "../../notifications/announce";
 import type { DatedBalance, Statement } from "../../statements/statement";
 import { ingestStatements } from "../../transactions/ingest";
 import { findContinuation } from "../sub-account-matching";
@@ -60,7 +61,7 @@ function getBalancesThroughToday(statement: Statement | undefined, today: string
   return closing ? [...statement.balances, { date: today, amount: closing.amount }] : [];
 }
 
-/** Stores a successful fetch's sub-accounts, rows and balances. The caller holds the user's lock. */
+/** Stores a fetch's sub-accounts, rows, balances and notices. The caller holds the user's lock. */
 export async function storeFetchedStatements(
   tx: DatabaseTransaction,
   account: AccountRecord,
@@ -78,7 +79,7 @@ export async function storeFetchedStatements(
       toSubAccountBalances(subAccount.id, getBalancesThroughToday(statement, today), today),
     ),
   );
-  await ingestStatements(tx, {
+  const result = await ingestStatements(tx, {
     account,
     statements: entries.flatMap(({ subAccount, statement }) =>
       statement ? [{ subAccount, statement }] : [],
@@ -86,4 +87,5 @@ export async function storeFetchedStatements(
     origin: { kind: "sync", silentBeforeDate: account.silentBeforeDate },
     now,
   });
+  await announceSyncedRows(tx, account, result, now);
 }

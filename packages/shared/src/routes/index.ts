@@ -4,6 +4,7 @@ import { categoryRoutes } from "./categories";
 import { groupRoutes } from "./groups";
 import { insightRoutes } from "./insights";
 import { institutionRoutes } from "./institutions";
+import { notificationRoutes } from "./notifications";
 import { serviceRoutes } from "./service";
 import { transactionRoutes } from "./transactions";
 
@@ -14,6 +15,7 @@ export * from "./definition";
 export * from "./groups";
 export * from "./insights";
 export * from "./institutions";
+export * from "./notifications";
 export * from "./service";
 export * from "./transactions";
 
@@ -25,6 +27,7 @@ export const routes = {
   ...groupRoutes,
   ...insightRoutes,
   ...institutionRoutes,
+  ...notificationRoutes,
   ...serviceRoutes,
   ...transactionRoutes,
 };
