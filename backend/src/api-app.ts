@@ -4,6 +4,8 @@ import helmet from "helmet";
 import { createAccountRoutes } from "./accounts/routes";
 import { createAuthRoutes } from "./auth/routes";
 import { createSessionAuthenticator } from "./auth/sessions";
+import { deleteCategoryBudgets } from "./budgets/budgets";
+import { createBudgetRoutes } from "./budgets/routes";
 import { createCategoryRoutes } from "./categories/routes";
 import { NotFoundError } from "./common/http-error";
 import { createErrorHandler, createRequestLogger } from "./common/http-middleware";
@@ -50,10 +52,11 @@ export function createApiApp(services: ApiServices): Express {
     ...createAccountRoutes(services),
     ...createSyncRoutes(services),
     ...createGroupRoutes(services),
-    ...createCategoryRoutes(services, [removeCategoryFromRows]),
+    ...createCategoryRoutes(services, [removeCategoryFromRows, deleteCategoryBudgets]),
     ...createTransactionRoutes(services),
     ...createNotificationRoutes(services),
     ...createInsightRoutes(services),
+    ...createBudgetRoutes(services),
   ];
   mountRoutes(app, implementations, { user: createSessionAuthenticator(services) });
 

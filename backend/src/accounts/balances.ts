@@ -1,4 +1,4 @@
-import type { BalancePoint } from "@tsuzuri/shared";
+import { sumAmounts, type BalancePoint } from "@tsuzuri/shared";
 import { and, desc, eq, gte, sql } from "drizzle-orm";
 import type { DatabaseTransaction, Queryable } from "../common/database";
 import type { DatedBalance } from "../statements/statement";
@@ -6,10 +6,6 @@ import { balances, subAccounts } from "./tables";
 
 export interface SubAccountBalance extends DatedBalance {
   subAccountId: string;
-}
-
-export function sumAmounts(amounts: number[]): number {
-  return amounts.reduce((sum, amount) => sum + amount, 0);
 }
 
 /**

@@ -1,6 +1,7 @@
 /** Builds the API's view of a user's accounts. */
 import {
   MIN_SYNC_INTERVAL_SECONDS,
+  sumAmounts,
   type AccountTotals,
   type LinkedAccount,
   type SubAccount,
@@ -12,7 +13,6 @@ import { NotFoundError } from "../common/http-error";
 import type { CoreServices } from "../common/services";
 import type { InstitutionCatalog } from "../institutions/catalog";
 import { loadReadOnlyAccountIds, type AccountRequest } from "./account-access";
-import { sumAmounts } from "./balances";
 import { accounts, balances, storedLogins, subAccounts, type AccountRecord } from "./tables";
 
 export interface AccountServices extends CoreServices {

@@ -1,6 +1,7 @@
 import { createRequire } from "node:module";
 import { z } from "zod";
-import { aliasListSchema, readDataTable, type InstitutionRecord } from "./records";
+import { readDataTable } from "../common/data-table";
+import { aliasListSchema, type InstitutionRecord } from "./records";
 
 const normalizedTextSchema = z.string().transform((text) => text.normalize("NFKC"));
 const zenginEntrySchema = z.object({

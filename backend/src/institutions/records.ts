@@ -1,8 +1,6 @@
 import { institutionIdSchema, institutionTypeSchema, type InstitutionType } from "@tsuzuri/shared";
-import { parse } from "csv-parse/sync";
-import { readFileSync } from "node:fs";
 import { z } from "zod";
-import { resolveBackendPath } from "../common/paths";
+import { readDataTable } from "../common/data-table";
 
 export interface InstitutionRecord {
   id: string;
@@ -13,12 +11,6 @@ export interface InstitutionRecord {
 }
 
 export const aliasListSchema = z.string().transform((list) => list.split("|").filter(Boolean));
-
-/** Reads and validates a tab-separated file in `backend/data`. */
-export function readDataTable<Row>(fileName: string, rowSchema: z.ZodType<Row>): Row[] {
-  const content = readFileSync(resolveBackendPath(`data/${fileName}`));
-  return z.array(rowSchema).parse(parse(content, { columns: true, delimiter: "\t", quote: false }));
-}
 
 const nonBankRowSchema = z.object({
   id: institutionIdSchema,

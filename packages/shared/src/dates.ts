@@ -35,6 +35,13 @@ export function shiftMonth(month: string, monthCount: number): string {
   return toMonth(firstDay.toISOString());
 }
 
+/** Returns `monthCount` consecutive months that end in `lastMonth`, oldest first. */
+export function listMonths(lastMonth: string, monthCount: number): string[] {
+  return Array.from({ length: monthCount }, (_, index) =>
+    shiftMonth(lastMonth, index + 1 - monthCount),
+  );
+}
+
 /** Both bounds are inclusive. */
 export interface DateRange {
   from: string;

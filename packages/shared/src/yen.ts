@@ -1,3 +1,7 @@
+export function sumAmounts(amounts: number[]): number {
+  return amounts.reduce((sum, amount) => sum + amount, 0);
+}
+
 /** Formats 1234567 as `1,234,567`. */
 export function groupDigits(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ",");

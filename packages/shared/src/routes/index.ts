@@ -1,5 +1,6 @@
 import { accountRoutes } from "./accounts";
 import { authRoutes } from "./auth";
+import { budgetRoutes } from "./budgets";
 import { categoryRoutes } from "./categories";
 import { groupRoutes } from "./groups";
 import { insightRoutes } from "./insights";
@@ -10,6 +11,7 @@ import { transactionRoutes } from "./transactions";
 
 export * from "./accounts";
 export * from "./auth";
+export * from "./budgets";
 export * from "./categories";
 export * from "./definition";
 export * from "./groups";
@@ -23,6 +25,7 @@ export * from "./transactions";
 export const routes = {
   ...accountRoutes,
   ...authRoutes,
+  ...budgetRoutes,
   ...categoryRoutes,
   ...groupRoutes,
   ...insightRoutes,
