@@ -1,13 +1,15 @@
 /** The writes of a sync or an upload. None touches a user-owned column. */
+import type { InstitutionType } from "@tsuzuri/shared";
 import { and, eq, lt } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import type { AccountRecord, SubAccountRecord } from "../accounts/tables";
 import { loadLearnedRules } from "../categories/learning";
+import { mapInSlices } from "../common/collections";
 import type { Queryable } from "../common/database";
 import { getAccountType } from "./account-type";
 import { hasAnyId, insertTransactions, updateTransactions } from "./bulk-writes";
 import type { IngestPlan, Revision } from "./ingest-plan";
-import { createExternalIdAllocator, isDerivedId } from "./matching/identity";
+import { createExternalIdAllocator, isDerivedId, type MatchableRow } from "./matching/identity";
 import { findTakenIds, HIDDEN_ROW_RETENTION_DAYS, type StoredRow } from "./matching/stored-rows";
 import { createRowCategorizer, toBankColumns } from "./bank-columns";
 import { transactions, uploadOverlaps } from "./tables";
@@ -44,73 +46,97 @@ function getUndoColumns({ origin }: IngestContext, stored: StoredRow) {
   return { uploadId: origin.uploadId, previousVersion };
 }
 
-/** Inserts the plan's new rows, applies its revisions, and returns the new rows with their ids. */
-export async function writeRows(
-  tx: Queryable,
-  context: IngestContext,
-  subAccount: SubAccountRecord,
-  { newRows, revisions, storedRows }: IngestPlan & { storedRows: StoredRow[] },
-) {
-  if (newRows.length === 0 && revisions.length === 0) return [];
-  const { account, origin, now } = context;
-  const accountType = getAccountType(account.institutionType, subAccount.kind);
-  const rules = await loadLearnedRules(tx, account.userId);
-  const categorize = createRowCategorizer(rules, { accountType, kind: subAccount.kind });
+/** What the writes of one sub-account's statement share. */
+interface RowWriter extends IngestContext {
+  tx: Queryable;
+  subAccountId: string;
+  accountType: InstitutionType;
+  categorize: ReturnType<typeof createRowCategorizer>;
+  allocateExternalId: (row: MatchableRow) => string;
+}
 
-  const incomingRows = [...newRows, ...revisions.map(({ incoming }) => incoming)];
-  const bankIds = incomingRows.flatMap((row) => row.usableId ?? []);
-  const takenIds = new Set(await findTakenIds(tx, account.id, bankIds));
-  for (const row of storedRows) takenIds.add(row.externalId);
-  const allocateExternalId = createExternalIdAllocator(subAccount.id, takenIds);
-  const getIdColumns = (revision: Revision) => ({
-    id: revision.stored.id,
-    externalId: needsNewExternalId(revision)
-      ? allocateExternalId(revision.incoming)
-      : revision.stored.externalId,
-    rawId: revision.incoming.usableId === null ? revision.stored.rawId : revision.incoming.rawId,
-  });
+function getIdColumns({ allocateExternalId }: RowWriter, revision: Revision) {
+  const { stored, incoming } = revision;
+  return {
+    id: stored.id,
+    externalId: needsNewExternalId(revision) ? allocateExternalId(incoming) : stored.externalId,
+    rawId: incoming.usableId === null ? stored.rawId : incoming.rawId,
+  };
+}
 
-  const idRevisions = revisions.filter((revision) => !revision.isVisible);
-  await updateTransactions(tx, idRevisions.map(getIdColumns));
+async function applyRevisions(writer: RowWriter, revisions: Revision[]): Promise<void> {
+  const idUpdates = revisions
+    .filter((revision) => !revision.isVisible)
+    .map((revision) => getIdColumns(writer, revision));
+  await updateTransactions(writer.tx, idUpdates);
 
   const visibleRevisions = revisions.filter((revision) => revision.isVisible);
-  await updateTransactions(
-    tx,
-    visibleRevisions.map((revision) => {
-      const { stored, incoming } = revision;
-      return {
-        ...toBankColumns(incoming),
-        ...categorize(incoming),
-        ...getIdColumns(revision),
-        ...getUndoColumns(context, stored),
-        ...NO_VERDICT,
-        pendingFormKey: stored.pending ? stored.contentKey : stored.pendingFormKey,
-        hiddenAt: null,
-        updatedAt: now,
-      };
-    }),
-  );
+  const valueUpdates = await mapInSlices(visibleRevisions, (revision) => {
+    const { stored, incoming } = revision;
+    return {
+      ...toBankColumns(incoming),
+      ...writer.categorize(incoming),
+      ...getIdColumns(writer, revision),
+      ...getUndoColumns(writer, stored),
+      ...NO_VERDICT,
+      pendingFormKey: stored.pending ? stored.contentKey : stored.pendingFormKey,
+      hiddenAt: null,
+      updatedAt: writer.now,
+    };
+  });
+  await updateTransactions(writer.tx, valueUpdates);
+}
 
+async function insertNewRows(writer: RowWriter, rows: (MatchableRow & { id: string })[]) {
+  const { tx, account, subAccountId, accountType, origin, now } = writer;
   const newUntil = new Date(now.getTime() + NEW_BADGE_DAYS * DAY_MS);
   const isNew = (date: string) => origin.kind === "sync" && date >= (origin.silentBeforeDate ?? "");
-  const addedRows = newRows.map((row) => Object.assign(row, { id: randomUUID() }));
-  const insertedRows = addedRows.map((row) => ({
-    id: row.id,
-    externalId: allocateExternalId(row),
-    newUntil: isNew(row.date) ? newUntil : null,
-    ...toBankColumns(row),
-    ...categorize(row),
-  }));
   const commonValues = {
     userId: account.userId,
     source: "synced" as const,
     accountId: account.id,
-    subAccountId: subAccount.id,
+    subAccountId,
     accountType,
     uploadId: origin.kind === "upload" ? origin.uploadId : null,
     updatedAt: now,
   };
-  await insertTransactions(tx, commonValues, insertedRows);
+  const rowValues = await mapInSlices(rows, (row) => ({
+    id: row.id,
+    externalId: writer.allocateExternalId(row),
+    newUntil: isNew(row.date) ? newUntil : null,
+    ...toBankColumns(row),
+    ...writer.categorize(row),
+  }));
+  await insertTransactions(tx, commonValues, rowValues);
+}
+
+/** Applies the plan's revisions, inserts its new rows, and returns the new rows with their ids. */
+export async function writeRows(
+  tx: Queryable,
+  context: IngestContext,
+  { id: subAccountId, kind }: SubAccountRecord,
+  { newRows, revisions, storedRows }: IngestPlan & { storedRows: StoredRow[] },
+) {
+  const incomingRows = [...newRows, ...revisions.map(({ incoming }) => incoming)];
+  if (incomingRows.length === 0) return [];
+  const { account } = context;
+  const accountType = getAccountType(account.institutionType, kind);
+  const rules = await loadLearnedRules(tx, account.userId);
+  const bankIds = incomingRows.flatMap((row) => row.usableId ?? []);
+  const takenIds = new Set(await findTakenIds(tx, account.id, bankIds));
+  for (const row of storedRows) takenIds.add(row.externalId);
+
+  const writer: RowWriter = {
+    ...context,
+    tx,
+    subAccountId,
+    accountType,
+    categorize: createRowCategorizer(rules, { accountType, kind }),
+    allocateExternalId: createExternalIdAllocator(subAccountId, takenIds),
+  };
+  await applyRevisions(writer, revisions);
+  const addedRows = newRows.map((row) => Object.assign(row, { id: randomUUID() }));
+  await insertNewRows(writer, addedRows);
   return addedRows;
 }
 

@@ -10,8 +10,9 @@ interface DescribedRow {
   description: string;
 }
 
-function containsText(text: string, part: string): boolean {
-  return part.length >= MIN_SHARED_TEXT_LENGTH && text.includes(part);
+function isEitherContained(first: string, second: string): boolean {
+  const isLongEnough = Math.min(first.length, second.length) >= MIN_SHARED_TEXT_LENGTH;
+  return isLongEnough && (first.includes(second) || second.includes(first));
 }
 
 /** Compares descriptions that may be spelt differently. Create one for each batch. */
@@ -24,11 +25,14 @@ export function createMerchantComparer() {
   function isSameMerchant(first: DescribedRow, second: DescribedRow): boolean {
     const a = analyze(first.description);
     const b = analyze(second.description);
-    return (
-      a.merchantKey === b.merchantKey ||
-      containsText(a.text, b.text) ||
-      containsText(b.text, a.text)
-    );
+    return a.merchantKey === b.merchantKey || isEitherContained(a.text, b.text);
+  }
+
+  /** Like isSameMerchant, but false for another branch or reference number of the merchant. */
+  function isRespelling(first: DescribedRow, second: DescribedRow): boolean {
+    const [a, b] = [analyze(first.description).text, analyze(second.description).text];
+    const haveSameStart = a.startsWith(b.slice(0, MIN_SHARED_TEXT_LENGTH));
+    return haveSameStart ? a === b || isEitherContained(a, b) : isSameMerchant(first, second);
   }
 
   /** False only if the descriptions name known merchants of different trades. */
@@ -41,6 +45,6 @@ export function createMerchantComparer() {
     );
   }
 
-  return { isSameMerchant, mayBeSameMerchant };
+  return { isSameMerchant, isRespelling, mayBeSameMerchant };
 }
 export type MerchantComparer = ReturnType<typeof createMerchantComparer>;

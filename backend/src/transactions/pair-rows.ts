@@ -1,5 +1,5 @@
 /** Bounds the work for one row, so that thousands of equal rows on one day stay linear. */
-const MAX_CANDIDATES_PER_DAY = 50;
+const MAX_CANDIDATES_PER_DAY = 20;
 
 type PairingKey = string | number;
 

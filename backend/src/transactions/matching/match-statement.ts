@@ -3,16 +3,9 @@ import type { Statement } from "../../statements/statement";
 import { groupBy, memoize } from "../../common/collections";
 import { createMerchantComparer, type MerchantComparer } from "../merchant-comparison";
 import { pairRows, type PairingPass } from "../pair-rows";
+import { areIdsRenumbered, createIdPass } from "./id-pass";
 import { isDerivedId, prepareIncomingRows, type MatchableRow } from "./identity";
-import {
-  createReplacementPasses,
-  createSettlementPasses,
-  createStalePendingPasses,
-  isAmountWithin,
-  MAX_AMOUNT_SHIFT_PERCENT,
-  NEAREST_DAY_FIRST,
-  type PostedForm,
-} from "./pending-passes";
+import { createReplacementPasses, createSettlementPasses, createStalePendingPasses, type PostedForm } from "./pending-passes";
 import type { StoredRow } from "./stored-rows";
 
 const SAME_DAY = [0];
@@ -26,8 +19,8 @@ export interface StatementMatch {
 }
 
 interface MatchContext extends MerchantComparer {
-  isSync: boolean;
-  period: Statement["period"];
+  /** A sync downloads whole days, but a file can be cut within its first or last day. */
+  isWholeDay: (date: string) => boolean;
   /** Whether the statement has a row for every amount that the ledger has posted on the day. */
   listsAllAmounts: (day: number) => boolean;
 }
@@ -44,33 +37,13 @@ function createDayCheck(storedRows: StoredRow[], incomingRows: MatchableRow[]) {
   });
 }
 
-/** Whether two rows with one id are one payment. If not, the bank has reused the id. */
-function isSamePayment(earlier: MatchableRow, later: MatchableRow, comparer: MerchantComparer) {
-  if (Math.sign(earlier.amount) !== Math.sign(later.amount)) return false;
-  const isSameDay = earlier.day === later.day;
-  const isAmountNear = isAmountWithin(earlier, later, MAX_AMOUNT_SHIFT_PERCENT);
-  const isEitherPending = earlier.pending || later.pending;
-  if (comparer.isSameMerchant(earlier, later)) return isEitherPending || isSameDay || isAmountNear;
-  return isEitherPending ? isAmountNear : isSameDay && earlier.amount === later.amount;
-}
-
-function createIdPass(comparer: MerchantComparer): PairingPass<MatchableRow, MatchableRow> {
-  return {
-    getKey: (row) => row.usableId,
-    dayOffsets: NEAREST_DAY_FIRST,
-    canPair: (earlier, later) => isSamePayment(earlier, later, comparer),
-  };
-}
-
 function hasTwoBankIds(stored: StoredRow, incoming: MatchableRow): boolean {
   return incoming.usableId !== null && !isDerivedId(stored.externalId);
 }
 
-function createIdentityPasses(context: MatchContext): PairingPass<StoredRow, MatchableRow>[] {
-  const { isSync, period, listsAllAmounts } = context;
-  // A sync downloads whole days. A file can be cut in the middle of its first or last day.
-  const showsDayInFull = ({ date, day }: MatchableRow) =>
-    isSync || (date !== period?.from && date !== period?.to) || listsAllAmounts(day);
+function createContentPasses(context: MatchContext): PairingPass<StoredRow, MatchableRow>[] {
+  const { isWholeDay, listsAllAmounts } = context;
+  const showsDayInFull = ({ date, day }: MatchableRow) => isWholeDay(date) || listsAllAmounts(day);
   return [
     {
       getKey: (row) => row.usableId,
@@ -79,24 +52,21 @@ function createIdentityPasses(context: MatchContext): PairingPass<StoredRow, Mat
     },
     // Content comes before the id alone, because ids may have shifted to other rows.
     {
-      getKey: (row) => row.contentKey,
+      getKey: (row) => (row.pending ? `pending|${row.contentKey}` : row.contentKey),
       dayOffsets: SAME_DAY,
-      canPair: (stored, incoming) =>
-        stored.pending === incoming.pending &&
-        (!hasTwoBankIds(stored, incoming) || showsDayInFull(stored)),
+      canPair: (stored, incoming) => !hasTwoBankIds(stored, incoming) || showsDayInFull(stored),
     },
-    createIdPass(context),
   ];
 }
 
 /** Pairs a posted row that is missing from its day with a row of equal amount and other text. */
 function createRewordingPasses(context: MatchContext): PairingPass<StoredRow, MatchableRow>[] {
-  const { isSync, period, listsAllAmounts, isSameMerchant, mayBeSameMerchant } = context;
+  const { isWholeDay, listsAllAmounts, isRespelling, mayBeSameMerchant } = context;
   const mayBeReworded = (stored: StoredRow, incoming: MatchableRow) =>
     !hasTwoBankIds(stored, incoming) &&
-    (isSync || (stored.date !== period?.from && stored.date !== period?.to)) &&
+    isWholeDay(stored.date) &&
     mayBeSameMerchant(stored, incoming);
-  return [isSameMerchant, mayBeReworded].map((isReworded) => ({
+  return [isRespelling, mayBeReworded].map((isReworded) => ({
     getKey: (row) => (row.pending ? null : row.amount),
     dayOffsets: SAME_DAY,
     canPair: (stored, incoming) => listsAllAmounts(stored.day) && isReworded(stored, incoming),
@@ -107,7 +77,7 @@ function createRewordingPasses(context: MatchContext): PairingPass<StoredRow, Ma
 function dropSupersededRows(rows: MatchableRow[], comparer: MerchantComparer): MatchableRow[] {
   const pendingRows = rows.filter((row) => row.pending);
   const postedRows = rows.filter((row) => !row.pending);
-  const { pairs } = pairRows(pendingRows, postedRows, [createIdPass(comparer)]);
+  const { pairs } = pairRows(pendingRows, postedRows, [createIdPass(comparer, { canDateMove: true })]);
   return rows.filter((row) => !pairs.has(row));
 }
 
@@ -134,10 +104,13 @@ export function matchStatement(
   const comparer = createMerchantComparer();
   const incomingRows = dropSupersededRows(prepareIncomingRows(statement), comparer);
   const listsAllAmounts = createDayCheck(storedRows, incomingRows);
-  const context = { ...comparer, isSync, period: statement.period, listsAllAmounts };
+  const { period } = statement;
+  const isWholeDay = (date: string) => isSync || (date !== period?.from && date !== period?.to);
+  const context = { ...comparer, isWholeDay, listsAllAmounts };
 
   const known = pairRows(storedRows, incomingRows, [
-    ...createIdentityPasses(context),
+    ...createContentPasses(context),
+    createIdPass(comparer, { canDateMove: !areIdsRenumbered(storedRows, incomingRows) }),
     ...createRewordingPasses(context),
   ]);
   const settled = pairRows(

@@ -81,6 +81,24 @@ describe("ids", () => {
     expect(await listAmounts()).toEqual([laterRow.amount, -990]);
   });
 
+  test("a posted row follows its id to a corrected date", async () => {
+    const account = await linkRows([createPostedRow("2027-01-04", -150, "自販機", "a")]);
+
+    await account.syncAgain({ transactions: [createPostedRow("2027-01-05", -150, "自販機", "a")] });
+
+    expect(await listRows(user)).toMatchObject([{ date: "2027-01-05" }]);
+  });
+
+  test("line numbers do not merge a daily purchase across statements", async () => {
+    const numberLines = (dates) =>
+      dates.map((date, index) => createPostedRow(date, -150, "自販機", String(index + 1)));
+    const account = await linkRows(numberLines(["2027-01-03", "2027-01-04"]));
+
+    await account.syncAgain({ transactions: numberLines(["2027-01-05", "2027-01-06"]) });
+
+    expect(await listRows(user)).toHaveLength(4);
+  });
+
   test("two sub-accounts can use the same id", async () => {
     const transactions = [createPostedRow("2027-01-04", -500, "ローソン", "1")];
     const subAccounts = [{ name: "貯蓄預金", kind: "deposit", transactions }];

@@ -49,13 +49,18 @@ describe("two legs", () => {
     [OWNER, "振込 スズキ イチロウ"],
     [OWNER, "振込 ヤマダ ハナコ"],
     ["振込 ミズホギンコウ タナカ ケン", "振込 スズキ イチロウ"],
-    ["振込 リソナギンコウ ヤマダ タロウ", OWNER],
     ["振込", "振込"],
   ])("are only suggested when they read %s and %s", async (outflowText, inflowText) => {
     await linkLegs(outflowText, inflowText);
 
     expect(await getSpending(user)).toMatchObject({ total: 30_000, income: 30_000 });
     expect(await user.api.listSuggestedPairs()).toMatchObject({ items: [{ kind: "transfer" }] });
+  });
+
+  test("do not pair when the outflow names a third bank", async () => {
+    await linkLegs("振込 リソナギンコウ ヤマダ タロウ", OWNER);
+
+    expect(await getSpending(user)).toMatchObject({ total: 30_000, income: 30_000 });
   });
 
   test.each([

@@ -70,11 +70,14 @@ describe("uploading", () => {
     expect(await uploadRows([{ ...MONDAY, id: "3" }])).toMatchObject({ added: 1 });
   });
 
-  test("another shop's row of the same day and amount is not a revision", async () => {
-    await uploadRows([{ ...MONDAY, description: "ローソン" }]);
+  test.each(["ドトール", "ローソン 新宿店"])(
+    "a row of the same day and amount at %s is not a revision",
+    async (description) => {
+      await uploadRows([{ ...MONDAY, description: "ローソン 渋谷店" }]);
 
-    expect(await uploadRows([{ ...MONDAY, description: "ドトール" }])).toMatchObject({ added: 1 });
-  });
+      expect(await uploadRows([{ ...MONDAY, description }])).toMatchObject({ added: 1 });
+    },
+  );
 
   test("text that is special in an array literal is stored as it is", async () => {
     const descriptions = ["NULL", "{a}", "a\\b", "a'b"];

@@ -4,7 +4,7 @@ import { memoize } from "../../common/collections";
 import type { Queryable } from "../../common/database";
 import { transactions, type TransactionRecord } from "../tables";
 import type { LinkedAccount } from "./linked-accounts";
-import { namesAccount, parseWording, type Wording } from "./wording";
+import { parseReference, parseWording, type Reference, type Wording } from "./wording";
 
 const CANDIDATE_COLUMNS = {
   id: transactions.id,
@@ -30,6 +30,7 @@ export interface Candidate extends Pick<TransactionRecord, keyof typeof CANDIDAT
   categoryId: string;
   isCategoryEdited: boolean;
   getWording: () => Wording;
+  getReference: (otherAccount: LinkedAccount | null) => Reference;
 }
 
 export function hasTransferCategory(row: Pick<Candidate, "categoryId">): boolean {
@@ -44,7 +45,7 @@ export function isCountedByUser(
 }
 
 export function namesAccountOf(row: Candidate, other: Candidate): boolean {
-  return other.account !== null && namesAccount(row.getWording(), other.account);
+  return row.getReference(other.account).namesOtherAccount;
 }
 
 export function namesAnyBrand(row: Candidate): boolean {
@@ -114,11 +115,16 @@ export async function loadCandidates(
     (id: string | null) => linkedAccounts.find((account) => account.subAccountId === id) ?? null,
   );
   const getWording = memoize(parseWording);
-  return records.map((record) =>
-    Object.assign(record, {
-      account: findAccount(record.subAccountId),
-      day: toEpochDay(record.date),
+  const getDay = memoize(toEpochDay);
+  return records.map((record) => {
+    const account = findAccount(record.subAccountId);
+    return Object.assign(record, {
+      account,
+      day: getDay(record.date),
       getWording: () => getWording(record.description),
-    }),
-  );
+      getReference: memoize((otherAccount: LinkedAccount | null) =>
+        parseReference(getWording(record.description), account, otherAccount),
+      ),
+    });
+  });
 }

@@ -25,13 +25,18 @@ export function createDuplicateRules({ isSameMerchant, mayBeSameMerchant }: Merc
     conditions: [
       isSameMerchant,
       (row, purchase) => row.getWording().isDebitCardUse && mayBeSameMerchant(row, purchase),
+      (row, purchase) =>
+        row.day === purchase.day &&
+        row.categoryId === "uncategorised" &&
+        !row.getWording().isRemittance,
     ],
   };
 
   const wallet: PairRule = {
     verdict: "duplicate",
     selectRow: mayFundPurchase,
-    selectCounterpart: (row) => isOn(row, "emoney") && isPurchaseOrRefund(row),
+    // An online shop's order history repeats its card's rows as a wallet does.
+    selectCounterpart: (row) => isOn(row, "emoney", "other") && isPurchaseOrRefund(row),
     window: { daysBefore: 5, daysAfter: 1 },
     conditions: [
       (row, purchase) => namesAccountOf(row, purchase) && isSameMerchant(row, purchase),

@@ -1,7 +1,7 @@
 /** Rules for an outflow and an inflow that are one move between the user's own accounts. */
 import { hasTransferCategory, isCountedByUser, namesAccountOf, namesAnyBrand, type Candidate } from "./candidates";
 import type { PairRule } from "./pair-rule";
-import { extractParty, isSameParty, namesBank } from "./wording";
+import { isSameParty } from "./wording";
 
 const TRANSFER_WINDOW = { daysBefore: 0, daysAfter: 5 };
 /** A wallet or a card is credited at once, but its funding account may post after a weekend. */
@@ -33,15 +33,13 @@ function mayBeFundingCredit(row: Candidate): boolean {
 }
 
 function getParty(leg: Candidate, otherLeg: Candidate): string {
-  return extractParty(leg.getWording(), [otherLeg.account, leg.account]);
+  return leg.getReference(otherLeg.account).party;
 }
 
 /** Whether `leg` names a third institution, linked or not, which `otherLeg` does not. */
 function pointsElsewhere(leg: Candidate, otherLeg: Candidate): boolean {
-  if (namesAccountOf(leg, otherLeg)) return false;
-  const party = getParty(leg, otherLeg);
-  const namesThirdBrand = namesAnyBrand(leg) && !namesAccountOf(leg, leg);
-  return (namesThirdBrand || namesBank(party)) && party !== getParty(otherLeg, leg);
+  const { namesOtherAccount, namesThirdInstitution, party } = leg.getReference(otherLeg.account);
+  return !namesOtherAccount && namesThirdInstitution && party !== getParty(otherLeg, leg);
 }
 
 function namesOtherAccount(outflow: Candidate, inflow: Candidate): boolean {
@@ -62,7 +60,7 @@ function namesSameParty(outflow: Candidate, inflow: Candidate): boolean {
 function declaresOwnTransfer(leg: Candidate, otherLeg: Candidate): boolean {
   const [wording, otherWording] = [leg.getWording(), otherLeg.getWording()];
   const isOtherTransfer = otherWording.isRemittance || otherWording.isBookTransfer;
-  if (wording.isSelfAddressed && isOtherTransfer) return true;
+  if (wording.isSelfAddressed && (isOtherTransfer || otherWording.isSelfAddressed)) return true;
   if (leg.categoryId === "own_transfer") {
     const isSameLogin = leg.account?.accountId === otherLeg.account?.accountId;
     return isSameLogin || (isOtherTransfer && otherWording.names === "");
@@ -87,7 +85,11 @@ const CARD_REPAYMENT_RULE: PairRule = {
   selectRow: (row) => row.amount < 0 && mayBeTransferLeg(row),
   selectCounterpart: (row) => row.account?.type === "credit_card" && mayBeFundingCredit(row),
   window: FUNDING_WINDOW,
-  conditions: [namesAccountOf],
+  conditions: [
+    (bill, credit) =>
+      namesAccountOf(bill, credit) &&
+      (hasTransferCategory(credit) || credit.getWording().isRepayment),
+  ],
 };
 
 const OWN_TRANSFER_RULE: PairRule = {

@@ -4,7 +4,9 @@ import { findBrandsInDescription } from "../../categories/categorizer/payment-br
 import { REMITTANCE_WORD } from "../../categories/learning";
 import type { LinkedAccount } from "./linked-accounts";
 
-const BOOK_TRANSFER_WORD = /(?<!口座|コウザ)(?:振替|フリカエ)/;
+/** 口座振替 followed by a name is a direct debit. */
+const BOOK_TRANSFER_WORD = /(?<!口座|コウザ)(?:振替|フリカエ)|^(?:口座振替|コウザフリカエ)$/;
+const REPAYMENT_WORD = /支払|シハライ|返済|ヘンサイ|入金|引キ?落|振替|フリカエ|payment/;
 const SELF_WORD = /本人|ホンニン|自己名義|自分|自口座|資金移動|シキンイドウ|口座間/;
 const DEBIT_CARD_WORD = /デビツト|debit|visa|jcb|mastercard|^[a-z]\d{6}/;
 /** Legal forms, and the large banks that statements name without one. */
@@ -15,8 +17,9 @@ const BRANCH_NAME = /(?<=^| |銀行|ギンコウ)(?:(?!銀行|ギンコウ)[^ ])
 const CHANNEL_WORDS = new RegExp(
   [
     "(?:他行|当行|定額|自動|ネツト|インターネツト|パソコン|モバイル|コトラ|atm|ib|web)*" +
-      "(?:オ?振込ミ?|フリコミ|送金|ソウキン|振替|フリカエ)(?:先|元|入金|出金)?",
-    "入金|出金|普通預金|普通|貯蓄預金|口座|コウザ|依頼人名?|様|transfer",
+      "(?:オ?振込ミ?|フリコミ|送金|ソウキン|振替|フリカエ)(?:先|元|入金|出金|ib|fb)?",
+    "(?:普通|フツウ|貯蓄|チヨチク|預金|ヨキン|貯金|口座|コウザ)(?:ヘノ?|カラノ?|ヨリ)?",
+    "入金|出金|依頼人名?|様|transfer",
     "(?<= )(?:サマ|ヘ|カラ|ヨリ|to|from)(?= |$)",
     "[^\\p{L}]",
   ].join("|"),
@@ -35,6 +38,7 @@ export interface Wording {
   isRemittance: boolean;
   isBookTransfer: boolean;
   isSelfAddressed: boolean;
+  isRepayment: boolean;
   isDebitCardUse: boolean;
 }
 
@@ -47,11 +51,12 @@ export function parseWording(description: string): Wording {
     isRemittance: REMITTANCE_WORD.test(text),
     isBookTransfer: BOOK_TRANSFER_WORD.test(text),
     isSelfAddressed: SELF_WORD.test(text),
+    isRepayment: REPAYMENT_WORD.test(text),
     isDebitCardUse: DEBIT_CARD_WORD.test(text),
   };
 }
 
-export function namesAccount(wording: Wording, account: LinkedAccount): boolean {
+function namesAccount(wording: Wording, account: LinkedAccount): boolean {
   return (
     account.brands.some((brand) => wording.brands.includes(brand)) ||
     account.names.some((name) => wording.names.includes(name))
@@ -66,20 +71,33 @@ function removeInstitutionName(text: string, name: string): string {
   return prefix + text.slice(index + name.length).replace(NAME_SUFFIX, "");
 }
 
-/** Returns whom the description names besides the institutions of `accounts`. */
-export function extractParty(wording: Wording, accounts: (LinkedAccount | null)[]): string {
-  return accounts
-    .flatMap((account) => account?.names ?? [])
-    .reduce(removeInstitutionName, wording.names);
+/** What a description says about a payment with one other account. */
+export interface Reference {
+  namesOtherAccount: boolean;
+  /** Whom the description names besides the two accounts' institutions. */
+  party: string;
+  namesThirdInstitution: boolean;
 }
 
-export function namesBank(party: string): boolean {
-  return BANK_WORD.test(party);
+export function parseReference(
+  wording: Wording,
+  ownAccount: LinkedAccount | null,
+  otherAccount: LinkedAccount | null,
+): Reference {
+  const accounts = [otherAccount, ownAccount].filter((account) => account !== null);
+  const party = accounts.flatMap(({ names }) => names).reduce(removeInstitutionName, wording.names);
+  const namesThirdBrand =
+    wording.brands.length > 0 && !accounts.some((account) => namesAccount(wording, account));
+  return {
+    namesOtherAccount: otherAccount !== null && namesAccount(wording, otherAccount),
+    party,
+    namesThirdInstitution: namesThirdBrand || BANK_WORD.test(party),
+  };
 }
 
 /** Allows for a truncated name and for extra words. */
 export function isSameParty(first: string, second: string): boolean {
   if (first === second) return first !== "";
-  const [shorter, longer] = first.length < second.length ? [first, second] : [second, first];
-  return shorter.length >= MIN_PARTIAL_NAME_LENGTH && longer.includes(shorter);
+  const isLongEnough = Math.min(first.length, second.length) >= MIN_PARTIAL_NAME_LENGTH;
+  return isLongEnough && (first.includes(second) || second.includes(first));
 }
