@@ -394,5 +394,6 @@ CREATE VIEW "public"."ledger" AS (
       else chosen.category_id
     end as category_id
   ) shown
-  where t.hidden_at is null
+  -- Only pending rows are hidden. A bare "is null" would be planned as matching almost no row.
+  where not t.pending or t.hidden_at is null
 );

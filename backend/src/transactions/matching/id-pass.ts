@@ -21,8 +21,8 @@ function isSamePayment(earlier: MatchableRow, later: MatchableRow, comparer: Mer
 }
 
 /**
- * Whether the ids look like line numbers: several of them, and most of those that the ledger knows,
- * have moved to another date.
+ * Whether the ids look like line numbers: most of those that the ledger knows have moved to another
+ * date, or one that has moved is already on several stored rows.
  */
 export function areIdsRenumbered(storedRows: MatchableRow[], incomingRows: MatchableRow[]) {
   const postedRows = storedRows.filter((row) => !row.pending && row.usableId !== null);
@@ -31,7 +31,8 @@ export function areIdsRenumbered(storedRows: MatchableRow[], incomingRows: Match
   const movedRows = knownRows.filter(
     (row) => !holdersById.get(row.usableId)?.some((holder) => holder.day === row.day),
   );
-  return movedRows.length > Math.max(1, knownRows.length / 2);
+  const isRepeated = (row: MatchableRow) => (holdersById.get(row.usableId)?.length ?? 0) > 1;
+  return movedRows.length > Math.max(1, knownRows.length / 2) || movedRows.some(isRepeated);
 }
 
 export function createIdPass(
