@@ -44,6 +44,16 @@ body {
   }
 }
 
+/* A phone draws no focus ring around an input, and its switch keeps the thumb colour when on. */
+.phone :is(input, textarea),
+[aria-modal] :is(input, textarea) {
+  outline: none;
+}
+
+div:has(> input[role="switch"]) > div:nth-child(2) {
+  background-color: #ffffff !important;
+}
+
 .date-time-input {
   padding: 12px;
   border: 1px solid #868f9e;

@@ -33,7 +33,11 @@ test("Done, try again syncs once the notice has been read", async ({ page, backe
   await expect(page.getByTestId("account-row")).toContainText("¥4,200");
 });
 
-test("Upload instead can turn a blocked link into a file account", async ({ page, backend, user }) => {
+test("Upload instead can turn a blocked link into a file account", async ({
+  page,
+  backend,
+  user,
+}) => {
   const link = await linkAccount(backend, user, { state: "needs_otp" });
   await page.goto("/accounts");
 

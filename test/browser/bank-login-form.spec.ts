@@ -51,7 +51,11 @@ test("a bank login reaches no storage, URL, console or later page", async ({
   await submitBankLogin(page, MARKER_LOGIN);
   await expect.poll(() => readBrowserStorage(page)).toContain("7654321");
 
-  const searchedText = [await readBrowserStorage(page), await page.content(), ...observedTexts].join();
+  const searchedText = [
+    await readBrowserStorage(page),
+    await page.content(),
+    ...observedTexts,
+  ].join();
   expect(findSecretForms(searchedText, [user.token]), "a value known to be stored").not.toEqual([]);
   expect(
     findSecretForms(searchedText, [...Object.values(MARKER_LOGIN), MARKER_WRONG_PASSWORD]),

@@ -46,7 +46,8 @@ export function AccountSummaryCard({ account }: { account: LinkedAccount }) {
   const { formatShortDate } = useDateFormatter();
   const { linkMethod, subAccounts } = account;
   // A file's closing balance can be much older than its upload.
-  const balanceDate = linkMethod === "file" && subAccounts.length === 1 && subAccounts[0]?.balanceDate;
+  const balanceDate =
+    linkMethod === "file" && subAccounts.length === 1 && subAccounts[0]?.balanceDate;
 
   return (
     <Card testID="account-summary">

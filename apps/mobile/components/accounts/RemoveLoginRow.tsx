@@ -36,4 +36,3 @@ export function RemoveLoginRow({ accountId, subtitle }: { accountId: string; sub
     </>
   );
 }
-

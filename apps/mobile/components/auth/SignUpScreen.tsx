@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { signUpSchema } from "@tsuzuri/shared";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Banner, Screen, SubmitButton } from "@/components/ui";
+import { Banner, Screen, SubmitButton, useDiscardGuard } from "@/components/ui";
 import { useApi, useServices, useSessionManager } from "@/context/runtime";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useLanguage } from "@/hooks/useLanguage";
@@ -24,6 +24,7 @@ export function SignUpScreen() {
       consents: { terms: false, privacy: false, bankSharing: false },
     },
   });
+  const { discardDialog } = useDiscardGuard(form.formState.isDirty);
   const submission = useFormSubmit(
     form,
     async (values) =>
@@ -52,6 +53,7 @@ export function SignUpScreen() {
       <NewPasswordField control={form.control} name="password" label={t("auth.fields.password")} />
       <ConsentFields control={form.control} />
       <OperatorNotice />
+      {discardDialog}
     </Screen>
   );
 }

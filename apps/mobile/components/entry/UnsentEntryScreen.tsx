@@ -16,6 +16,9 @@ function UnsentEntryEditor({ entry, errorCode }: QueuedEntry) {
   const entryForm = useEntryForm(entry.id, toEntryFormValues(entry));
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
+  // The category is the only resource that an entry refers to.
+  const displayedCode = errorCode === "not_found" ? "unknown_category" : errorCode;
+
   useEffect(() => {
     dispatch(editedEntryChanged(entry.id));
     return () => void dispatch(editedEntryChanged(null));
@@ -40,8 +43,8 @@ function UnsentEntryEditor({ entry, errorCode }: QueuedEntry) {
         />
       }
     >
-      {errorCode !== undefined && (
-        <Banner tone="danger" message={translateErrorCode(t, errorCode)} />
+      {displayedCode !== undefined && (
+        <Banner tone="danger" message={translateErrorCode(t, displayedCode)} />
       )}
       <ConfirmDialog
         isVisible={isConfirmingDeletion}

@@ -50,18 +50,18 @@ export function InstitutionSearchScreen() {
           onChangeText={setSearchText}
         />
         <View style={styles.types}>
-<ChipRow>
-          {[undefined, ...INSTITUTION_TYPES].map((type) => (
-            <Chip
-              key={type ?? "all"}
-              label={type ? t(`accounts.types.${type}`) : t("linking.search.allTypes")}
-              isSelected={type === selectedType}
-              onPress={() => setSelectedType(type)}
-            />
-          ))}
-        <View style={styles.typesEnd} />
-</ChipRow>
-</View>
+          <ChipRow>
+            {[undefined, ...INSTITUTION_TYPES].map((type) => (
+              <Chip
+                key={type ?? "all"}
+                label={type ? t(`accounts.types.${type}`) : t("linking.search.allTypes")}
+                isSelected={type === selectedType}
+                onPress={() => setSelectedType(type)}
+              />
+            ))}
+            <View style={styles.typesEnd} />
+          </ChipRow>
+        </View>
       </View>
       <QueryContent
         query={searchQuery}

@@ -76,9 +76,6 @@ const styles = StyleSheet.create({
     fontFamily: fonts.regular,
     fontSize: 16,
     includeFontPadding: false,
-    // The box draws the focus indicator.
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
   multiline: { minHeight: sizes.control * 2, textAlignVertical: "top" },
 });

@@ -29,14 +29,9 @@ export function SwitchRow({ isOn, onChange, isDisabled = false, ...rowProps }: S
           onValueChange={onChange}
           disabled={isDisabled}
           trackColor={{ true: colors.primary, false: colors.controlBorder }}
-          {...THUMB_COLORS}
+          thumbColor={palettes.light.surface}
         />
       }
     />
   );
 }
-
-const THUMB_COLORS = {
-  thumbColor: palettes.light.surface,
-  activeThumbColor: palettes.light.surface,
-};
