@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { createApp } from "./create-app";
 import { parseApiUrl } from "./lib/api-url";
+import { billing } from "./platform/billing";
 import { openBrowser } from "./platform/browser";
 import { DateTimePicker } from "./platform/DateTimePicker";
 import { pickFile } from "./platform/file-picker";
@@ -14,6 +15,7 @@ const { Root } = createApp({
   deviceName: Constants.deviceName,
   clock: { now: () => new Date() },
   tokenStorage,
+  billing,
   pickFile,
   DateTimePicker,
   ScreenCaptureGuard,

@@ -216,12 +216,21 @@ CREATE TABLE "notices" (
 );
 --> statement-breakpoint
 CREATE TABLE "subscriptions" (
-	"user_id" uuid PRIMARY KEY NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
 	"store" text NOT NULL,
 	"original_transaction_id" text NOT NULL,
 	"product_id" text NOT NULL,
 	"status" text NOT NULL,
-	"expires_at" timestamp (3) with time zone NOT NULL
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"auto_renew" boolean NOT NULL,
+	"paid_since" timestamp (3) with time zone NOT NULL,
+	"is_replaced" boolean DEFAULT false NOT NULL,
+	"checked_at" timestamp (3) with time zone NOT NULL,
+	"next_check_at" timestamp (3) with time zone,
+	"claimed_until" timestamp (3) with time zone,
+	"failed_check_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "subscriptions_purchase_unique" UNIQUE("store","original_transaction_id")
 );
 --> statement-breakpoint
 CREATE TABLE "login_attempts" (
@@ -342,6 +351,8 @@ CREATE INDEX "notices_user_id_sequence_index" ON "notices" USING btree ("user_id
 CREATE INDEX "notices_account_id_index" ON "notices" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "notices_created_at_index" ON "notices" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notices_unread_index" ON "notices" USING btree ("user_id") WHERE not "notices"."is_read";--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_next_check_at_index" ON "subscriptions" USING btree ("next_check_at");--> statement-breakpoint
 CREATE INDEX "login_attempts_login_fingerprint_index" ON "login_attempts" USING btree ("login_fingerprint");--> statement-breakpoint
 CREATE INDEX "transactions_user_id_date_sequence_index" ON "transactions" USING btree ("user_id","date","sequence");--> statement-breakpoint
 CREATE INDEX "transactions_account_id_original_date_index" ON "transactions" USING btree ("account_id","original_date");--> statement-breakpoint

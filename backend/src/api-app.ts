@@ -19,6 +19,8 @@ import { createInstitutionRoutes } from "./institutions/routes";
 import { createNotificationRoutes } from "./notifications/routes";
 import { createServiceRoutes } from "./service/routes";
 import { loadEntitlements } from "./subscriptions/entitlements";
+import { createSubscriptionRoutes } from "./subscriptions/routes";
+import type { SubscriptionServices } from "./subscriptions/services";
 import { createSyncRoutes } from "./sync/routes";
 import { removeCategoryFromRows } from "./transactions/recategorize";
 import { createTransactionRoutes } from "./transactions/routes";
@@ -28,6 +30,7 @@ export interface ApiServices extends CoreServices {
   serviceInfo: ServiceInfo;
   catalog: InstitutionCatalog;
   sealingKeys: SealingKeys;
+  stores: SubscriptionServices["stores"];
   /** Runs before every route and decides which connections are accepted. */
   transportPolicy: RequestHandler;
   /** Addresses or subnets whose `X-Forwarded-*` headers are believed. */
@@ -48,6 +51,7 @@ export function createApiApp(services: ApiServices): Express {
   const implementations = [
     ...createServiceRoutes(services),
     ...createAuthRoutes({ ...services, loadEntitlements }),
+    ...createSubscriptionRoutes(services),
     ...createInstitutionRoutes(services),
     ...createAccountRoutes(services),
     ...createSyncRoutes(services),

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { coreSettings, portSetting } from "./common/settings";
 import { siteProfileSettings } from "./connectors/profiles/loading";
 import { sealingKeySettings } from "./credentials/sealing-keys";
+import { storeSettings } from "./subscriptions/stores";
 
 const proxyAddressSchema = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(["loopback", "uniquelocal"])],
@@ -11,6 +12,7 @@ const proxyAddressSchema = z.union(
 export const apiSettings = {
   ...coreSettings,
   ...siteProfileSettings,
+  ...storeSettings,
   ...sealingKeySettings,
   HOST: z.string().default("127.0.0.1"),
   PORT: portSetting.default(4000),

@@ -11,6 +11,7 @@ import { runProcess } from "./common/process";
 import { parseSettings } from "./common/settings";
 import { loadSiteProfiles } from "./connectors/profiles/loading";
 import { createInstitutionCatalog } from "./institutions/catalog";
+import { APPLE_ROOT_FINGERPRINT, createStoreClients } from "./subscriptions/stores";
 
 const DRAIN_TIMEOUT_MS = 25_000;
 
@@ -33,6 +34,11 @@ await runProcess(async (logger) => {
       findLoginIdField: (institutionId) => profiles.get(institutionId)?.loginIdField,
     }),
     sealingKeys: settings,
+    stores: createStoreClients(settings, {
+      clock: systemClock,
+      fetch,
+      appleRootFingerprint: APPLE_ROOT_FINGERPRINT,
+    }),
     transportPolicy: requireHttps,
     trustedProxies: settings.TRUSTED_PROXIES,
   });

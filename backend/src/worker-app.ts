@@ -6,6 +6,8 @@ import type { Connector } from "./connectors/connector";
 import type { Vault } from "./credentials/worker/vault";
 import { createNotificationWorkerModule } from "./notifications/worker/module";
 import type { PushGateways } from "./notifications/worker/push-gateway";
+import type { SubscriptionServices } from "./subscriptions/services";
+import { createSubscriptionWorkerModule } from "./subscriptions/worker/module";
 import { createSyncWorkerModule } from "./sync/worker/module";
 
 /** Everything that an entry point hands to the worker. */
@@ -14,12 +16,14 @@ export interface WorkerServices extends JobRunnerServices {
   pushGateways: PushGateways;
   connector: Connector;
   vault: Vault;
+  stores: SubscriptionServices["stores"];
 }
 
 export function startWorker(services: WorkerServices): JobRunner {
   return startJobRunner(services, [
     { jobs: [], sweeps: [createRateLimitSweep(services)] },
     createAuthWorkerModule(services),
+    createSubscriptionWorkerModule(services),
     createNotificationWorkerModule(services),
     createSyncWorkerModule(services),
   ]);

@@ -10,6 +10,7 @@ import { createSiteConnector } from "./connectors/site-connector";
 import { createVault } from "./credentials/worker/vault";
 import { createApnsGateway } from "./notifications/worker/apns";
 import { createFcmGateway } from "./notifications/worker/fcm";
+import { APPLE_ROOT_FINGERPRINT, createStoreClients } from "./subscriptions/stores";
 import { startWorker } from "./worker-app";
 import { workerSettings } from "./worker-settings";
 
@@ -31,6 +32,11 @@ await runProcess(async (logger) => {
     pushGateways: { ios: apns, android: createFcmGateway(settings, systemClock) },
     connector,
     vault: createVault(settings),
+    stores: createStoreClients(settings, {
+      clock: systemClock,
+      fetch,
+      appleRootFingerprint: APPLE_ROOT_FINGERPRINT,
+    }),
   });
   logger.info("worker_started");
 

@@ -1,5 +1,6 @@
 import appConfig from "@/app.json";
 import { createApp } from "@/create-app";
+import { createBilling } from "./adapters/billing";
 import { openBrowser } from "./adapters/browser";
 import { clock } from "./adapters/clock";
 import { DateTimePicker } from "./adapters/DateTimePicker";
@@ -15,8 +16,13 @@ export const devApp = createApp({
   deviceName: "Web browser",
   clock,
   tokenStorage,
+  billing: createBilling(getSignedInUserId),
   pickFile,
   DateTimePicker,
   ScreenCaptureGuard,
   openBrowser,
 });
+
+export function getSignedInUserId(): string | undefined {
+  return devApp.runtime.store.getState().session.current?.userId;
+}

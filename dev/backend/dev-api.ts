@@ -8,6 +8,7 @@ import type { StandInEndpoints } from "./stand-ins";
 import { FICTIONAL_INSTITUTIONS, PARTNER_BANK } from "./stand-ins/bank/institutions";
 import { createDevSiteProfiles } from "./stand-ins/bank/profiles";
 import { listenOnLoopback } from "./stand-ins/stand-in";
+import { createDevStoreClients } from "./stand-ins/stores";
 
 /** The browser build is served from another loopback port than the API and the controls. */
 export const allowLoopbackOrigins = cors({
@@ -27,6 +28,7 @@ export function startDevApi(core: CoreServices, endpoints: StandInEndpoints, por
       findLoginIdField: (institutionId) => profiles.get(institutionId)?.loginIdField,
     }),
     sealingKeys: devSealingKeys,
+    stores: createDevStoreClients(endpoints.stores, core.clock),
     transportPolicy: allowLoopbackOrigins,
     trustedProxies: [],
   });

@@ -55,10 +55,12 @@ export async function startDevBackend(options: DevBackendOptions) {
   );
   // Started last, so that a 200 from /health means that everything is ready.
   const api = await startDevApi(core, endpoints, options.apiPort);
+  const apiUrl = `http://${LOOPBACK_ADDRESS}:${api.port}`;
+  standIns.stores.setWebhookOrigin(apiUrl);
 
   return {
     ...core,
-    apiUrl: `http://${LOOPBACK_ADDRESS}:${api.port}`,
+    apiUrl,
     controlUrl: `http://${LOOPBACK_ADDRESS}:${controlServer.port}`,
     controls,
     state,

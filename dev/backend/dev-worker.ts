@@ -8,6 +8,7 @@ import { devVault } from "./dev-keys";
 import type { StandInEndpoints } from "./stand-ins";
 import { createDevSiteProfiles } from "./stand-ins/bank/profiles";
 import { createStandInFetch } from "./stand-ins/google-oauth";
+import { createDevStoreClients } from "./stand-ins/stores";
 
 /** Starts the real worker, wired to the stand-ins. */
 export function startDevWorker(
@@ -32,6 +33,7 @@ export function startDevWorker(
     pushGateways: { ios: apns, android: fcm },
     connector,
     vault: devVault,
+    stores: createDevStoreClients(endpoints.stores, core.clock),
     ...overrides,
   });
   return {

@@ -1,31 +1,44 @@
-import { subscriptions } from "@tsuzuri/backend/subscriptions/tables";
-import type { SubscriptionStatus } from "@tsuzuri/shared";
+import type { PurchaseInput } from "@tsuzuri/dev-backend/stand-ins/stores/purchases";
+import type { StoreName } from "@tsuzuri/shared";
 import type { TestBackend } from "./backend";
 import type { TestUser } from "./users";
 
 const DAY_MS = 86_400_000;
 
+type StoreBackend = Pick<TestBackend, "clock" | "standIns">;
+type PurchaseOptions = Partial<PurchaseInput> & {
+  /** Defaults to one fixed id for each user. */
+  purchaseId?: string;
+  remainingDays?: number;
+};
+
+/** Sets the user's purchase at the stand-in stores, without telling the API. Returns its id. */
+export function setStorePurchase(
+  backend: StoreBackend,
+  user: Pick<TestUser, "id">,
+  options: PurchaseOptions = {},
+): string {
+  const { purchaseId = `purchase-${user.id}`, remainingDays = 30, ...values } = options;
+  const expiresAt = backend.clock.now().getTime() + remainingDays * DAY_MS;
+  backend.standIns.stores.purchases.setPurchase(purchaseId, {
+    userId: user.id,
+    status: "active",
+    expiresAt,
+    ...values,
+  });
+  return purchaseId;
+}
+
 /** Gives the user a subscription, or changes the one that they have. */
-export async function setSubscription(
-  backend: TestBackend,
+export function setSubscription(
+  backend: StoreBackend,
   user: TestUser,
-  {
-    status = "active",
-    remainingDays = 30,
-  }: { status?: SubscriptionStatus; remainingDays?: number } = {},
-): Promise<void> {
-  const state = {
-    status,
-    expiresAt: new Date(backend.clock.now().getTime() + remainingDays * DAY_MS),
-  };
-  await backend.db
-    .insert(subscriptions)
-    .values({
-      ...state,
-      userId: user.id,
-      store: "app_store",
-      originalTransactionId: user.id,
-      productId: "premium",
-    })
-    .onConflictDoUpdate({ target: subscriptions.userId, set: state });
+  { store = "app_store", ...options }: PurchaseOptions & { store?: StoreName } = {},
+) {
+  const originalTransactionId = setStorePurchase(backend, user, options);
+  return user.api.registerPurchase({ body: { store, originalTransactionId } });
+}
+
+export async function getPlan(user: TestUser) {
+  return (await user.api.getMe()).plan;
 }

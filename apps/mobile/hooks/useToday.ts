@@ -1,5 +1,5 @@
 import { toLedgerDate } from "@tsuzuri/shared";
-import { useSyncExternalStore } from "react";
+import { useEffect, useReducer, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { useServices } from "@/context/runtime";
 
@@ -18,4 +18,12 @@ function subscribeToTime(onChange: () => void) {
 export function useToday(): string {
   const { clock } = useServices();
   return useSyncExternalStore(subscribeToTime, () => toLedgerDate(clock.now()));
+}
+
+/** The time by the injected clock. The component re-renders twice a minute. */
+export function useNow(): Date {
+  const { clock } = useServices();
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  useEffect(() => subscribeToTime(forceRender), []);
+  return clock.now();
 }

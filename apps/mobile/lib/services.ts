@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import type { BillingService } from "./billing";
 
 /** Holds one secret string: the serialised session. */
 export interface TokenStorage {
@@ -33,6 +34,7 @@ export interface AppServices {
   deviceName: string | undefined;
   clock: { now: () => Date };
   tokenStorage: TokenStorage;
+  billing: BillingService;
   /** Resolves to null when the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
   /** Open for as long as it is mounted. */

@@ -3,7 +3,7 @@ import type { z } from "zod";
 import type { Queryable } from "./database";
 
 /** Each lane has its own job slots, so an outage behind one lane delays no other. */
-export const LANE_CONCURRENCY = { sync: 100, apns: 10, fcm: 10, mail: 10, general: 10 };
+export const LANE_CONCURRENCY = { sync: 100, apns: 10, fcm: 10, mail: 10, stores: 5, general: 10 };
 export type Lane = keyof typeof LANE_CONCURRENCY;
 
 /**

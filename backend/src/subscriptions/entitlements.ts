@@ -1,16 +1,26 @@
-import { getEntitlements, type Entitlements } from "@tsuzuri/shared";
-import { eq } from "drizzle-orm";
+import { getEntitlements, PAID_STATUSES, type Entitlements } from "@tsuzuri/shared";
+import { desc, eq, inArray } from "drizzle-orm";
 import type { Queryable } from "../common/database";
-import { subscriptions } from "./tables";
+import { subscriptions, type SubscriptionRecord } from "./tables";
+
+/** Returns the purchase that decides the plan: one that grants access, or else the last to end. */
+export async function findCurrentSubscription(
+  db: Queryable,
+  userId: string,
+): Promise<SubscriptionRecord | null> {
+  const [subscription] = await db
+    .select()
+    .from(subscriptions)
+    .where(eq(subscriptions.userId, userId))
+    .orderBy(desc(inArray(subscriptions.status, PAID_STATUSES)), desc(subscriptions.expiresAt))
+    .limit(1);
+  return subscription ?? null;
+}
 
 export async function loadEntitlements(
   db: Queryable,
   userId: string,
   now: Date,
 ): Promise<Entitlements> {
-  const [subscription] = await db
-    .select({ status: subscriptions.status, expiresAt: subscriptions.expiresAt })
-    .from(subscriptions)
-    .where(eq(subscriptions.userId, userId));
-  return getEntitlements(subscription ?? null, now);
+  return getEntitlements(await findCurrentSubscription(db, userId), now);
 }

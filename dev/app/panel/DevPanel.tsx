@@ -6,6 +6,7 @@ import { ClockSection } from "./ClockSection";
 import { panelQueryClient } from "./controls";
 import { DemoSections } from "./DemoSections";
 import { MailSection } from "./MailSection";
+import { SubscriptionSection } from "./SubscriptionSection";
 import "./panel.css";
 
 /** Equals the breakpoint in frame.css and panel.css. */
@@ -32,6 +33,7 @@ export function DevPanel() {
         </header>
         <DemoSections onSignedIn={() => setIsOpen(false)} />
         <BankSection />
+        <SubscriptionSection />
         <ClockSection />
         <MailSection />
       </aside>

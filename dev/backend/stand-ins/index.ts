@@ -2,12 +2,14 @@ import { startBankStandIn } from "./bank";
 import { startPushStandIn } from "./push";
 import { startSmtpStandIn } from "./smtp";
 import type { StandInContext } from "./stand-in";
+import { startStoresStandIn } from "./stores";
 
 export async function startStandIns(context: StandInContext) {
   return {
     bank: await startBankStandIn(context),
     push: await startPushStandIn(context),
     smtp: await startSmtpStandIn(context),
+    stores: await startStoresStandIn(context),
   };
 }
 export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
@@ -19,6 +21,7 @@ export function getStandInEndpoints(standIns: StandIns, { tls }: StandInContext)
     bankOrigins: standIns.bank.origins,
     ...standIns.push.endpoints,
     smtp: standIns.smtp.settings,
+    stores: standIns.stores.endpoint,
   };
 }
 export type StandInEndpoints = ReturnType<typeof getStandInEndpoints>;

@@ -9,6 +9,13 @@ export const planSchema = z.enum(["free", "premium"]);
 export const subscriptionStatusSchema = z.enum(["active", "grace", "expired", "revoked"]);
 export type SubscriptionStatus = z.infer<typeof subscriptionStatusSchema>;
 
+/** The statuses that give premium until `expiresAt`. */
+export const PAID_STATUSES: SubscriptionStatus[] = ["active", "grace"];
+
+export function isPaidStatus(status: SubscriptionStatus): boolean {
+  return PAID_STATUSES.includes(status);
+}
+
 export interface SubscriptionState {
   status: SubscriptionStatus;
   /** When access ends, grace period included. */
@@ -31,8 +38,7 @@ export interface Entitlements {
 
 /** The single definition of the plans, used by the server and the app. */
 export function getEntitlements(subscription: SubscriptionState | null, now: Date): Entitlements {
-  const isPaid = subscription?.status === "active" || subscription?.status === "grace";
-  if (isPaid && now < new Date(subscription.expiresAt)) {
+  if (subscription && isPaidStatus(subscription.status) && now < new Date(subscription.expiresAt)) {
     return {
       plan: "premium",
       premiumUntil: new Date(subscription.expiresAt),
@@ -54,4 +60,14 @@ export function getEntitlements(subscription: SubscriptionState | null, now: Dat
     canViewAssetBreakdown: false,
     hasPrioritySupport: false,
   };
+}
+
+export type PlanStatus = SubscriptionStatus | "free";
+
+/** The status at `now`. It is `expired` from `expiresAt` on, before the store has said so. */
+export function getPlanStatus(subscription: SubscriptionState | null, now: Date): PlanStatus {
+  if (subscription === null) return "free";
+  const hasLapsed =
+    isPaidStatus(subscription.status) && getEntitlements(subscription, now).plan === "free";
+  return hasLapsed ? "expired" : subscription.status;
 }

@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { useLanguageSync } from "@/hooks/useLanguageSync";
 import { useOfflinePrefetch } from "@/hooks/useOfflinePrefetch";
+import { useSubscriptionWatcher } from "@/hooks/useSubscriptionWatcher";
 import { useSyncWatcher } from "@/hooks/useSyncWatcher";
 
 /** A screen that is opened by a link or a notification has the tabs beneath it. */
@@ -8,6 +9,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 export default function SignedInLayout() {
   useSyncWatcher();
+  useSubscriptionWatcher();
   useLanguageSync();
   useOfflinePrefetch();
   return <Stack screenOptions={{ headerShown: false }} />;

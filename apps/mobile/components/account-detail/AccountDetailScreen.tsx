@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { AccountLoader } from "@/components/accounts/AccountLoader";
 import { AccountProblemBanner } from "@/components/accounts/AccountProblemBanner";
@@ -25,6 +26,10 @@ export function AccountDetailScreen() {
               tone="neutral"
               icon="lock-closed"
               message={t("accounts.errors.account_read_only")}
+              action={{
+                label: t("premium.activeAccounts.title"),
+                onPress: () => router.navigate("/accounts/active"),
+              }}
             />
           )}
           <AccountProblemBanner account={account} hasAlternatives />

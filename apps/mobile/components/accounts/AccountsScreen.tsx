@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { TabScreen } from "@/components/navigation/TabScreen";
+import { ReadOnlyAccountsBanner } from "@/components/premium/ReadOnlyAccountsBanner";
 import { Button, EmptyState, QueryContent, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useAccounts } from "@/hooks/useAccounts";
@@ -21,6 +22,7 @@ export function AccountsScreen() {
 
   return (
     <TabScreen title={t("common.tabs.accounts")} onRefresh={syncAllAccounts}>
+      <ReadOnlyAccountsBanner />
       <QueryContent
         query={accountsQuery}
         isEmpty={({ items }) => items.length === 0}

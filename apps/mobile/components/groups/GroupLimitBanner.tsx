@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/ui";
+import { openPaywall } from "@/lib/paywall";
 
 export function GroupLimitBanner({ hasReadOnlyGroups }: { hasReadOnlyGroups: boolean }) {
   const { t } = useTranslation();
@@ -8,6 +9,7 @@ export function GroupLimitBanner({ hasReadOnlyGroups }: { hasReadOnlyGroups: boo
       icon="lock-closed"
       title={t("groups.limitTitle")}
       message={t(hasReadOnlyGroups ? "groups.downgradeMessage" : "groups.limitMessage")}
+      action={{ label: t("premium.seePremium"), onPress: () => openPaywall("groups") }}
     />
   );
 }

@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useSyncAccounts } from "@/components/accounts/useSyncAccounts";
 import { TabScreen } from "@/components/navigation/TabScreen";
+import { GraceNotice } from "@/components/premium/GraceNotice";
+import { ReadOnlyAccountsBanner } from "@/components/premium/ReadOnlyAccountsBanner";
 import { ConfirmEmailPrompt } from "@/components/security/ConfirmEmailPrompt";
 import { useAccounts } from "@/hooks/useAccounts";
 import { AssetsCard } from "./AssetsCard";
@@ -15,7 +17,9 @@ export function HomeScreen() {
   return (
     <TabScreen title={t("common.tabs.home")} onRefresh={() => syncAccounts(accounts)}>
       <ConfirmEmailPrompt />
+      <GraceNotice />
       <StoppedAccountsBanner />
+      <ReadOnlyAccountsBanner />
       <AssetsCard />
       <MonthSpendingCard />
       <LatestTransactions />

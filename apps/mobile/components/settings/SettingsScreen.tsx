@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { SubscriptionSection } from "@/components/premium/SubscriptionSection";
 import { ListCard, ListRow, Screen, Section } from "@/components/ui";
 import { AboutSection } from "./AboutSection";
 import { LanguageRow } from "./LanguageRow";
@@ -11,6 +12,7 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t("settings.title")}>
+      <SubscriptionSection />
       <Section title={t("settings.general")}>
         <ListCard>
           <ListRow

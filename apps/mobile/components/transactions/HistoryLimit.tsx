@@ -1,8 +1,9 @@
 import { RequestFailure } from "@tsuzuri/api-client";
 import { FREE_HISTORY_MONTHS } from "@tsuzuri/shared";
 import { useTranslation } from "react-i18next";
-import { Banner, EmptyState } from "@/components/ui";
+import { EmptyState, LinkBanner } from "@/components/ui";
 import { useDateFormatter } from "@/hooks/useDateFormatter";
+import { openPaywall } from "@/lib/paywall";
 
 export function isHistoryLocked(error: unknown): boolean {
   return error instanceof RequestFailure && error.code === "history_locked";
@@ -15,6 +16,7 @@ export function LockedMonthNotice() {
       icon="lock-closed-outline"
       title={t("ledger.history.lockedTitle")}
       message={t("ledger.history.lockedMessage", { monthCount: FREE_HISTORY_MONTHS })}
+      action={{ label: t("premium.seePremium"), onPress: () => openPaywall("history") }}
     />
   );
 }
@@ -23,9 +25,10 @@ export function HiddenHistoryBanner({ hiddenBefore }: { hiddenBefore: string }) 
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   return (
-    <Banner
+    <LinkBanner
       icon="lock-closed"
       message={t("ledger.history.partlyHidden", { date: formatDate(hiddenBefore) })}
+      onPress={() => openPaywall("history")}
     />
   );
 }

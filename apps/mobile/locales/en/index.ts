@@ -9,6 +9,7 @@ export { groups } from "./groups";
 export { home } from "./home";
 export { ledger } from "./ledger";
 export { linking } from "./linking";
+export { premium } from "./premium";
 export { profile } from "./profile";
 export { review } from "./review";
 export { security } from "./security";

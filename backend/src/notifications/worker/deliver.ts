@@ -5,6 +5,7 @@
 import { and, eq, lte } from "drizzle-orm";
 import type { MailTransport } from "../../common/mail";
 import type { CoreServices } from "../../common/services";
+import type { SubscriptionServices } from "../../subscriptions/services";
 import { QUIET_HOURS_REASON } from "../outbox";
 import { deliveries, devices, type DeliveryRecord, type DeviceRecord } from "../tables";
 import {
@@ -18,7 +19,7 @@ import { composeMailMessage } from "./mail-message";
 import type { PushGateways, SendResult } from "./push-gateway";
 import { composePushMessage } from "./push-message";
 
-export interface DeliveryServices extends CoreServices {
+export interface DeliveryServices extends SubscriptionServices {
   mail: MailTransport;
   pushGateways: PushGateways;
 }
@@ -95,9 +96,8 @@ export async function deliverNotice(
   services: DeliveryServices,
   attempt: DeliveryAttempt,
 ): Promise<void> {
-  const { db, clock } = services;
-  const context = await loadDeliveryContext(db, attempt, clock.now());
+  const context = await loadDeliveryContext(services, attempt);
   if (!context) return;
   const changes = await runAttempt(services, context);
-  await db.update(deliveries).set(changes).where(matchOpenAttempt(attempt));
+  await services.db.update(deliveries).set(changes).where(matchOpenAttempt(attempt));
 }

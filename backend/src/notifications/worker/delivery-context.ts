@@ -11,7 +11,8 @@ import { accounts, type AccountRecord } from "../../accounts/tables";
 import { users, type UserRecord } from "../../auth/tables";
 import { userCategories } from "../../categories/tables";
 import type { Queryable } from "../../common/database";
-import { loadEntitlements } from "../../subscriptions/entitlements";
+import type { SubscriptionServices } from "../../subscriptions/services";
+import { loadEntitlementsSince } from "../../subscriptions/worker/purchase-check";
 import { ledger } from "../../transactions/tables";
 import { loadAlertSettings } from "../alert-settings";
 import { hasSyncedSince } from "../notice-list";
@@ -95,10 +96,10 @@ export function matchOpenAttempt({ deliveryId, attemptCount }: DeliveryAttempt) 
 
 /** Returns undefined if the attempt is over, or the delivery was deleted with its device. */
 export async function loadDeliveryContext(
-  db: Queryable,
+  services: SubscriptionServices,
   attempt: DeliveryAttempt,
-  now: Date,
 ): Promise<DeliveryContext | undefined> {
+  const { db } = services;
   const [row] = await db
     .select({
       delivery: deliveries,
@@ -123,7 +124,7 @@ export async function loadDeliveryContext(
   const [content, settings, { canReceiveAlerts }] = await Promise.all([
     loadContent(db, notice, account, user.language),
     loadAlertSettings(db, notice.userId),
-    loadEntitlements(db, notice.userId, now),
+    loadEntitlementsSince(services, notice.userId, notice.createdAt),
   ]);
   return { delivery, notice, content, device, user, settings, canReceiveAlerts };
 }

@@ -56,6 +56,15 @@ export async function dispatchAllDueSyncs(services: SyncServices, now: Date): Pr
   return leasedCount;
 }
 
+export async function findLeasedUserId({ db }: SyncServices, syncId: string) {
+  const [account] = await db
+    .select({ userId: accounts.userId })
+    .from(syncLeases)
+    .innerJoin(accounts, eq(accounts.id, syncLeases.accountId))
+    .where(eq(syncLeases.syncId, syncId));
+  return account?.userId;
+}
+
 /** Passes the lease to the institution's next due link, without waiting for the sweep. */
 export async function releaseLease(services: SyncServices, syncId: string): Promise<void> {
   const [lease] = await services.db

@@ -1,8 +1,9 @@
 import { shiftDate, toLedgerDate } from "@tsuzuri/shared";
 import { describeError } from "../../common/logger";
 import { VaultError } from "../../credentials/worker/vault";
+import { checkDuePurchases } from "../../subscriptions/worker/purchase-check";
 import { beginSync, type ActiveSync } from "./begin-sync";
-import { releaseLease } from "./dispatch";
+import { findLeasedUserId, releaseLease } from "./dispatch";
 import { finishIfInterrupted, finishSync } from "./finish-sync";
 import { AttemptRefusedError, recordAttempt } from "./login-attempts";
 import { maskLogin } from "./mask-login";
@@ -45,6 +46,8 @@ async function fetchAndStore(services: SyncServices, sync: ActiveSync): Promise<
   const startTime = performance.now();
   try {
     const result = await fetchWithStoredLogin(services, sync);
+    // The subscription can reach its renewal during the fetch, and the plan decides the notices.
+    await checkDuePurchases(services, userId);
     await finishSync(services, { syncId: sync.syncId, userId }, result);
     logger.info("sync_finished", {
       accountId,
@@ -68,6 +71,9 @@ export async function closeSync(services: SyncServices, syncId: string): Promise
 
 /** Idempotent: a sync begins only once, so a job that runs again after a crash only closes it. */
 export async function runSync(services: SyncServices, syncId: string): Promise<void> {
+  // The plan decides whether the link syncs, so a renewal must be known first.
+  const userId = await findLeasedUserId(services, syncId);
+  if (userId) await checkDuePurchases(services, userId);
   const sync = await beginSync(services, syncId);
   if (sync) await fetchAndStore(services, sync);
   await closeSync(services, syncId);

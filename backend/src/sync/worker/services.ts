@@ -1,8 +1,8 @@
-import type { CoreServices } from "../../common/services";
 import type { Connector } from "../../connectors/connector";
 import type { Vault } from "../../credentials/worker/vault";
+import type { SubscriptionServices } from "../../subscriptions/services";
 
-export interface SyncServices extends CoreServices {
+export interface SyncServices extends SubscriptionServices {
   connector: Connector;
   vault: Vault;
 }

@@ -7,6 +7,7 @@ import { insightRoutes } from "./insights";
 import { institutionRoutes } from "./institutions";
 import { notificationRoutes } from "./notifications";
 import { serviceRoutes } from "./service";
+import { subscriptionRoutes } from "./subscriptions";
 import { transactionRoutes } from "./transactions";
 
 export * from "./accounts";
@@ -19,6 +20,7 @@ export * from "./insights";
 export * from "./institutions";
 export * from "./notifications";
 export * from "./service";
+export * from "./subscriptions";
 export * from "./transactions";
 
 /** Every route of the API, by operation name. */
@@ -32,6 +34,7 @@ export const routes = {
   ...institutionRoutes,
   ...notificationRoutes,
   ...serviceRoutes,
+  ...subscriptionRoutes,
   ...transactionRoutes,
 };
 export type Routes = typeof routes;

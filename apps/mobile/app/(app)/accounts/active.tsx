@@ -1,0 +1,1 @@
+export { ActiveAccountsScreen as default } from "@/components/premium/ActiveAccountsScreen";
