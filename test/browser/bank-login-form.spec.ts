@@ -85,6 +85,19 @@ test("a card number as the ID is explained and not sent", async ({ page, user: _
   expect(requestMethods).not.toContain("POST");
 });
 
+test("an ID in the wrong format is refused under the institution's own label", async ({
+  page,
+  user: _user,
+}) => {
+  await page.goto("/accounts/new/komorebi-bank");
+
+  await page.getByLabel("Branch and account number").fill("12345");
+  await page.getByLabel("Login password").fill("password");
+  await getButton(page, "Link account").click();
+
+  await expect(page.getByRole("alert")).toContainText("Check the format (10 digits");
+});
+
 test("re-entering warns about a lock-out after the second rejection", async ({
   page,
   backend,

@@ -20,7 +20,7 @@ export const linking: Translation<typeof source> = {
     password: "Login password",
     passwordHint: "Not your card PIN, a transfer code or a one-time password.",
     passwordTooLong: "This password is too long.",
-    invalidFormat: "Check the format: {{hint}}",
+    invalidFormat: "Check the format ({{hint}}).",
     submit: "Link account",
     resubmit: "Save and sync",
     addTitle: "Add a login",
