@@ -4,8 +4,13 @@ export const DEMO_PASSWORD = "tsuzuri-demo-household";
 export const DEMO_BANK_PASSWORD = "demo-pass";
 
 export const DEMO_HOUSEHOLDS = [
-  { id: "sato", label: "Sato household", email: "sato@tsuzuri.example" },
-  { id: "suzuki", label: "Suzuki household", email: "suzuki@tsuzuri.example" },
+  { id: "sato", label: "Sato household (premium)", isPremium: true, email: "sato@tsuzuri.example" },
+  {
+    id: "suzuki",
+    label: "Suzuki household (free)",
+    isPremium: false,
+    email: "suzuki@tsuzuri.example",
+  },
 ];
 export type DemoHousehold = (typeof DEMO_HOUSEHOLDS)[number];
 

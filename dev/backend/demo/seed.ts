@@ -9,6 +9,7 @@ import {
   DEMO_PASSWORD,
   type DemoHousehold,
 } from "./household";
+import { subscribeHousehold } from "./premium";
 
 /** Registers the household and links its accounts through the API, as a user would. */
 async function createHousehold(backend: DevBackend, household: DemoHousehold): Promise<string> {
@@ -26,6 +27,7 @@ async function createHousehold(backend: DevBackend, household: DemoHousehold): P
   await api.updateMe({
     body: { householdSize: 2, ageBand: "30s", incomeBand: "7m_10m", region: "kanto" },
   });
+  if (household.isPremium) await subscribeHousehold(backend, api, user.id);
   for (const account of DEMO_ACCOUNTS) {
     await api.createAccount({
       body: {

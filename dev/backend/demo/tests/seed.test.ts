@@ -16,6 +16,14 @@ test("every demo account has synced through the connector", async () => {
   expect(items.map((account) => account.syncState)).toEqual(Array(6).fill("ok"));
 });
 
+test("the Sato household is premium, with alerts on", async () => {
+  expect(await api.getMe()).toMatchObject({ plan: "premium" });
+  expect(await api.getAlertSettings()).toMatchObject({
+    newTxPush: true,
+    largeMoveThreshold: 100_000,
+  });
+});
+
 test.each(["card_payment", "top_up", "uncategorised"])(
   "no demo spending counts as %s",
   async (categoryId) => {
