@@ -40,12 +40,18 @@ export function implementRoute<Route extends RouteDefinition>(
   return { route, handle };
 }
 
+/** `?month=&q=` means the same as leaving both out. */
+function omitEmptyValues(query: Request["query"]) {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
+}
+
 function parseRequestPart(
   route: RouteDefinition,
   request: Request,
   part: "params" | "query" | "body",
 ) {
-  const result = route[part]?.safeParse(request[part]);
+  const input: unknown = part === "query" ? omitEmptyValues(request.query) : request[part];
+  const result = route[part]?.safeParse(input);
   if (!result?.error) return result?.data;
   // An id that is malformed names nothing, like an id that is unknown.
   if (part === "params") throw new HttpError(404, "not_found", "Resource not found.");

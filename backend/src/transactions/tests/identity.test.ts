@@ -30,12 +30,14 @@ describe("ids", () => {
     expect((await listRows(user)).map((row) => row.externalId)).toEqual(["c3", "c2", "c1"]);
   });
 
-  test("edits survive a sync that renumbers the rows and adds one", async () => {
+  test("edits survive a re-link that renumbers the rows and adds one", async () => {
     const account = await linkRows(createStatement("a"));
     await editRow(user, await findRow(user, { amount: -3000 }), { memo: "冬物" });
 
     const newRow = createPostedRow("2027-01-07", -120, "自販機", "b4");
-    await account.syncAgain({ transactions: [...createStatement("b"), newRow] });
+    account.bank.update({ transactions: [...createStatement("b"), newRow] });
+    await user.api.setCredentials({ params: account.params, body: account.bank.credentials });
+    await backend.advanceClock(0);
 
     expect((await listRows(user)).map((row) => row.memo)).toEqual(["", "", "冬物", ""]);
   });

@@ -44,6 +44,10 @@ describe("the list", () => {
     expect(await listDescriptions({ cursor: nextCursor })).toEqual(["ＡＭＡＺＯＮ", "ｾﾌﾞﾝ-ｲﾚﾌﾞﾝ"]);
   });
 
+  test("ignores empty filters", async () => {
+    expect(await listRows(user, { month: "", accountId: "", q: "" })).toHaveLength(4);
+  });
+
   test("filters by month", async () => {
     expect(await listDescriptions({ month: "2026-12" })).toEqual(["ｾﾌﾞﾝ-ｲﾚﾌﾞﾝ"]);
   });
