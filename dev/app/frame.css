@@ -65,3 +65,12 @@ div:has(> input[role="switch"]) > div:nth-child(2) {
 .date-time-input:invalid {
   border-color: #dc2626;
 }
+
+/*
+ * On a phone a covered screen keeps its size. The web stack sets `display: none`, under which
+ * FlashList measures its rows as 0 px high and can then render none of them.
+ */
+.phone [aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -96,7 +96,10 @@ test.describe("apply to similar", () => {
   });
 
   test("changes past rows when the offer is accepted", async ({ page }) => {
-    await page.getByRole("button", { name: "Change all 2" }).click();
+    await page
+      .getByRole("dialog", { name: "Change 2 other transactions too?" })
+      .getByRole("button", { name: "Change them" })
+      .click();
     await expect(getLedgerRows(page, "Food")).toHaveCount(3);
   });
 

@@ -44,6 +44,25 @@ test("route parameters set the filters", async ({ page }) => {
   await expect(getLedgerRows(page)).toHaveText([/ローソン/]);
 });
 
+test("Account Detail opens the tab with only its own filter", async ({ page }) => {
+  await chooseOption(page, "Category", "Food");
+  await page.getByRole("tab", { name: "Accounts" }).click();
+  await page.getByRole("button", { name: "Main bank" }).click();
+  await page.getByRole("button", { name: "See all" }).click();
+
+  await expect(page.getByRole("button", { name: "Account: Main bank" })).toBeVisible();
+  await expect(getLedgerRows(page)).toHaveText([/東京電力/]);
+});
+
+test("Home opens the tab without an earlier search", async ({ page }) => {
+  await searchLedger(page, "aoi");
+  await page.getByRole("tab", { name: "Home" }).click();
+  await page.getByRole("button", { name: "See all" }).click();
+
+  await expect(page.getByRole("button", { name: "Previous month" })).toBeVisible();
+  await expect(getLedgerRows(page)).toHaveCount(2);
+});
+
 test("malformed route parameters are ignored", async ({ page }) => {
   await page.goto("/transactions?month=2027-13&accountId=none");
   await expect(getLedgerRows(page)).toHaveCount(2);

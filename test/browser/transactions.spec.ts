@@ -1,13 +1,21 @@
 import { linkAccount } from "../support/accounts";
 import { addEntry } from "../support/ledger";
 import { expect, test } from "./support/fixtures";
-import { getLedgerRows } from "./support/ledger";
+import { getLedgerRows, saveTransaction } from "./support/ledger";
 
 const PURCHASE = { date: "2027-01-05", amount: -680, description: "ｽﾀ-ﾊﾞﾂｸｽ ｺ-ﾋ-" };
 const SALARY = { date: "2027-01-04", amount: 300_000, description: "給与" };
 
 function createPurchases(count) {
   return Array.from({ length: count }, (_, index) => ({ ...PURCHASE, amount: -(1001 + index) }));
+}
+
+async function scrollToRow(page, text) {
+  await getLedgerRows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(getLedgerRows(page, text)).toBeInViewport({ timeout: 500 });
+  }).toPass();
 }
 
 test("shows the month's income, spending and net amount", async ({ page, backend, user }) => {
@@ -62,12 +70,20 @@ test("moves to the previous month", async ({ page, user }) => {
 test("loads further pages while scrolling", async ({ page, backend, user }) => {
   await linkAccount(backend, user, { transactions: [SALARY, ...createPurchases(220)] });
   await page.goto("/transactions");
-  await getLedgerRows(page).first().hover();
+  await scrollToRow(page, "給与");
+  await expect(page.getByRole("button", { name: "Show more" })).toBeHidden();
+});
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 4000);
-    await expect(getLedgerRows(page, "給与")).toBeInViewport({ timeout: 500 });
-  }).toPass();
+test("keeps its scroll position while a row is edited", async ({ page, backend, user }) => {
+  await linkAccount(backend, user, { transactions: [SALARY, ...createPurchases(60)] });
+  await page.goto("/transactions");
+  await scrollToRow(page, "給与");
+
+  await getLedgerRows(page, "給与").click();
+  await page.getByRole("textbox", { name: "Memo" }).fill("With overtime");
+  await saveTransaction(page);
+
+  await expect(getLedgerRows(page, "With overtime")).toBeInViewport();
 });
 
 test("an empty ledger leads to linking an account", async ({ page, user: _user }) => {

@@ -34,5 +34,7 @@ export function useTransaction(id: string) {
     queryFn: () => api.getTransaction({ params: { id } }),
     initialData: () => findListedTransaction(queryClient, id)?.transaction,
     initialDataUpdatedAt: () => findListedTransaction(queryClient, id)?.fetchedAt,
+    // The list may have been invalidated since, so its copy is always refetched.
+    staleTime: 0,
   });
 }

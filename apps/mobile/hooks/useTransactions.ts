@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import type { TransactionQuery } from "@tsuzuri/shared";
 import { useApi } from "@/context/runtime";
 import { createLedgerKey } from "@/lib/query-keys";
@@ -19,6 +19,8 @@ export function useTransactionPages(query: Omit<TransactionQuery, "cursor" | "li
     queryFn: ({ pageParam }) => api.listTransactions({ query: { ...query, cursor: pageParam } }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    // Search results stay on screen while the results for the next keystroke load.
+    placeholderData: query.q === undefined ? undefined : keepPreviousData,
     meta: { persist: query.q === undefined },
   });
 }

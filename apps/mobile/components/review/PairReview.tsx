@@ -1,14 +1,21 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { EmptyState, QueryContent } from "@/components/ui";
 import { spacing } from "@/constants/theme";
-import { useSuggestedPairs } from "@/hooks/useReview";
+import { useReviewItems, useSuggestedPairs } from "@/hooks/useReview";
 import { goBack } from "@/lib/navigation";
 import { PairCard } from "./PairCard";
 
 export function PairReview() {
   const { t } = useTranslation();
   const query = useSuggestedPairs();
+  const merchantCount = useReviewItems().data?.total ?? 0;
+  const nextAction =
+    merchantCount > 0
+      ? { label: t("review.pairs.next"), onPress: () => router.setParams({ list: "merchants" }) }
+      : { label: t("common.done"), onPress: goBack };
+
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <QueryContent
@@ -20,7 +27,7 @@ export function PairReview() {
             tone="success"
             title={t("review.pairs.doneTitle")}
             message={t("review.pairs.doneMessage")}
-            action={{ label: t("common.done"), onPress: goBack }}
+            action={nextAction}
           />
         }
       >

@@ -6,7 +6,10 @@ import { opacities, sizes, spacing } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 import { useReviewItems, useSuggestedPairs } from "@/hooks/useReview";
 
-/** Leads to Review, and renders nothing while there is nothing to review. */
+/**
+ * Renders nothing while there is nothing to review. Pairs open first, because the legs of an
+ * unconfirmed transfer are also listed as uncategorised.
+ */
 export function ReviewPrompt() {
   const { t } = useTranslation();
   const { foreground, background } = useColors().tones.info;
@@ -21,7 +24,7 @@ export function ReviewPrompt() {
   return (
     <Pressable
       role="button"
-      onPress={() => router.navigate(merchantCount > 0 ? "/review" : "/review?list=pairs")}
+      onPress={() => router.navigate(pairCount > 0 ? "/review?list=pairs" : "/review")}
       style={({ pressed }) => [
         styles.row,
         { backgroundColor: background },

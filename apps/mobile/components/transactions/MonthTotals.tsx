@@ -20,7 +20,7 @@ export function MonthTotals({ categoryId, ...scope }: LedgerFilters & { month: s
   const { findCategory, getCategoryName } = useCategories();
   const { data: spending, error, isLoading } = useSpending(scope);
 
-  function renderTotal({ label, value, ...amountProps }: Total) {
+  function renderTotal({ label, value, color, kind }: Total) {
     const placeholder = isLoading ? (
       <Skeleton width={64} height={typography.bodyBold.lineHeight} />
     ) : (
@@ -31,7 +31,11 @@ export function MonthTotals({ categoryId, ...scope }: LedgerFilters & { month: s
         <Text variant="small" color="textMuted" numberOfLines={1}>
           {label}
         </Text>
-        {value === undefined ? placeholder : <Amount value={value} {...amountProps} />}
+        {value === undefined ? (
+          placeholder
+        ) : (
+          <Amount value={value} kind={kind} color={value === 0 ? "text" : color} />
+        )}
       </View>
     );
   }

@@ -12,7 +12,7 @@ import { useColors } from "@/hooks/useColors";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useLedgerFilters } from "@/hooks/useLedgerFilters";
 import { useToday } from "@/hooks/useToday";
-import type { LedgerFilters } from "@/lib/ledger-filters";
+import { hasActiveFilter, type LedgerFilters } from "@/lib/ledger-filters";
 import { EmptyLedger } from "./EmptyLedger";
 import { LedgerFilterChips } from "./LedgerFilterChips";
 import { LedgerList } from "./LedgerList";
@@ -55,7 +55,7 @@ export function TransactionsScreen() {
         <LedgerFilterChips filters={filters} onChange={changeFilters} />
       </View>
       <Divider />
-      {!isSearching && <ReviewPrompt />}
+      {!isSearching && !hasActiveFilter(filters) && <ReviewPrompt />}
     </>
   );
 

@@ -35,6 +35,7 @@ export const review: Translation<typeof source> = {
       confirm: "Same payment",
       confirmed: "Counted once",
     },
+    next: "Go on to Uncategorised",
     dismiss: "Unrelated",
     dismissed: "Both still count",
     doneTitle: "No pairs to check",

@@ -47,7 +47,7 @@ export const transactionEdit: Translation<typeof source> = {
     title_one: "Change 1 other transaction too?",
     message:
       "This merchant’s past transactions can move to {{category}} as well. Any that you edited stay as they are.",
-    confirm: "Change all {{count}}",
+    confirm: "Change them",
     confirm_one: "Change it",
     cancel: "Only future ones",
     changed: "Changed {{count}} other transactions too",

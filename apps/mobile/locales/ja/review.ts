@@ -1,16 +1,16 @@
 export const review = {
   title: "明細の整理",
-  prompt: { merchants: "未分類のお店 {{count}}件", pairs: "振替・重複の候補 {{count}}件" },
+  prompt: { merchants: "未分類 {{count}}件", pairs: "振替・重複の候補 {{count}}件" },
   merchants: {
     title: "未分類",
     summary: "{{count}}件の合計 · 最新 {{date}}",
-    instruction: "カテゴリを選ぶと、このお店の明細をまとめて分類します。",
+    instruction: "選ぶと、同じ相手の明細をまとめて分類します。",
     skip: "あとで",
     saved: "「{{category}}」にしました",
     change: "変更",
-    skipped: "あとにしたお店が{{count}}件あります",
+    skipped: "あとにしたものが{{count}}件あります",
     restart: "もう一度見る",
-    doneTitle: "未分類のお店はありません",
+    doneTitle: "整理が終わりました",
     doneMessage: "選んだカテゴリは、今後の明細にも自動で使われます。",
   },
   pairs: {
@@ -27,6 +27,7 @@ export const review = {
       confirm: "同じ支払い",
       confirmed: "1件として数えます",
     },
+    next: "未分類の整理へ進む",
     dismiss: "別々の明細",
     dismissed: "別々の明細として数えます",
     doneTitle: "確認する候補はありません",

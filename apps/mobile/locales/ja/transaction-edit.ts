@@ -25,7 +25,8 @@ export const transactionEdit = {
     title: "収支に含めていません",
     otherRecord: "別の記録",
     reasons: {
-      card_bill: "{{account}}の利用明細を1件ずつ数えているため、この引き落としは二重になります。",
+      card_bill:
+        "{{account}}の利用明細を1件ずつ数えています。この引き落としも含めると二重になります。",
       top_up: "{{account}}との間のチャージです。使ったときに支出として数えます。",
       transfer: "{{account}}との間で、ご自身のお金を移した記録です。",
       duplicate: "同じ支払いを{{account}}で数えています。",
