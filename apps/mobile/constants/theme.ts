@@ -17,6 +17,7 @@ const lightColors = {
   inflow: "#15803d",
   danger: "#c81e1e",
   warning: "#92400e",
+  warningFill: "#d97706",
   track: "#e5e7eb",
   backdrop: "rgba(17, 24, 39, 0.5)",
   tones: {
@@ -45,6 +46,7 @@ const darkColors: Colors = {
   inflow: "#4ade80",
   danger: "#f98080",
   warning: "#fcd34d",
+  warningFill: "#fbbf24",
   track: "#2b3442",
   backdrop: "rgba(0, 0, 0, 0.65)",
   tones: {

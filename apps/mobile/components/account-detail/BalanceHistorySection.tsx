@@ -3,29 +3,33 @@ import { shiftDateByMonths } from "@tsuzuri/shared";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { BalanceChart } from "@/components/charts/BalanceChart";
-import { Card, QueryContent, Section, SegmentedControl, Skeleton, Text } from "@/components/ui";
+import {
+  PERIOD_MONTH_COUNTS,
+  PeriodSelector,
+  type Period,
+} from "@/components/charts/PeriodSelector";
+import { Card, QueryContent, Section, Skeleton, Text } from "@/components/ui";
 import { radius } from "@/constants/theme";
 import { useApi } from "@/context/runtime";
 import { useToday } from "@/hooks/useToday";
 import { createLedgerKey } from "@/lib/query-keys";
 import { selectBalanceRange } from "./balance-range";
 
-const RANGES = ["month", "quarter", "year", "all"] as const;
-const MONTH_COUNTS = { month: 1, quarter: 3, year: 12 };
 const SKELETON_HEIGHT = 284;
 
 export function BalanceHistorySection({ accountId }: { accountId: string }) {
   const { t } = useTranslation();
   const api = useApi();
   const today = useToday();
-  const [range, setRange] = useState<(typeof RANGES)[number]>("quarter");
+  const [period, setPeriod] = useState<Period>("quarter");
   const balancesQuery = useQuery({
     queryKey: createLedgerKey("listBalances", accountId),
     queryFn: () => api.listBalances({ params: { id: accountId } }),
   });
-  const fromDate = range === "all" ? null : shiftDateByMonths(today, -MONTH_COUNTS[range]);
+  const monthCount = PERIOD_MONTH_COUNTS[period];
+  const fromDate = monthCount ? shiftDateByMonths(today, -monthCount) : null;
   const points = selectBalanceRange(balancesQuery.data?.items ?? [], fromDate, today);
-  const isTruncated = range === "all" && balancesQuery.data?.hasHiddenHistory;
+  const isTruncated = period === "all" && balancesQuery.data?.hasHiddenHistory;
 
   return (
     <Section
@@ -46,16 +50,8 @@ export function BalanceHistorySection({ accountId }: { accountId: string }) {
       >
         {() => (
           <Card>
-            <BalanceChart key={range} points={points} />
-            <SegmentedControl
-              label={t("accountDetail.history.rangeLabel")}
-              options={RANGES.map((value) => ({
-                value,
-                label: t(`accountDetail.history.ranges.${value}`),
-              }))}
-              value={range}
-              onChange={setRange}
-            />
+            <BalanceChart key={period} points={points} />
+            <PeriodSelector value={period} onChange={setPeriod} />
           </Card>
         )}
       </QueryContent>

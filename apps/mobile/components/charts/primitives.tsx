@@ -8,11 +8,15 @@ import { useColors } from "@/hooks/useColors";
 
 type PathStyle = Pick<PathProps, "fill" | "fillOpacity" | "stroke" | "strokeWidth" | "opacity">;
 
+interface ChartPathProps extends Pick<PathProps, "d" | "transform"> {
+  style?: PathStyle;
+}
+
 /** The `pathComponent` of Victory's `Area`, `Bar` and `Slice`. */
-export function ChartPath({ d, style = {} }: { d?: string; style?: PathStyle }) {
+export function ChartPath({ d, transform, style = {} }: ChartPathProps) {
   const { fill, fillOpacity, stroke, strokeWidth, opacity } = style;
   const paint = { fill, fillOpacity, stroke, strokeWidth, opacity };
-  return <Path d={d} strokeLinejoin="round" {...paint} />;
+  return <Path d={d} transform={transform} strokeLinejoin="round" {...paint} />;
 }
 
 export function GridLine({ x1, y1, x2, y2, style }: LineProps & { style?: PathStyle }) {

@@ -2,14 +2,17 @@ import { toMonth } from "@tsuzuri/shared";
 import { useTranslation } from "react-i18next";
 import { openTransactions } from "@/components/transactions/open-transactions";
 import { Amount, QueryContent } from "@/components/ui";
+import { useBudgetComparison } from "@/hooks/useBudgets";
 import { useSpending } from "@/hooks/useSpending";
 import { useToday } from "@/hooks/useToday";
+import { BudgetRow } from "./BudgetRow";
 import { SummaryCard, SummaryCardSkeleton } from "./SummaryCard";
 
 export function MonthSpendingCard() {
   const { t } = useTranslation();
   const month = toMonth(useToday());
   const spendingQuery = useSpending({ month });
+  const comparison = useBudgetComparison(month).data;
   return (
     <QueryContent query={spendingQuery} skeleton={<SummaryCardSkeleton />}>
       {({ total, income }) => (
@@ -24,6 +27,7 @@ export function MonthSpendingCard() {
             },
           ]}
           onPress={() => openTransactions({ month })}
+          footer={comparison && <BudgetRow comparison={comparison} />}
         />
       )}
     </QueryContent>

@@ -1,14 +1,26 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import { Amount, Card, Divider, Icon, Skeleton, Text } from "@/components/ui";
+import {
+  Amount,
+  Card,
+  Divider,
+  FigureRow,
+  Icon,
+  ListCard,
+  Skeleton,
+  Text,
+  type Figure,
+} from "@/components/ui";
 import { opacities, spacing, typography } from "@/constants/theme";
 
 interface SummaryCardProps extends PropsWithChildren {
   title: string;
   amount: number;
   badge?: ReactNode;
-  details: { label: string; amount: ReactNode }[];
+  details: Figure[];
   onPress: () => void;
+  /** A row beneath the figures, with its own press target. */
+  footer?: ReactNode;
 }
 
 /** A headline figure above the figures that relate to it. */
@@ -18,15 +30,16 @@ export function SummaryCard({
   badge,
   details,
   onPress,
+  footer,
   children,
 }: SummaryCardProps) {
   return (
-    <Pressable
-      role="button"
-      onPress={onPress}
-      style={({ pressed }) => pressed && { opacity: opacities.pressed }}
-    >
-      <Card>
+    <ListCard>
+      <Pressable
+        role="button"
+        onPress={onPress}
+        style={({ pressed }) => [styles.summary, pressed && { opacity: opacities.pressed }]}
+      >
         <View>
           <View style={styles.heading}>
             <Text variant="label" color="textMuted" style={styles.title}>
@@ -39,18 +52,10 @@ export function SummaryCard({
           {children}
         </View>
         <Divider />
-        <View style={styles.details}>
-          {details.map((detail) => (
-            <View key={detail.label} style={styles.detail}>
-              <Text variant="small" color="textMuted">
-                {detail.label}
-              </Text>
-              {detail.amount}
-            </View>
-          ))}
-        </View>
-      </Card>
-    </Pressable>
+        <FigureRow figures={details} />
+      </Pressable>
+      {footer}
+    </ListCard>
   );
 }
 
@@ -68,6 +73,5 @@ export function SummaryCardSkeleton() {
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm, minHeight: 20 },
   title: { flex: 1 },
-  details: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm },
-  detail: { minWidth: "50%", paddingRight: spacing.xs },
+  summary: { gap: spacing.md, padding: spacing.lg },
 });

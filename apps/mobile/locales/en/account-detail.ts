@@ -8,8 +8,6 @@ export const accountDetail: Translation<typeof source> = {
   balanceDate: "As of {{date}}",
   history: {
     title: "Balance history",
-    rangeLabel: "Period",
-    ranges: { month: "1 mo", quarter: "3 mo", year: "1 yr", all: "All" },
     tooShort: "The chart appears once there are two days of balances.",
     hidden: "The free plan shows the last 12 months.",
   },

@@ -5,8 +5,6 @@ export const accountDetail = {
   balanceDate: "{{date}}時点",
   history: {
     title: "残高の推移",
-    rangeLabel: "表示期間",
-    ranges: { month: "1か月", quarter: "3か月", year: "1年", all: "全期間" },
     tooShort: "残高の記録が2日分たまると、グラフを表示します。",
     hidden: "無料プランでは、直近12か月分を表示します。",
   },

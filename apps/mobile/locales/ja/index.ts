@@ -1,6 +1,8 @@
 export { accountDetail } from "./account-detail";
 export { accounts } from "./accounts";
+export { analysis } from "./analysis";
 export { auth } from "./auth";
+export { budget } from "./budget";
 export { categories } from "./categories";
 export { charts } from "./charts";
 export { common } from "./common";

@@ -6,6 +6,8 @@ import { Icon } from "@/components/ui";
 const TABS = [
   { routeName: "index", titleKey: "common.tabs.home", icon: "home" },
   { routeName: "transactions", titleKey: "common.tabs.transactions", icon: "receipt" },
+  { routeName: "analysis", titleKey: "common.tabs.analysis", icon: "pie-chart" },
+  { routeName: "budget", titleKey: "common.tabs.budget", icon: "flag" },
   { routeName: "accounts", titleKey: "common.tabs.accounts", icon: "wallet" },
 ] as const;
 

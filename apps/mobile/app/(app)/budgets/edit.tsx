@@ -1,0 +1,1 @@
+export { BudgetEditScreen as default } from "@/components/budget/BudgetEditScreen";

@@ -1,0 +1,82 @@
+import { formatYen, MAX_BUDGET_YEN, shiftMonth } from "@tsuzuri/shared";
+import { useController, type Control } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { CategoryIcon } from "@/components/categories/CategoryIcon";
+import { InputBox, Text } from "@/components/ui";
+import { spacing } from "@/constants/theme";
+import { useCategories } from "@/hooks/useCategories";
+import { useDateFormatter } from "@/hooks/useDateFormatter";
+import { useCategoryTotal } from "./useCategoryTotal";
+
+interface BudgetInputRowProps {
+  /** Of a form whose field names are category ids. */
+  control: Control<Record<string, string>, unknown, Record<string, number | null>>;
+  categoryId: string;
+  month: string;
+  notes?: string[];
+}
+
+export function BudgetInputRow({ control, categoryId, month, notes = [] }: BudgetInputRowProps) {
+  const { t } = useTranslation();
+  const { formatShortMonth } = useDateFormatter();
+  const name = useCategories().getCategoryName(categoryId);
+  const previousMonth = shiftMonth(month, -1);
+  const previousTotal = useCategoryTotal(categoryId, previousMonth);
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { invalid },
+  } = useController({ control, name: categoryId });
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.line}>
+        <CategoryIcon categoryId={categoryId} size={28} />
+        <View style={styles.texts}>
+          <Text numberOfLines={2}>{name}</Text>
+          {previousTotal !== undefined && (
+            <Text variant="small" color="textMuted">
+              {t("budget.form.previousTotal", {
+                month: formatShortMonth(previousMonth),
+                amount: formatYen(previousTotal),
+              })}
+            </Text>
+          )}
+        </View>
+        <View style={styles.inputFrame}>
+          <InputBox
+            ref={ref}
+            aria-label={name}
+            value={value}
+            onChangeText={onChange}
+            onBlur={onBlur}
+            isInvalid={invalid}
+            leading={<Text color="textMuted">¥</Text>}
+            placeholder={t("budget.form.none")}
+            inputMode="numeric"
+            selectTextOnFocus
+            style={styles.input}
+          />
+        </View>
+      </View>
+      {invalid && (
+        <Text role="alert" variant="caption" color="danger">
+          {t("budget.form.invalid", { maximum: formatYen(MAX_BUDGET_YEN) })}
+        </Text>
+      )}
+      {notes.map((note) => (
+        <Text key={note} variant="small" color="textMuted">
+          {note}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  texts: { flex: 1 },
+  inputFrame: { width: "39%" },
+  input: { paddingLeft: spacing.xs, textAlign: "right" },
+});

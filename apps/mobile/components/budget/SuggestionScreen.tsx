@@ -1,0 +1,68 @@
+import { useQuery } from "@tanstack/react-query";
+import { formatYen, type SuggestionQuery } from "@tsuzuri/shared";
+import { Redirect } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useApi } from "@/context/runtime";
+import { useBudgetComparison } from "@/hooks/useBudgets";
+import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { findBudgetAmount } from "@/lib/budget-comparison";
+import { createGeneralKey } from "@/lib/query-keys";
+import { BudgetForm } from "./BudgetForm";
+import { useBudgetMonth } from "./navigation";
+import { PeerGroupCard } from "./PeerGroupCard";
+import { PendingScreen } from "./PendingScreen";
+
+function SuggestionForm({ month, answers }: { month: string; answers: SuggestionQuery }) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const comparisonQuery = useBudgetComparison(month);
+  const suggestionQuery = useQuery({
+    queryKey: createGeneralKey("suggestBudgets", answers),
+    queryFn: () => api.suggestBudgets({ query: answers }),
+  });
+  const title = t("budget.suggestion.title");
+  const comparison = comparisonQuery.data;
+  if (!comparison) return <PendingScreen title={title} query={comparisonQuery} />;
+  if (!suggestionQuery.data) return <PendingScreen title={title} query={suggestionQuery} />;
+
+  const { items, peerGroup } = suggestionQuery.data;
+  const fields = items.map(({ categoryId, amount }) => {
+    const currentAmount = findBudgetAmount(comparison, categoryId);
+    const notes: string[] = [];
+    if (currentAmount !== undefined && currentAmount !== amount) {
+      notes.push(t("budget.suggestion.replaces", { amount: formatYen(currentAmount) }));
+    }
+    if (categoryId === "housing") notes.push(t("budget.suggestion.housingHint"));
+    return { categoryId, amount, notes };
+  });
+  return (
+    <BudgetForm
+      title={title}
+      submitLabel={t("budget.suggestion.accept")}
+      month={month}
+      fields={fields}
+      header={<PeerGroupCard answers={answers} peerGroup={peerGroup} />}
+      footnotes={[t("budget.suggestion.omitted")]}
+    />
+  );
+}
+
+export function SuggestionScreen() {
+  const { t } = useTranslation();
+  const month = useBudgetMonth();
+  const userQuery = useCurrentUser();
+  if (!userQuery.data)
+    return <PendingScreen title={t("budget.suggestion.title")} query={userQuery} />;
+
+  const { householdSize, ageBand, incomeBand, region } = userQuery.data;
+  if (householdSize === null || ageBand === null) {
+    return <Redirect href={{ pathname: "/budgets/questions", params: { month } }} />;
+  }
+  const answers = {
+    householdSize,
+    ageBand,
+    incomeBand: incomeBand ?? undefined,
+    region: region ?? undefined,
+  };
+  return <SuggestionForm month={month} answers={answers} />;
+}

@@ -1,0 +1,61 @@
+export const budget = {
+  suggest: "似た世帯の平均から提案",
+  byCategory: "カテゴリ別の予算",
+  editAll: "まとめて編集",
+  unbudgeted: "予算を決めていない支出",
+  seeRows: "明細を見る",
+  saved: "予算を保存しました",
+  used: "予算の使用率",
+  spentOfBudget: "{{spent}} / {{budget}}",
+  amountLeft: "残り {{amount}}",
+  amountOver: "{{amount}} 超過",
+  empty: {
+    title: "予算はまだありません",
+    message: "4つの質問に答えると、似た世帯の平均をもとに予算を提案します。",
+    enter: "自分で金額を決める",
+  },
+  home: {
+    title: "今月の予算",
+    set: "予算を決める",
+    unbudgeted: "予算を決めていない支出{{amount}}を除く",
+  },
+  summary: {
+    left: "予算の残り",
+    over: "予算の超過",
+    spent: "支出",
+    budget: "予算",
+    dailyAllowance: "あと{{count}}日・1日あたり{{amount}}",
+    allSpending: "予算を決めていない{{amount}}を含めると、支出は{{total}}です。",
+  },
+  form: {
+    title: "予算の編集",
+    monthlyBudget: "1か月の予算",
+    carryOver: "{{month}}から、変更するまで毎月引き継ぎます。空欄にすると予算なしになります。",
+    none: "なし",
+    invalid: "¥0から{{maximum}}までの整数で入力してください。",
+    spentIn: "{{month}}の支出",
+    previousTotal: "{{month}}実績 {{amount}}",
+    total: "1か月の合計",
+  },
+  questions: {
+    title: "予算の提案",
+    intro:
+      "あなたに似た世帯の平均を調べます。世帯人数と年代は必須です。年収と地域も選ぶと、より近い金額になります。",
+    privacy:
+      "回答はプロフィールに保存します。データ提供に同意している間は、年代、年収、地域を{{partnerBankName}}に提供します。",
+    submit: "平均を見る",
+  },
+  suggestion: {
+    title: "おすすめの予算",
+    heading: "似た世帯の1か月の平均",
+    caveat:
+      "金額は100円単位の推計で、自由に直せます。住宅の平均には持ち家の世帯も含まれるため、家賃よりかなり低くなります。",
+    credit: "出典：総務省統計局「家計調査」（家計収支編、主に2025年）を加工して作成",
+    withoutRegion: "この世帯には地域別の統計がないため、全国の平均を使っています。",
+    withoutIncome: "この世帯には年収別の統計がないため、年収を問わない全国の平均を使っています。",
+    housingHint: "家賃や住宅ローンがある場合は、実際の金額を入力してください。",
+    replaces: "現在の予算{{amount}}を置き換えます。",
+    omitted: "税金や保険など、ここにないカテゴリの予算は変わりません。",
+    accept: "この予算にする",
+  },
+};
