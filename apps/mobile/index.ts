@@ -7,6 +7,7 @@ import { openBrowser } from "./platform/browser";
 import { DateTimePicker } from "./platform/DateTimePicker";
 import { pickFile } from "./platform/file-picker";
 import { ScreenCaptureGuard } from "./platform/ScreenCaptureGuard";
+import { shareCsvFile } from "./platform/share-sheet";
 import { tokenStorage } from "./platform/token-storage";
 
 const { Root } = createApp({
@@ -17,6 +18,7 @@ const { Root } = createApp({
   tokenStorage,
   billing,
   pickFile,
+  shareCsvFile,
   DateTimePicker,
   ScreenCaptureGuard,
   openBrowser,

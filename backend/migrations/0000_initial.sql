@@ -106,8 +106,10 @@ CREATE TABLE "users" (
 	"region" text,
 	"consents_accepted_at" timestamp (3) with time zone NOT NULL,
 	"bank_sharing_consent" boolean NOT NULL,
+	"pseudonymous_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "users_email_unique" UNIQUE("email")
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_pseudonymous_id_unique" UNIQUE("pseudonymous_id")
 );
 --> statement-breakpoint
 CREATE TABLE "budgets" (
@@ -215,6 +217,18 @@ CREATE TABLE "notices" (
 	CONSTRAINT "notices_transaction_id_unique" UNIQUE("transaction_id")
 );
 --> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" text PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"english" jsonb,
+	"image_url" text NOT NULL,
+	"link_url" text,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"target_tags" text[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "subscriptions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -231,6 +245,17 @@ CREATE TABLE "subscriptions" (
 	"claimed_until" timestamp (3) with time zone,
 	"failed_check_count" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "subscriptions_purchase_unique" UNIQUE("store","original_transaction_id")
+);
+--> statement-breakpoint
+CREATE TABLE "feedback_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"text" text NOT NULL,
+	"is_priority" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"mailed_at" timestamp (3) with time zone,
+	"retry_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "login_attempts" (
@@ -323,6 +348,7 @@ ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "notices" ADD CONSTRAINT "notices_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback_messages" ADD CONSTRAINT "feedback_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_leases" ADD CONSTRAINT "sync_leases_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -353,6 +379,8 @@ CREATE INDEX "notices_created_at_index" ON "notices" USING btree ("created_at");
 CREATE INDEX "notices_unread_index" ON "notices" USING btree ("user_id") WHERE not "notices"."is_read";--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_next_check_at_index" ON "subscriptions" USING btree ("next_check_at");--> statement-breakpoint
+CREATE INDEX "feedback_messages_user_id_index" ON "feedback_messages" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "feedback_messages_retry_at_index" ON "feedback_messages" USING btree ("retry_at");--> statement-breakpoint
 CREATE INDEX "login_attempts_login_fingerprint_index" ON "login_attempts" USING btree ("login_fingerprint");--> statement-breakpoint
 CREATE INDEX "transactions_user_id_date_sequence_index" ON "transactions" USING btree ("user_id","date","sequence");--> statement-breakpoint
 CREATE INDEX "transactions_account_id_original_date_index" ON "transactions" USING btree ("account_id","original_date");--> statement-breakpoint

@@ -12,15 +12,19 @@ import { createErrorHandler, createRequestLogger } from "./common/http-middlewar
 import { mountRoutes } from "./common/routing";
 import type { CoreServices } from "./common/services";
 import type { SealingKeys } from "./credentials/sealing-keys";
+import { createExportRoutes } from "./exports/routes";
 import { createGroupRoutes } from "./groups/routes";
 import { createInsightRoutes } from "./insights/routes";
 import type { InstitutionCatalog } from "./institutions/catalog";
 import { createInstitutionRoutes } from "./institutions/routes";
 import { createNotificationRoutes } from "./notifications/routes";
+import { createPartnerAuthenticator, type PartnerServices } from "./offers/partner-access";
+import { createOfferRoutes } from "./offers/routes";
 import { createServiceRoutes } from "./service/routes";
 import { loadEntitlements } from "./subscriptions/entitlements";
 import { createSubscriptionRoutes } from "./subscriptions/routes";
 import type { SubscriptionServices } from "./subscriptions/services";
+import { createSupportRoutes } from "./support/routes";
 import { createSyncRoutes } from "./sync/routes";
 import { removeCategoryFromRows } from "./transactions/recategorize";
 import { createTransactionRoutes } from "./transactions/routes";
@@ -28,6 +32,8 @@ import { createTransactionRoutes } from "./transactions/routes";
 /** Everything that an entry point hands to the API. */
 export interface ApiServices extends CoreServices {
   serviceInfo: ServiceInfo;
+  supportEmail: string;
+  partnerSettings: PartnerServices["partnerSettings"];
   catalog: InstitutionCatalog;
   sealingKeys: SealingKeys;
   stores: SubscriptionServices["stores"];
@@ -61,8 +67,14 @@ export function createApiApp(services: ApiServices): Express {
     ...createNotificationRoutes(services),
     ...createInsightRoutes(services),
     ...createBudgetRoutes(services),
+    ...createOfferRoutes(services),
+    ...createExportRoutes(services),
+    ...createSupportRoutes(services),
   ];
-  mountRoutes(app, implementations, { user: createSessionAuthenticator(services) });
+  mountRoutes(app, implementations, {
+    user: createSessionAuthenticator(services),
+    partner: createPartnerAuthenticator(services),
+  });
 
   app.use(() => {
     throw new NotFoundError("Route");

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { coreSettings, portSetting } from "./common/settings";
 import { siteProfileSettings } from "./connectors/profiles/loading";
 import { sealingKeySettings } from "./credentials/sealing-keys";
+import { partnerSettings } from "./offers/partner-access";
 import { storeSettings } from "./subscriptions/stores";
 
 const proxyAddressSchema = z.union(
@@ -13,6 +14,7 @@ export const apiSettings = {
   ...coreSettings,
   ...siteProfileSettings,
   ...storeSettings,
+  ...partnerSettings,
   ...sealingKeySettings,
   HOST: z.string().default("127.0.0.1"),
   PORT: portSetting.default(4000),

@@ -29,6 +29,8 @@ await runProcess(async (logger) => {
       operatorName: settings.OPERATOR_NAME,
       partnerBankName: settings.PARTNER_BANK_NAME,
     },
+    supportEmail: settings.SUPPORT_EMAIL,
+    partnerSettings: settings,
     catalog: createInstitutionCatalog({
       partnerInstitutionId: settings.PARTNER_INSTITUTION_ID,
       findLoginIdField: (institutionId) => profiles.get(institutionId)?.loginIdField,

@@ -8,11 +8,13 @@ import { createNotificationWorkerModule } from "./notifications/worker/module";
 import type { PushGateways } from "./notifications/worker/push-gateway";
 import type { SubscriptionServices } from "./subscriptions/services";
 import { createSubscriptionWorkerModule } from "./subscriptions/worker/module";
+import { createSupportWorkerModule } from "./support/worker/module";
 import { createSyncWorkerModule } from "./sync/worker/module";
 
 /** Everything that an entry point hands to the worker. */
 export interface WorkerServices extends JobRunnerServices {
   mail: MailTransport;
+  supportEmail: string;
   pushGateways: PushGateways;
   connector: Connector;
   vault: Vault;
@@ -26,5 +28,6 @@ export function startWorker(services: WorkerServices): JobRunner {
     createSubscriptionWorkerModule(services),
     createNotificationWorkerModule(services),
     createSyncWorkerModule(services),
+    createSupportWorkerModule(services),
   ]);
 }

@@ -29,6 +29,7 @@ await runProcess(async (logger) => {
     clock: systemClock,
     databaseUrl: settings.DATABASE_URL,
     mail,
+    supportEmail: settings.SUPPORT_EMAIL,
     pushGateways: { ios: apns, android: createFcmGateway(settings, systemClock) },
     connector,
     vault: createVault(settings),

@@ -6,6 +6,7 @@ import { clock } from "./adapters/clock";
 import { DateTimePicker } from "./adapters/DateTimePicker";
 import { pickFile } from "./adapters/file-picker";
 import { ScreenCaptureGuard } from "./adapters/ScreenCaptureGuard";
+import { shareCsvFile } from "./adapters/share-sheet";
 import { tokenStorage } from "./adapters/token-storage";
 import { devConfig } from "./config";
 
@@ -18,6 +19,7 @@ export const devApp = createApp({
   tokenStorage,
   billing: createBilling(getSignedInUserId),
   pickFile,
+  shareCsvFile,
   DateTimePicker,
   ScreenCaptureGuard,
   openBrowser,

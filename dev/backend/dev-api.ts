@@ -3,7 +3,7 @@ import type { CoreServices } from "@tsuzuri/backend/common/services";
 import { createInstitutionCatalog } from "@tsuzuri/backend/institutions/catalog";
 import cors from "cors";
 import { createServer } from "node:http";
-import { devSealingKeys } from "./dev-keys";
+import { devPartnerKey, devSealingKeys } from "./dev-keys";
 import type { StandInEndpoints } from "./stand-ins";
 import { FICTIONAL_INSTITUTIONS, PARTNER_BANK } from "./stand-ins/bank/institutions";
 import { createDevSiteProfiles } from "./stand-ins/bank/profiles";
@@ -22,6 +22,11 @@ export function startDevApi(core: CoreServices, endpoints: StandInEndpoints, por
   const app = createApiApp({
     ...core,
     serviceInfo: { operatorName: "つづり株式会社", partnerBankName: PARTNER_BANK.name },
+    supportEmail: endpoints.supportEmail,
+    partnerSettings: {
+      PARTNER_API_KEY: devPartnerKey,
+      OFFER_IMAGE_ORIGIN: endpoints.offerImageOrigin,
+    },
     catalog: createInstitutionCatalog({
       partnerInstitutionId: PARTNER_BANK.id,
       extraInstitutions: FICTIONAL_INSTITUTIONS,

@@ -25,6 +25,8 @@ export const devSealingKeys = parseSettings(sealingKeySettings, {
   LOGIN_ID_HASH_KEY: deriveBytes("login ids").toString("base64url"),
 });
 
+export const devPartnerKey = "tsuzuri-dev-partner-key-not-a-secret";
+
 export const devVault = createVault(
   parseSettings(vaultSettings, {
     CREDENTIAL_PRIVATE_KEYS: devKeyPair.CREDENTIAL_PRIVATE_KEYS,

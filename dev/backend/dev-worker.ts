@@ -30,6 +30,7 @@ export function startDevWorker(
   const worker = startWorker({
     ...core,
     mail,
+    supportEmail: endpoints.supportEmail,
     pushGateways: { ios: apns, android: fcm },
     connector,
     vault: devVault,

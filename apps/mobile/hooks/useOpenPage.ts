@@ -1,8 +1,9 @@
+import type { PageName } from "@tsuzuri/shared";
 import { useServices } from "@/context/runtime";
 import { useLanguage } from "./useLanguage";
 
 /** Returns a function that opens one of the server's public pages in the app's language. */
-export function useOpenPage(): (page: "terms" | "privacy") => void {
+export function useOpenPage(): (page: PageName) => void {
   const { apiUrl, openBrowser } = useServices();
   const language = useLanguage();
   return (page) => void openBrowser(`${apiUrl}/pages/${page}?language=${language}`);

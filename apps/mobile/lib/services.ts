@@ -37,6 +37,8 @@ export interface AppServices {
   billing: BillingService;
   /** Resolves to null when the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
+  /** Writes `text` as UTF-8 and opens the share sheet. Also resolves when the user cancels. */
+  shareCsvFile: (fileName: string, text: string) => Promise<void>;
   /** Open for as long as it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Blocks screenshots and screen recording for as long as it is mounted. */

@@ -14,6 +14,8 @@ export const users = pgTable("users", {
   region: text().$type<Region>(),
   consentsAcceptedAt: instantColumn().notNull(),
   bankSharingConsent: boolean().notNull(),
+  /** Identifies the user to the partner bank, and has no other use. */
+  pseudonymousId: uuid().notNull().defaultRandom().unique("users_pseudonymous_id_unique"),
   createdAt: instantColumn().notNull(),
 });
 export type UserRecord = typeof users.$inferSelect;

@@ -46,6 +46,11 @@ function toHttpError(error: unknown): HttpError | undefined {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
+    // A streamed body failed or was cancelled, and its connection is already closed.
+    if (response.headersSent) {
+      logger.warn("response_interrupted", describeError(error));
+      return;
+    }
     const httpError = toHttpError(error);
     if (!httpError) logger.error("request_failed", describeError(error));
     const { status, code, message, details } =

@@ -1,5 +1,7 @@
 import type { ParsedRouteInput, RouteDefinition, RouteResponse } from "@tsuzuri/shared";
 import express, { type Express, type Request, type RequestHandler } from "express";
+import { Readable } from "node:stream";
+import { pipeline } from "node:stream/promises";
 import { HttpError } from "./http-error";
 
 const MAX_JSON_BYTES = 100_000;
@@ -25,7 +27,13 @@ interface RouteResult {
   headers?: Record<string, string>;
 }
 
-type TypedResult<Route extends RouteDefinition> = RouteResponse<Route> & Omit<RouteResult, "body">;
+/** A route with a `responseMediaType` may stream its text. */
+type StreamedResponse<Route extends RouteDefinition> = Route extends { responseMediaType: string }
+  ? { status: 200; body: Readable }
+  : never;
+
+type TypedResult<Route extends RouteDefinition> = (RouteResponse<Route> | StreamedResponse<Route>) &
+  Omit<RouteResult, "body">;
 
 export interface RouteImplementation {
   route: RouteDefinition;
@@ -85,7 +93,9 @@ function createRouteHandler(implementation: RouteImplementation): RequestHandler
       ...(response.locals.caller as Caller | undefined),
     });
     response.status(result.status).set(result.headers ?? {});
-    if (route.responseMediaType) response.type(route.responseMediaType).send(result.body);
+    if (route.responseMediaType) response.type(route.responseMediaType);
+    if (result.body instanceof Readable) await pipeline(result.body, response);
+    else if (route.responseMediaType) response.send(result.body);
     else response.json(result.body);
   };
 }

@@ -25,6 +25,7 @@ export const coreSettings = {
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "Expected a postgres:// URL"),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).optional(),
   OPERATOR_NAME: z.string(),
+  SUPPORT_EMAIL: z.email(),
 };
 
 /** Parses environment variables. The error names each missing or invalid one, never its value. */

@@ -6,7 +6,7 @@ import type { LedgerFilter } from "../transactions/ledger-filter";
 import { ledger } from "../transactions/tables";
 
 /**
- * Returns the net amount of each month's categories. Outflows are negative. The only totals of
+ * Returns the net amount by user, month and category. Outflows are negative. The only totals of
  * kind `transfer` are cash withdrawals.
  */
 export function loadCategoryTotals(db: Queryable, { condition }: Pick<LedgerFilter, "condition">) {
@@ -14,6 +14,7 @@ export function loadCategoryTotals(db: Queryable, { condition }: Pick<LedgerFilt
   const isCashWithdrawal = and(eq(ledger.categoryId, "cash_withdrawal"), lt(ledger.amount, 0));
   return db
     .select({
+      userId: ledger.userId,
       month,
       categoryId: ledger.categoryId,
       kind: ledger.kind,
@@ -25,7 +26,7 @@ export function loadCategoryTotals(db: Queryable, { condition }: Pick<LedgerFilt
     })
     .from(ledger)
     .where(and(condition, not(ledger.excluded), or(ne(ledger.kind, "transfer"), isCashWithdrawal)))
-    .groupBy(month, ledger.categoryId, ledger.kind);
+    .groupBy(ledger.userId, month, ledger.categoryId, ledger.kind);
 }
 type CategoryTotal = Awaited<ReturnType<typeof loadCategoryTotals>>[number];
 

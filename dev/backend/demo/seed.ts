@@ -9,6 +9,7 @@ import {
   DEMO_PASSWORD,
   type DemoHousehold,
 } from "./household";
+import { publishSampleOffers } from "./offers";
 import { subscribeHousehold } from "./premium";
 
 /** Registers the household and links its accounts through the API, as a user would. */
@@ -49,5 +50,6 @@ export async function ensureHousehold(backend: DevBackend, household: DemoHouseh
 
 export async function seedDemoData(backend: DevBackend): Promise<void> {
   extendBankHistory(backend);
+  await publishSampleOffers(backend);
   for (const household of DEMO_HOUSEHOLDS) await ensureHousehold(backend, household);
 }

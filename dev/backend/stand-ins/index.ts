@@ -1,4 +1,5 @@
 import { startBankStandIn } from "./bank";
+import { startOfferImageStandIn } from "./offer-images";
 import { startPushStandIn } from "./push";
 import { startSmtpStandIn } from "./smtp";
 import type { StandInContext } from "./stand-in";
@@ -7,6 +8,7 @@ import { startStoresStandIn } from "./stores";
 export async function startStandIns(context: StandInContext) {
   return {
     bank: await startBankStandIn(context),
+    offerImages: await startOfferImageStandIn(),
     push: await startPushStandIn(context),
     smtp: await startSmtpStandIn(context),
     stores: await startStoresStandIn(context),
@@ -19,8 +21,10 @@ export function getStandInEndpoints(standIns: StandIns, { tls }: StandInContext)
   return {
     certificateAuthority: tls.cert,
     bankOrigins: standIns.bank.origins,
+    offerImageOrigin: standIns.offerImages.origin,
     ...standIns.push.endpoints,
     smtp: standIns.smtp.settings,
+    supportEmail: "support@tsuzuri.example",
     stores: standIns.stores.endpoint,
   };
 }

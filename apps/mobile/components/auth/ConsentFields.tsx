@@ -3,6 +3,7 @@ import { Controller, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { z } from "zod";
+import { LegalLinks } from "@/components/support/LegalLinks";
 import { Card, Checkbox } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useServiceInfo } from "@/hooks/useServiceInfo";
@@ -34,6 +35,7 @@ export function ConsentFields({ control }: { control: Control<z.infer<typeof sig
           )}
         />
       ))}
+      <LegalLinks />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useSyncAccounts } from "@/components/accounts/useSyncAccounts";
 import { TabScreen } from "@/components/navigation/TabScreen";
+import { OfferCarousel } from "@/components/offers/OfferCarousel";
 import { GraceNotice } from "@/components/premium/GraceNotice";
 import { ReadOnlyAccountsBanner } from "@/components/premium/ReadOnlyAccountsBanner";
 import { ConfirmEmailPrompt } from "@/components/security/ConfirmEmailPrompt";
@@ -23,6 +24,7 @@ export function HomeScreen() {
       <AssetsCard />
       <MonthSpendingCard />
       <LatestTransactions />
+      <OfferCarousel />
     </TabScreen>
   );
 }

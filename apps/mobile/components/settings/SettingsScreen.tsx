@@ -1,8 +1,10 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { SubscriptionSection } from "@/components/premium/SubscriptionSection";
+import { SupportSection } from "@/components/support/SupportSection";
 import { ListCard, ListRow, Screen, Section } from "@/components/ui";
 import { AboutSection } from "./AboutSection";
+import { DataSection } from "./DataSection";
 import { LanguageRow } from "./LanguageRow";
 import { LedgerSection } from "./LedgerSection";
 import { SecuritySection } from "./SecuritySection";
@@ -25,6 +27,8 @@ export function SettingsScreen() {
       </Section>
       <LedgerSection />
       <SecuritySection />
+      <DataSection />
+      <SupportSection />
       <AboutSection />
       <ListCard>
         <SignOutRow />

@@ -52,8 +52,6 @@ export const premium: Translation<typeof source> = {
     renewalTitle: "Payment and renewal",
     renewalTerms:
       "Your {{storeName}} account is charged now, and again each month. To stop, cancel in the store at least 24 hours before the month ends; you keep Premium until it does. Deleting the app or your Tsuzuri account doesn’t cancel it.",
-    terms: "Terms of use",
-    privacy: "Privacy policy",
     success: { purchase: "Welcome to Premium", restore: "Premium is restored" },
     failures: {
       canceled: "You cancelled the purchase. You haven’t been charged.",

@@ -6,6 +6,7 @@ export const settings: Translation<typeof source> = {
   general: "General",
   language: "Language",
   deviceLanguage: "Same as this device",
+  data: "Your data",
   about: "About",
   version: "Version",
   signOut: {

@@ -47,8 +47,6 @@ export const premium = {
     renewalTitle: "お支払いと更新について",
     renewalTerms:
       "料金は{{storeName}}のアカウントに請求され、1か月ごとに自動で更新されます。更新を止めるには、期間が終わる24時間前までに{{storeName}}で解約してください。解約後も期間の終わりまで使えます。アプリやアカウントを削除しても解約にはなりません。",
-    terms: "利用規約",
-    privacy: "プライバシーポリシー",
     success: { purchase: "プレミアムに登録しました", restore: "プレミアムを復元しました" },
     failures: {
       canceled: "購入をキャンセルしました。料金はかかりません。",

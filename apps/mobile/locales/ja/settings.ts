@@ -3,6 +3,7 @@ export const settings = {
   general: "一般",
   language: "言語",
   deviceLanguage: "端末の設定に合わせる",
+  data: "データ",
   about: "このアプリについて",
   version: "バージョン",
   signOut: {

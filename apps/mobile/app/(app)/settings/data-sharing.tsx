@@ -1,0 +1,1 @@
+export { DataSharingScreen as default } from "@/components/data-sharing/DataSharingScreen";
