@@ -26,7 +26,7 @@ test("the last category used is preselected", async ({ page }) => {
 });
 
 test("income is saved as a positive amount", async ({ page, user }) => {
-  await page.getByRole("radio", { name: "Money in" }).click();
+  await page.getByRole("radio", { name: "Income" }).click();
   await pressDigits(page, "5000");
 
   await saveEntry(page);

@@ -12,7 +12,7 @@ declare module "i18next" {
 export function createI18n(language: Language): i18n {
   const instance = createInstance({
     lng: language,
-    resources: { ja: { translation: ja }, en: { translation: en satisfies typeof ja } },
+    resources: { ja: { translation: ja }, en: { translation: en } },
     initAsync: false,
     // React Native renders strings as text, never as markup.
     interpolation: { escapeValue: false },

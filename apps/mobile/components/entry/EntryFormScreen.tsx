@@ -1,6 +1,7 @@
 import { getLatestEntryDate, MAX_DESCRIPTION_LENGTH } from "@tsuzuri/shared";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import {
   Button,
   Card,
@@ -10,6 +11,7 @@ import {
   SegmentedControl,
   type ScreenProps,
 } from "@/components/ui";
+import { spacing } from "@/constants/theme";
 import { useServices } from "@/context/runtime";
 import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
 import { amountTextSchema, formatAmountText, type EntryFormValues } from "@/lib/entry-form";
@@ -18,8 +20,6 @@ import { CategoryField } from "./CategoryField";
 import { Keypad } from "./Keypad";
 import type { useEntryForm } from "./useEntryForm";
 import { useLastCategoryIds } from "./useLastCategoryIds";
-
-const DIRECTIONS = ["outflow", "inflow"] as const;
 
 interface EntryFormScreenProps extends Pick<ScreenProps, "title" | "headerActions" | "children"> {
   entryForm: ReturnType<typeof useEntryForm>;
@@ -60,10 +60,13 @@ export function EntryFormScreen({ entryForm, children, ...screenProps }: EntryFo
       }
     >
       {children}
-      <Card>
+      <Card style={styles.amountCard}>
         <SegmentedControl
           label={t("transactionEdit.direction")}
-          options={DIRECTIONS.map((value) => ({ value, label: t(`transactionEdit.${value}`) }))}
+          options={[
+            { value: "outflow", label: t("ledger.spending") },
+            { value: "inflow", label: t("ledger.income") },
+          ]}
           value={direction}
           onChange={changeDirection}
         />
@@ -97,3 +100,8 @@ export function EntryFormScreen({ entryForm, children, ...screenProps }: EntryFo
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Compact, so that the category fits above the keypad on a small phone.
+  amountCard: { gap: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.xs },
+});
