@@ -6,6 +6,9 @@ import { billing } from "./platform/billing";
 import { openBrowser } from "./platform/browser";
 import { DateTimePicker } from "./platform/DateTimePicker";
 import { pickFile } from "./platform/file-picker";
+import { notificationCenter } from "./platform/notification-center";
+import { push } from "./platform/push";
+import { reminders } from "./platform/reminders";
 import { ScreenCaptureGuard } from "./platform/ScreenCaptureGuard";
 import { shareCsvFile } from "./platform/share-sheet";
 import { tokenStorage } from "./platform/token-storage";
@@ -22,6 +25,9 @@ const { Root } = createApp({
   DateTimePicker,
   ScreenCaptureGuard,
   openBrowser,
+  notificationCenter,
+  push,
+  reminders,
 });
 
 registerRootComponent(Root);

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { synchronizeClock } from "./adapters/clock";
+import { SystemOverlay } from "./adapters/notifications/SystemOverlay";
 import { devApp } from "./dev-app";
 import "./frame.css";
 import { DevPanel } from "./panel/DevPanel";
@@ -17,7 +18,10 @@ export function DevRoot() {
 
   return (
     <>
-      <div className="phone">{isClockReady && <devApp.Root />}</div>
+      <div className="phone">
+        {isClockReady && <devApp.Root />}
+        <SystemOverlay />
+      </div>
       <DevPanel />
     </>
   );

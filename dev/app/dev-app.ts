@@ -5,6 +5,9 @@ import { openBrowser } from "./adapters/browser";
 import { clock } from "./adapters/clock";
 import { DateTimePicker } from "./adapters/DateTimePicker";
 import { pickFile } from "./adapters/file-picker";
+import { push } from "./adapters/notifications/push";
+import { reminders } from "./adapters/notifications/reminders";
+import { notificationCenter } from "./adapters/notifications/system";
 import { ScreenCaptureGuard } from "./adapters/ScreenCaptureGuard";
 import { shareCsvFile } from "./adapters/share-sheet";
 import { tokenStorage } from "./adapters/token-storage";
@@ -23,6 +26,9 @@ export const devApp = createApp({
   DateTimePicker,
   ScreenCaptureGuard,
   openBrowser,
+  notificationCenter,
+  push,
+  reminders,
 });
 
 export function getSignedInUserId(): string | undefined {

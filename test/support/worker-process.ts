@@ -5,12 +5,17 @@ import { createAdjustableClock } from "@tsuzuri/dev-backend/adjustable-clock";
 import { startDevWorker } from "@tsuzuri/dev-backend/dev-worker";
 import { transientStateStore } from "@tsuzuri/dev-backend/state-store";
 
-const { databaseUrl, endpoints, startTime } = JSON.parse(process.argv[2] ?? "");
+const { databaseUrl, endpoints, clockOffsetMs, heartbeatTimeoutMs } = JSON.parse(
+  process.argv[2] ?? "",
+);
 
 process.on("disconnect", () => process.exit(1));
 
 await runProcess(async (logger) => {
-  const clock = createAdjustableClock(transientStateStore, new Date(startTime));
+  const clock = createAdjustableClock(transientStateStore, new Date(Date.now() + clockOffsetMs));
+  process.on("message", (seconds: number) => clock.advance(seconds));
   const db = connectDatabase(databaseUrl, logger);
-  return startDevWorker({ db, clock, logger, databaseUrl }, endpoints);
+  const worker = startDevWorker({ db, clock, logger, databaseUrl, heartbeatTimeoutMs }, endpoints);
+  process.send?.("started");
+  return worker;
 });

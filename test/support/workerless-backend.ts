@@ -29,8 +29,9 @@ export async function startWorkerlessBackend() {
   const api = await startDevApi(core, endpoints, 0);
 
   /** Starts a worker in a child process, whose output is added to `logLines`. */
-  function spawnWorker() {
-    const options = { databaseUrl: database.url, endpoints, startTime: clock.now() };
+  function spawnWorker({ heartbeatTimeoutMs }: { heartbeatTimeoutMs?: number } = {}) {
+    const clockOffsetMs = clock.now().getTime() - Date.now();
+    const options = { databaseUrl: database.url, endpoints, clockOffsetMs, heartbeatTimeoutMs };
     const child = fork(new URL("worker-process.ts", import.meta.url), [JSON.stringify(options)], {
       execArgv: ["--import", "tsx"],
       silent: true,
@@ -40,6 +41,9 @@ export async function startWorkerlessBackend() {
     }
     const exit = once(child, "exit");
     return {
+      started: once(child, "message"),
+      /** Moves only this worker's clock. */
+      advanceClock: (seconds: number) => child.send(seconds),
       async kill(signal: NodeJS.Signals) {
         child.kill(signal);
         await exit;
@@ -61,3 +65,4 @@ export async function startWorkerlessBackend() {
     },
   };
 }
+export type WorkerlessBackend = Awaited<ReturnType<typeof startWorkerlessBackend>>;

@@ -18,6 +18,15 @@ export function useAccounts(getPollIntervalMs?: (accounts: LinkedAccount[]) => n
   });
 }
 
+/** The number of links that wait for the user. */
+export function useStoppedAccountCount(): number {
+  const accounts = useAccounts().data?.items ?? [];
+  return accounts.filter(
+    ({ syncState, readOnly }) =>
+      !readOnly && (syncState === "auth_failed" || syncState === "needs_action"),
+  ).length;
+}
+
 /** Returns a function that upserts `accounts` into the cached list and refreshes the ledger. */
 export function useCacheAccounts(): (accounts: LinkedAccount[]) => void {
   const queryClient = useQueryClient();

@@ -3,6 +3,7 @@ import { createClient, type TsuzuriClient } from "@tsuzuri/api-client";
 import { createStore, type AppStore } from "@/store";
 import { startStatePersistence } from "@/store/persistence";
 import { startEntrySender } from "./entry-sender";
+import { startNotificationCleanup } from "./notification-cleanup";
 import { createQueryClient } from "./query-client";
 import type { AppServices } from "./services";
 import { createSessionManager, type SessionManager } from "./session-manager";
@@ -28,6 +29,7 @@ export function createRuntime(services: AppServices): Runtime {
     onSessionExpired: () => void sessionManager.expire(),
   });
   startEntrySender(store, api, queryClient);
+  startNotificationCleanup(services, store);
   // If the keychain is unreadable, the app starts signed out.
   const restoration = Promise.allSettled([startStatePersistence(store), sessionManager.restore()]);
   return { services, store, queryClient, api, sessionManager, restoration };

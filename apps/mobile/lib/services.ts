@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 import type { BillingService } from "./billing";
+import type { NotificationCenter, PushService, ReminderScheduler } from "./notification-services";
 
 /** Holds one secret string: the serialised session. */
 export interface TokenStorage {
@@ -44,4 +45,7 @@ export interface AppServices {
   /** Blocks screenshots and screen recording for as long as it is mounted. */
   ScreenCaptureGuard: ComponentType;
   openBrowser: (url: string) => Promise<void>;
+  notificationCenter: NotificationCenter;
+  push: PushService;
+  reminders: ReminderScheduler;
 }

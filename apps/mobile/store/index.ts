@@ -1,12 +1,13 @@
 import { combineSlices, configureStore } from "@reduxjs/toolkit";
 import { useDispatch, useSelector } from "react-redux";
 import { entryQueueSlice } from "./entry-queue";
+import { notificationsSlice } from "./notifications";
 import { preferencesSlice } from "./preferences";
 import { sessionSlice } from "./session";
 
 export function createStore() {
   return configureStore({
-    reducer: combineSlices(sessionSlice, preferencesSlice, entryQueueSlice),
+    reducer: combineSlices(sessionSlice, preferencesSlice, entryQueueSlice, notificationsSlice),
     devTools: false,
   });
 }

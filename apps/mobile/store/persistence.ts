@@ -3,6 +3,7 @@ import { z } from "zod";
 import { parseStoredJson } from "@/lib/stored-json";
 import type { AppStore } from ".";
 import { entriesRestored, queuedEntrySchema } from "./entry-queue";
+import { notificationStateRestored, notificationStateSchema } from "./notifications";
 import { preferencesChanged, preferencesSchema } from "./preferences";
 
 const STORAGE_KEY = "tsuzuri.state";
@@ -12,15 +13,17 @@ const storedStateSchema = z.object({
   version: z.literal(1),
   preferences: preferencesSchema,
   queuedEntries: z.array(queuedEntrySchema).default([]),
+  notifications: notificationStateSchema.prefault({ registeredToken: null, lastEntryAt: null }),
 });
 
 /** The session is omitted: its token belongs in the secure store. */
 function saveState(store: AppStore): Promise<void> {
-  const { preferences, entryQueue } = store.getState();
+  const { preferences, entryQueue, notifications } = store.getState();
   const storedState: z.infer<typeof storedStateSchema> = {
     version: 1,
     preferences,
     queuedEntries: entryQueue.items,
+    notifications,
   };
   return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(storedState));
 }
@@ -31,6 +34,7 @@ export async function startStatePersistence(store: AppStore): Promise<void> {
   if (storedState !== null) {
     store.dispatch(preferencesChanged(storedState.preferences));
     store.dispatch(entriesRestored(storedState.queuedEntries));
+    store.dispatch(notificationStateRestored(storedState.notifications));
   }
   store.subscribe(() => void saveState(store));
 }

@@ -1,4 +1,5 @@
 import type { SignedIn } from "@tsuzuri/shared";
+import { setPermission } from "../adapters/notifications/system";
 import { devApp } from "../dev-app";
 import { sendControl, useControlData, usePanelAction } from "./controls";
 import { PanelSection } from "./PanelSection";
@@ -22,6 +23,8 @@ export function DemoSections({ onSignedIn }: { onSignedIn: () => void }) {
 
   const signIn = async ({ id }: Household) => {
     const signedIn = await sendControl<SignedIn>("POST", `/demo/households/${id}/sessions`);
+    // The premium household has push on, so its phone has already allowed notifications.
+    if (signedIn.user.plan === "premium") setPermission("granted");
     await devApp.runtime.sessionManager.start(signedIn);
     onSignedIn();
     return `Signed in as ${signedIn.user.email}, password ${demo.password}`;

@@ -8,6 +8,7 @@ import { DemoSections } from "./DemoSections";
 import { MailSection } from "./MailSection";
 import { SubscriptionSection } from "./SubscriptionSection";
 import "./panel.css";
+import { PushSection } from "./PushSection";
 
 /** Equals the breakpoint in frame.css and panel.css. */
 const SIDE_BY_SIDE_MIN_WIDTH = 820;
@@ -35,6 +36,7 @@ export function DevPanel() {
         <BankSection />
         <SubscriptionSection />
         <ClockSection />
+        <PushSection />
         <MailSection />
       </aside>
     </QueryClientProvider>

@@ -27,6 +27,7 @@ export interface SmtpStandIn extends StandIn {
   settings: SmtpSettings;
   /** Oldest first. */
   inbox: ReceivedMail[];
+  setFailure(failure: z.infer<typeof failureSchema>): void;
 }
 
 /** An SMTP server that, like a real relay, takes a login only after STARTTLS. */
@@ -82,6 +83,9 @@ export async function startSmtpStandIn({ state, tls }: StandInContext): Promise<
   return {
     controls,
     inbox,
+    setFailure(newFailure) {
+      failure = newFailure;
+    },
     settings: {
       SMTP_HOST: LOOPBACK_ADDRESS,
       SMTP_PORT: (listener.address() as AddressInfo).port,

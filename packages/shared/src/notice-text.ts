@@ -40,7 +40,7 @@ function truncateDescription(description: string): string {
 }
 
 export function composeTransactionPush(
-  { accountName, amount, description, categoryName }: AnnouncedTransaction,
+  { accountName, amount, description, categoryName }: Omit<AnnouncedTransaction, "date">,
   { language, showDetails }: { language: Language; showDetails: boolean },
 ): PushText {
   const { title } = getWording(language, amount);

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useSyncAccounts } from "@/components/accounts/useSyncAccounts";
 import { TabScreen } from "@/components/navigation/TabScreen";
+import { PermissionRequestBanner } from "@/components/notification-settings/PermissionBanners";
 import { OfferCarousel } from "@/components/offers/OfferCarousel";
 import { GraceNotice } from "@/components/premium/GraceNotice";
 import { ReadOnlyAccountsBanner } from "@/components/premium/ReadOnlyAccountsBanner";
@@ -20,6 +21,7 @@ export function HomeScreen() {
       <ConfirmEmailPrompt />
       <GraceNotice />
       <StoppedAccountsBanner />
+      <PermissionRequestBanner />
       <ReadOnlyAccountsBanner />
       <AssetsCard />
       <MonthSpendingCard />

@@ -22,6 +22,11 @@ export function SettingsScreen() {
             title={t("profile.title")}
             onPress={() => router.navigate("/settings/profile")}
           />
+          <ListRow
+            icon="notifications-outline"
+            title={t("notifications.title")}
+            onPress={() => router.navigate("/settings/notifications")}
+          />
           <LanguageRow />
         </ListCard>
       </Section>

@@ -13,6 +13,8 @@ export { groups } from "./groups";
 export { home } from "./home";
 export { ledger } from "./ledger";
 export { linking } from "./linking";
+export { notices } from "./notices";
+export { notifications } from "./notifications";
 export { offers } from "./offers";
 export { premium } from "./premium";
 export { profile } from "./profile";

@@ -1,9 +1,9 @@
 import { createFileAccount, uploadStatement } from "@test/accounts";
 import { startFileBackend } from "@test/file-backend";
+import { countQueries } from "@test/query-count";
 import { signUpUser } from "@test/users";
 import { shiftDate } from "@tsuzuri/shared";
 import { eq, sql } from "drizzle-orm";
-import { drizzle } from "drizzle-orm/node-postgres";
 import { expect, test } from "vitest";
 import { resolveSubAccount } from "../../accounts/sub-accounts";
 import { accounts } from "../../accounts/tables";
@@ -15,13 +15,6 @@ import { transactions } from "../tables";
 import { createPendingRow, createPostedRow, formatFileWithIds, MIZUHO_BANK } from "./fixtures";
 
 const backend = await startFileBackend();
-
-async function countQueries(runQueries) {
-  let queryCount = 0;
-  const logger = { logQuery: () => queryCount++ };
-  await runQueries(drizzle(backend.db.$client, { casing: "snake_case", logger }));
-  return queryCount;
-}
 
 function repeatDaily(dayCount, createRows) {
   const dates = Array.from({ length: dayCount }, (_, index) => shiftDate("2026-03-01", index));
@@ -45,7 +38,9 @@ function syncFile(db, user, { id }, file) {
 async function countSyncQueries(dayCount) {
   const user = await signUpUser(backend);
   const account = await createFileAccount(user);
-  const inflows = repeatDaily(dayCount, (date) => createPostedRow(date, 7000, "振込 ヤマダ タロウ"));
+  const inflows = repeatDaily(dayCount, (date) =>
+    createPostedRow(date, 7000, "振込 ヤマダ タロウ"),
+  );
   const pendingRows = repeatDaily(dayCount, (date) => [
     createPendingRow(date, -500, "ローソン"),
     createPendingRow(date, -90_000, "ホテル"),
@@ -56,7 +51,7 @@ async function countSyncQueries(dayCount) {
   ]);
   await uploadStatement(user, await createFileAccount(user, MIZUHO_BANK), inflows);
   await syncFile(backend.db, user, account, pendingRows);
-  return countQueries((db) => syncFile(db, user, account, postedRows));
+  return countQueries(backend, (db) => syncFile(db, user, account, postedRows));
 }
 
 async function countListQueries(rowCount) {
@@ -64,7 +59,7 @@ async function countListQueries(rowCount) {
   const file = repeatDaily(rowCount, (date) => createPostedRow(date, -500, "ローソン"));
   await uploadStatement(user, await createFileAccount(user), file);
   const caller = { userId: user.id, now: backend.clock.now() };
-  return countQueries((db) => listTransactions(db, caller, { limit: 500 }));
+  return countQueries(backend, (db) => listTransactions(db, caller, { limit: 500 }));
 }
 
 test("a sync of 600 rows makes as many queries as a sync of 4", async () => {

@@ -1,5 +1,6 @@
 import { deviceRegistrationSchema } from "@tsuzuri/shared";
 import { Router } from "express";
+import { EventEmitter } from "node:events";
 import type { StandInContext } from "../stand-in";
 import { startApnsStandIn } from "./apns";
 import { startFcmStandIn } from "./fcm";
@@ -17,6 +18,7 @@ const platformSchema = deviceRegistrationSchema.shape.platform;
 export async function startPushStandIn(context: StandInContext) {
   const { state, clock } = context;
   const pushes = state.load<AcceptedPush[]>("pushes", []);
+  const events = new EventEmitter();
   const failures: Record<Platform, GatewayFailure | null> = { ios: null, android: null };
   const requestCounts: Record<Platform, number> = { ios: 0, android: 0 };
 
@@ -37,6 +39,7 @@ export async function startPushStandIn(context: StandInContext) {
       acceptPush(push) {
         pushes.push({ ...push, platform, acceptedAt: clock.now().toISOString() });
         state.save("pushes", pushes);
+        events.emit("push");
       },
     };
   }
@@ -47,6 +50,9 @@ export async function startPushStandIn(context: StandInContext) {
   const controls = Router();
   controls.get("/pushes", ({ query: { token } }, response) => {
     response.json({ items: token ? pushes.filter((push) => push.token === token) : pushes });
+  });
+  controls.get("/pushes/failures", (_request, response) => {
+    response.json(failures);
   });
   controls.put("/pushes/failures/:platform", (request, response) => {
     setFailure(platformSchema.parse(request.params.platform), failureSchema.parse(request.body));
@@ -62,6 +68,8 @@ export async function startPushStandIn(context: StandInContext) {
     endpoints: { apns: apns.endpoint, fcm: fcm.endpoint },
     /** Oldest first. */
     pushes,
+    /** Emits `push` after each addition to `pushes`. */
+    events,
     /** Valid requests so far, whether they were accepted or told to fail. */
     requestCounts,
     setFailure,

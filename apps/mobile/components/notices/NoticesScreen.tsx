@@ -1,0 +1,91 @@
+import { FlashList } from "@shopify/flash-list";
+import { router, useIsFocused } from "expo-router";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button, Divider, EmptyState, IconButton, QueryContent, Screen } from "@/components/ui";
+import { spacing } from "@/constants/theme";
+import { useMarkNoticesRead, useNoticePages } from "@/hooks/useNotices";
+import { NoticeRow } from "./NoticeRow";
+
+const openNotificationSettings = () => router.navigate("/settings/notifications");
+
+export function NoticesScreen() {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const markNoticesRead = useMarkNoticesRead();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const query = useNoticePages();
+  const { hasNextPage, isFetching } = query;
+  const notices = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const newestUnreadId = notices.find((notice) => !notice.isRead)?.id;
+
+  useEffect(() => {
+    if (isFocused && newestUnreadId) markNoticesRead(newestUnreadId);
+  }, [isFocused, newestUnreadId, markNoticesRead]);
+
+  function loadNextPage() {
+    if (hasNextPage && !isFetching) void query.fetchNextPage();
+  }
+
+  function refreshList() {
+    setIsRefreshing(true);
+    void query.refetch().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <Screen
+      title={t("notices.title")}
+      isScrollable={false}
+      headerActions={
+        <IconButton
+          icon="options-outline"
+          label={t("notices.settings")}
+          onPress={openNotificationSettings}
+        />
+      }
+    >
+      <QueryContent
+        query={query}
+        fallbackStyle={styles.fallback}
+        isEmpty={() => notices.length === 0}
+        empty={
+          <EmptyState
+            icon="notifications-outline"
+            title={t("notices.empty.title")}
+            message={t("notices.empty.message")}
+            action={{ label: t("notices.empty.action"), onPress: openNotificationSettings }}
+          />
+        }
+      >
+        {() => (
+          <FlashList
+            data={notices}
+            renderItem={({ item }) => <NoticeRow notice={item} />}
+            keyExtractor={(notice) => notice.id}
+            getItemType={(notice) => notice.kind}
+            maintainVisibleContentPosition={{ disabled: true }}
+            refreshing={isRefreshing && isFetching}
+            onRefresh={refreshList}
+            onEndReached={loadNextPage}
+            ItemSeparatorComponent={Divider}
+            ListFooterComponent={
+              hasNextPage ? (
+                <Button
+                  label={t("ledger.loadMore")}
+                  variant="text"
+                  isLoading={isFetching}
+                  onPress={loadNextPage}
+                />
+              ) : null
+            }
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fallback: { padding: spacing.lg },
+});

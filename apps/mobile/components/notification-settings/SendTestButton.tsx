@@ -1,0 +1,26 @@
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { Button, useToast } from "@/components/ui";
+import { useApi } from "@/context/runtime";
+import { useErrorText } from "@/hooks/useErrorText";
+
+export function SendTestButton({ medium }: { medium: "push" | "mail" }) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const showToast = useToast();
+  const getErrorText = useErrorText();
+  const { mutate: sendTest, isPending } = useMutation({
+    mutationFn: () => api.sendTestNotice({ body: { medium } }),
+    onSuccess: () => showToast(t("notifications.testSent")),
+    onError: (error) => showToast(getErrorText(error), "danger"),
+  });
+  return (
+    <Button
+      variant="text"
+      icon="paper-plane-outline"
+      label={t(`notifications.${medium}.sendTest`)}
+      isLoading={isPending}
+      onPress={sendTest}
+    />
+  );
+}
