@@ -1,5 +1,6 @@
 import { createClient } from "@tsuzuri/api-client";
 import { findUserByEmail, updateUser } from "@tsuzuri/backend/auth/users";
+import { toLedgerDate } from "@tsuzuri/shared";
 import type { DevBackend } from "../dev-backend";
 import { extendBankHistory, getHouseholdLoginId } from "./bank-logins";
 import {
@@ -11,6 +12,7 @@ import {
 } from "./household";
 import { publishSampleOffers } from "./offers";
 import { subscribeHousehold } from "./premium";
+import { seedUserData } from "./user-data";
 
 /** Registers the household and links its accounts through the API, as a user would. */
 async function createHousehold(backend: DevBackend, household: DemoHousehold): Promise<string> {
@@ -39,6 +41,7 @@ async function createHousehold(backend: DevBackend, household: DemoHousehold): P
     });
   }
   await backend.advanceClock(0);
+  await seedUserData(api, toLedgerDate(backend.clock.now()));
   return user.id;
 }
 

@@ -31,6 +31,7 @@ const BUDGET_AMOUNTS = {
   communication: 13_000,
   housing: 98_000,
   insurance: 9_000,
+  fees: 500,
 };
 
 async function createCashEntries(api: TsuzuriClient, today: string): Promise<void> {

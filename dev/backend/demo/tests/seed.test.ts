@@ -24,6 +24,12 @@ test("the Sato household is premium, with alerts on", async () => {
   });
 });
 
+test("the demo household has budgets, a group and cash entries", async () => {
+  expect((await api.listBudgets({ query: {} })).items).not.toEqual([]);
+  expect((await api.listGroups()).items).toHaveLength(1);
+  expect((await api.getSpending({ query: {} })).cashRecorded).toBeGreaterThan(0);
+});
+
 test.each(["card_payment", "top_up", "uncategorised"])(
   "no demo spending counts as %s",
   async (categoryId) => {
