@@ -20,6 +20,7 @@ import { createInstitutionRoutes } from "./institutions/routes";
 import { createNotificationRoutes } from "./notifications/routes";
 import { createPartnerAuthenticator, type PartnerServices } from "./offers/partner-access";
 import { createOfferRoutes } from "./offers/routes";
+import { createReceiptRoutes } from "./receipts/routes";
 import { createServiceRoutes } from "./service/routes";
 import { loadEntitlements } from "./subscriptions/entitlements";
 import { createSubscriptionRoutes } from "./subscriptions/routes";
@@ -64,6 +65,7 @@ export function createApiApp(services: ApiServices): Express {
     ...createGroupRoutes(services),
     ...createCategoryRoutes(services, [removeCategoryFromRows, deleteCategoryBudgets]),
     ...createTransactionRoutes(services),
+    ...createReceiptRoutes(services),
     ...createNotificationRoutes(services),
     ...createInsightRoutes(services),
     ...createBudgetRoutes(services),

@@ -7,6 +7,7 @@ export * from "./notice-text";
 export * from "./notification-schemas";
 export * from "./plan";
 export * from "./profile";
+export * from "./receipt-parser";
 export * from "./routes";
 export * from "./statement-codes";
 export * from "./text";

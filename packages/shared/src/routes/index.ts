@@ -8,6 +8,7 @@ import { insightRoutes } from "./insights";
 import { institutionRoutes } from "./institutions";
 import { notificationRoutes } from "./notifications";
 import { offerRoutes } from "./offers";
+import { receiptRoutes } from "./receipts";
 import { serviceRoutes } from "./service";
 import { subscriptionRoutes } from "./subscriptions";
 import { supportRoutes } from "./support";
@@ -23,6 +24,7 @@ export * from "./insights";
 export * from "./institutions";
 export * from "./notifications";
 export * from "./offers";
+export * from "./receipts";
 export * from "./service";
 export * from "./subscriptions";
 export * from "./support";
@@ -40,6 +42,7 @@ export const routes = {
   ...institutionRoutes,
   ...notificationRoutes,
   ...offerRoutes,
+  ...receiptRoutes,
   ...serviceRoutes,
   ...subscriptionRoutes,
   ...supportRoutes,
