@@ -7,10 +7,12 @@ import { compareWithBudgets } from "@/lib/budget-comparison";
 import { createLedgerKey } from "@/lib/query-keys";
 import { useLedgerMutation } from "./useLedgerMutation";
 import { useSpending } from "./useSpending";
+import { useToday } from "./useToday";
 
 /** The month's budgets against the same spending response that Home and Analysis show. */
 export function useBudgetComparison(month: string) {
   const api = useApi();
+  const today = useToday();
   const spendingQuery = useSpending({ month });
   const budgetsQuery = useQuery({
     queryKey: createLedgerKey("listBudgets", month),
@@ -19,7 +21,7 @@ export function useBudgetComparison(month: string) {
   const spending = spendingQuery.data;
   const budgets = budgetsQuery.data?.items;
   return {
-    data: spending && budgets && compareWithBudgets(spending, budgets),
+    data: spending && budgets && compareWithBudgets(spending, budgets, today),
     error: spendingQuery.error ?? budgetsQuery.error,
     refetch: () => Promise.all([spendingQuery.refetch(), budgetsQuery.refetch()]),
   };

@@ -12,23 +12,30 @@ const NEAR_LIMIT_RATIO = 0.9;
 export interface BudgetUsage {
   budget: number;
   spent: number;
+  status: "withinLimit" | "nearLimit" | "exceeded";
 }
 
 /** Only spending in categories that have a budget counts against the total budget. */
-export function compareWithBudgets(spending: Spending, budgets: Budget[]) {
+export function compareWithBudgets(spending: Spending, budgets: Budget[], today: string) {
+  const isCurrentMonth = spending.month === toMonth(today);
+  function createUsage(budget: number, spent: number): BudgetUsage {
+    if (spent > budget) return { budget, spent, status: "exceeded" };
+    const isNearLimit = isCurrentMonth && spent > budget * NEAR_LIMIT_RATIO;
+    return { budget, spent, status: isNearLimit ? "nearLimit" : "withinLimit" };
+  }
+
   const totalsById = new Map(spending.categories.map((item) => [item.categoryId, item.total]));
   const budgetedIds = new Set(budgets.map(({ categoryId }) => categoryId));
   const budgeted = budgets
     .map(({ categoryId, amount }) => ({
       categoryId,
-      budget: amount,
-      spent: totalsById.get(categoryId) ?? 0,
+      ...createUsage(amount, totalsById.get(categoryId) ?? 0),
     }))
     .sort((a, b) => b.budget - a.budget);
-  const usage: BudgetUsage = {
-    budget: sumAmounts(budgeted.map(({ budget }) => budget)),
-    spent: sumAmounts(budgeted.map(({ spent }) => spent)),
-  };
+  const usage = createUsage(
+    sumAmounts(budgeted.map(({ budget }) => budget)),
+    sumAmounts(budgeted.map(({ spent }) => spent)),
+  );
   return {
     spending,
     usage,
@@ -41,11 +48,6 @@ export type BudgetComparison = ReturnType<typeof compareWithBudgets>;
 
 export function findBudgetAmount({ budgeted }: BudgetComparison, categoryId: string) {
   return budgeted.find((item) => item.categoryId === categoryId)?.budget;
-}
-
-export function getBudgetStatus({ budget, spent }: BudgetUsage) {
-  if (spent > budget) return "exceeded";
-  return spent > budget * NEAR_LIMIT_RATIO ? "nearLimit" : "withinLimit";
 }
 
 /** Divides the remaining budget over the rest of `today`'s month, `today` included. */

@@ -1,4 +1,4 @@
-/** The survey has no table that crosses size, age, income and region, so averages are estimated. */
+/** No available table crosses size, age, income and region, so the averages are estimated. */
 import {
   regionSchema,
   sumAmounts,
@@ -30,8 +30,10 @@ interface CategorySource {
   subItems?: string[];
 }
 
+/** In display order. */
 const CATEGORY_SOURCES: Partial<Record<BuiltInCategoryId, CategorySource[]>> = {
   food: [{ group: "食料" }],
+  housing: [{ group: "住居" }],
   daily_goods: [{ group: "家具・家事用品" }, { group: "その他の消費支出", subItems: ["たばこ"] }],
   hobby: [{ group: "教養娯楽" }],
   social: [{ group: "その他の消費支出", subItems: ["交際費"] }],
@@ -45,7 +47,6 @@ const CATEGORY_SOURCES: Partial<Record<BuiltInCategoryId, CategorySource[]>> = {
   education: [{ group: "教育" }],
   utilities: [{ group: "光熱・水道" }],
   communication: [{ group: "交通・通信", subItems: ["通信"] }],
-  housing: [{ group: "住居" }],
 };
 
 /** A table that lacks `group` contributes the ratio of its combined item, or of its total. */

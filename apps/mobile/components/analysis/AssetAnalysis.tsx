@@ -7,29 +7,46 @@ import {
   PeriodSelector,
   type Period,
 } from "@/components/charts/PeriodSelector";
-import { EmptyState, LinkBanner, QueryContent, Skeleton } from "@/components/ui";
-import { radius } from "@/constants/theme";
+import {
+  Amount,
+  Card,
+  EmptyState,
+  FigureRow,
+  LinkBanner,
+  QueryContent,
+  Skeleton,
+} from "@/components/ui";
 import { useApi } from "@/context/runtime";
 import { useDateFormatter } from "@/hooks/useDateFormatter";
 import { openPaywall } from "@/lib/paywall";
 import { createLedgerKey } from "@/lib/query-keys";
-import { AssetHistoryView } from "./AssetHistoryView";
+import { findNearestPoint } from "./asset-series";
+import { AssetBreakdown } from "./AssetBreakdown";
+import { AssetGraph } from "./AssetGraph";
 
-const SKELETON_HEIGHT = 380;
+const SKELETON_HEIGHT = 286;
 
+/** Every figure follows the date that is selected on the graph. */
 export function AssetAnalysis({ groupId }: { groupId: string | undefined }) {
   const { t } = useTranslation();
   const api = useApi();
   const { formatDate } = useDateFormatter();
   const [period, setPeriod] = useState<Period>("year");
+  const [selectedDate, setSelectedDate] = useState<string>();
   const query = { groupId, monthCount: PERIOD_MONTH_COUNTS[period] };
   const historyQuery = useQuery({
     queryKey: createLedgerKey("getAssetHistory", query),
     queryFn: () => api.getAssetHistory({ query }),
   });
-  const hiddenBefore = historyQuery.data?.hiddenBefore;
+  const { points = [], hiddenBefore } = historyQuery.data ?? {};
+  const point = selectedDate ? findNearestPoint(points, selectedDate) : points.at(-1);
 
-  if (historyQuery.data?.points.length === 0) {
+  function selectPeriod(selectedPeriod: Period) {
+    setPeriod(selectedPeriod);
+    setSelectedDate(undefined);
+  }
+
+  if (historyQuery.data && !point) {
     return (
       <EmptyState
         icon="trending-up-outline"
@@ -44,20 +61,30 @@ export function AssetAnalysis({ groupId }: { groupId: string | undefined }) {
   }
   return (
     <>
-      <PeriodSelector value={period} onChange={setPeriod} />
-      {hiddenBefore && (
-        <LinkBanner
-          icon="lock-closed"
-          message={t("analysis.assets.hidden", { date: formatDate(hiddenBefore) })}
-          onPress={() => openPaywall("history")}
-        />
-      )}
-      <QueryContent
-        query={historyQuery}
-        skeleton={<Skeleton height={SKELETON_HEIGHT} borderRadius={radius.card} />}
-      >
-        {(history) => <AssetHistoryView key={period} history={history} />}
-      </QueryContent>
+      <Card>
+        <QueryContent query={historyQuery} skeleton={<Skeleton height={SKELETON_HEIGHT} />}>
+          {(history) =>
+            point && <AssetGraph history={history} point={point} onSelectDate={setSelectedDate} />
+          }
+        </QueryContent>
+        <PeriodSelector value={period} onChange={selectPeriod} />
+        {hiddenBefore && (
+          <LinkBanner
+            icon="lock-closed"
+            message={t("analysis.assets.hidden", { date: formatDate(hiddenBefore) })}
+            onPress={() => openPaywall("history")}
+          />
+        )}
+        {point && (
+          <FigureRow
+            figures={[
+              { label: t("home.assets.debt"), amount: <Amount value={point.debt} /> },
+              { label: t("home.assets.net"), amount: <Amount value={point.assets + point.debt} /> },
+            ]}
+          />
+        )}
+      </Card>
+      {point && <AssetBreakdown point={point} />}
     </>
   );
 }

@@ -62,10 +62,12 @@ export function CategorySection({ scope, spending }: { scope: MonthScope; spendi
           <ListRow
             key={categoryId}
             testID="category-total"
-            leading={<CategoryIcon categoryId={categoryId} size={28} />}
+            leading={<CategoryIcon categoryId={categoryId} />}
             title={getCategoryName(categoryId)}
-            value={total > 0 ? formatShare(total, sliceTotal) : t("analysis.categories.refunded")}
-            trailing={<Amount value={total} color="text" align="right" style={styles.amount} />}
+            subtitle={
+              total > 0 ? formatShare(total, sliceTotal) : t("analysis.categories.refunded")
+            }
+            trailing={<Amount value={total} color="text" />}
             hasChevron
             onPress={() => openCategory(categoryId)}
           />
@@ -75,4 +77,4 @@ export function CategorySection({ scope, spending }: { scope: MonthScope; spendi
   );
 }
 
-const styles = StyleSheet.create({ chart: { padding: spacing.lg }, amount: { minWidth: 64 } });
+const styles = StyleSheet.create({ chart: { padding: spacing.lg } });

@@ -11,7 +11,7 @@ import { useSaveBudgets } from "@/hooks/useBudgets";
 import { useDateFormatter } from "@/hooks/useDateFormatter";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { formatBudgetInput, typedBudgetSchema } from "@/lib/budget-form";
-import { BudgetInputRow } from "./BudgetInputRow";
+import { BudgetInputRow, type BudgetField } from "./BudgetInputRow";
 
 const formSchema = z.record(z.string(), typedBudgetSchema);
 
@@ -19,9 +19,9 @@ interface BudgetFormProps {
   title: string;
   submitLabel: string;
   month: string;
-  fields: { categoryId: string; amount: number | undefined; notes?: string[] }[];
+  fields: BudgetField[];
   header?: ReactNode;
-  footnotes?: string[];
+  footnote?: string;
 }
 
 /** A screen that edits several categories' budgets, and returns to the Budget tab after a save. */
@@ -31,7 +31,7 @@ export function BudgetForm({
   month,
   fields,
   header,
-  footnotes = [],
+  footnote,
 }: BudgetFormProps) {
   const { t } = useTranslation();
   const { formatMonth } = useDateFormatter();
@@ -73,21 +73,20 @@ export function BudgetForm({
         {t("budget.form.carryOver", { month: formatMonth(month) })}
       </Text>
       <ListCard>
-        {fields.map(({ categoryId, notes }) => (
+        {fields.map((field) => (
           <BudgetInputRow
-            key={categoryId}
+            key={field.categoryId}
             control={form.control}
-            categoryId={categoryId}
+            field={field}
             month={month}
-            notes={notes}
           />
         ))}
       </ListCard>
-      {footnotes.map((footnote) => (
-        <Text key={footnote} variant="small" color="textMuted">
+      {footnote !== undefined && (
+        <Text variant="small" color="textMuted">
           {footnote}
         </Text>
-      ))}
+      )}
       {discardDialog}
     </Screen>
   );

@@ -9,15 +9,25 @@ import { useCategories } from "@/hooks/useCategories";
 import { useDateFormatter } from "@/hooks/useDateFormatter";
 import { useCategoryTotal } from "./useCategoryTotal";
 
+export interface BudgetField {
+  categoryId: string;
+  /** The initial value. */
+  amount: number | undefined;
+  /** The stored budget that saving would replace, if `amount` is a suggestion. */
+  currentAmount?: number;
+  /** Highlights the field for review. */
+  warning?: string;
+}
+
 interface BudgetInputRowProps {
   /** Of a form whose field names are category ids. */
   control: Control<Record<string, string>, unknown, Record<string, number | null>>;
-  categoryId: string;
+  field: BudgetField;
   month: string;
-  notes?: string[];
 }
 
-export function BudgetInputRow({ control, categoryId, month, notes = [] }: BudgetInputRowProps) {
+export function BudgetInputRow({ control, field, month }: BudgetInputRowProps) {
+  const { categoryId, currentAmount, warning } = field;
   const { t } = useTranslation();
   const { formatShortMonth } = useDateFormatter();
   const name = useCategories().getCategoryName(categoryId);
@@ -51,12 +61,18 @@ export function BudgetInputRow({ control, categoryId, month, notes = [] }: Budge
             onChangeText={onChange}
             onBlur={onBlur}
             isInvalid={invalid}
+            isHighlighted={warning !== undefined}
             leading={<Text color="textMuted">¥</Text>}
             placeholder={t("budget.form.none")}
             inputMode="numeric"
             selectTextOnFocus
             style={styles.input}
           />
+          {currentAmount !== undefined && (
+            <Text variant="small" color="textMuted" align="right">
+              {t("budget.form.currentAmount", { amount: formatYen(currentAmount) })}
+            </Text>
+          )}
         </View>
       </View>
       {invalid && (
@@ -64,11 +80,11 @@ export function BudgetInputRow({ control, categoryId, month, notes = [] }: Budge
           {t("budget.form.invalid", { maximum: formatYen(MAX_BUDGET_YEN) })}
         </Text>
       )}
-      {notes.map((note) => (
-        <Text key={note} variant="small" color="textMuted">
-          {note}
+      {warning !== undefined && (
+        <Text variant="small" color="warning">
+          {warning}
         </Text>
-      ))}
+      )}
     </View>
   );
 }

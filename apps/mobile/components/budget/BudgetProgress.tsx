@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ProgressBar, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
-import { getBudgetStatus, type BudgetUsage } from "@/lib/budget-comparison";
+import type { BudgetUsage } from "@/lib/budget-comparison";
 
 const STATUS_COLORS = {
   withinLimit: { bar: "primary", text: "text" },
@@ -16,19 +16,14 @@ export function BudgetBar({ usage }: { usage: BudgetUsage }) {
   // Any spending fills the bar of a budget of 0.
   const ratio = usage.spent / Math.max(usage.budget, 1);
   return (
-    <ProgressBar
-      label={t("budget.used")}
-      ratio={ratio}
-      color={STATUS_COLORS[getBudgetStatus(usage)].bar}
-    />
+    <ProgressBar label={t("budget.used")} ratio={ratio} color={STATUS_COLORS[usage.status].bar} />
   );
 }
 
 /** The bar, with the amounts spent and left beneath it. */
 export function BudgetProgress({ usage }: { usage: BudgetUsage }) {
   const { t } = useTranslation();
-  const { budget, spent } = usage;
-  const status = getBudgetStatus(usage);
+  const { budget, spent, status } = usage;
   const amount = formatYen(Math.abs(budget - spent));
   return (
     <View style={styles.progress}>

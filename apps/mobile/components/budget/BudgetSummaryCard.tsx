@@ -10,7 +10,7 @@ export function BudgetSummaryCard({ comparison }: { comparison: BudgetComparison
   const { t } = useTranslation();
   const today = useToday();
   const { spending, usage, unbudgetedTotal } = comparison;
-  const isExceeded = usage.spent > usage.budget;
+  const isExceeded = usage.status === "exceeded";
   const allowance = computeDailyAllowance(usage, today);
 
   return (

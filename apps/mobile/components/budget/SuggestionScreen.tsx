@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { formatYen, type SuggestionQuery } from "@tsuzuri/shared";
+import type { SuggestionQuery } from "@tsuzuri/shared";
 import { Redirect } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useApi } from "@/context/runtime";
@@ -26,15 +26,11 @@ function SuggestionForm({ month, answers }: { month: string; answers: Suggestion
   if (!suggestionQuery.data) return <PendingScreen title={title} query={suggestionQuery} />;
 
   const { items, peerGroup } = suggestionQuery.data;
-  const fields = items.map(({ categoryId, amount }) => {
-    const currentAmount = findBudgetAmount(comparison, categoryId);
-    const notes: string[] = [];
-    if (currentAmount !== undefined && currentAmount !== amount) {
-      notes.push(t("budget.suggestion.replaces", { amount: formatYen(currentAmount) }));
-    }
-    if (categoryId === "housing") notes.push(t("budget.suggestion.housingHint"));
-    return { categoryId, amount, notes };
-  });
+  const fields = items.map((item) => ({
+    ...item,
+    currentAmount: findBudgetAmount(comparison, item.categoryId),
+    warning: item.categoryId === "housing" ? t("budget.suggestion.housingHint") : undefined,
+  }));
   return (
     <BudgetForm
       title={title}
@@ -42,7 +38,7 @@ function SuggestionForm({ month, answers }: { month: string; answers: Suggestion
       month={month}
       fields={fields}
       header={<PeerGroupCard answers={answers} peerGroup={peerGroup} />}
-      footnotes={[t("budget.suggestion.omitted")]}
+      footnote={t("budget.suggestion.omitted")}
     />
   );
 }

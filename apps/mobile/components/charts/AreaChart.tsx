@@ -79,7 +79,7 @@ export function AreaChart({
     color: primary,
     data: points.map(({ date, balance }) => ({ x: toEpochDay(date), y0: baseline, y: balance })),
   };
-  const fillOpacity = isStacked ? 0.6 : 0.12;
+  const fillOpacity = isStacked ? 0.75 : 0.12;
   const strokeWidth = isStacked ? 0 : 2;
 
   function selectDateAt(x: number, width: number) {

@@ -59,9 +59,8 @@ export function BarChart({ label, bars }: { label: string; bars: BarItem[] }) {
           dataComponent={<Bar pathComponent={<ChartPath />} />}
           style={{
             data: {
-              fill: colors.primary,
+              fill: ({ index }) => (index === selectedIndex ? colors.primary : colors.primaryMuted),
               strokeWidth: 0,
-              fillOpacity: ({ index }) => (index === selectedIndex ? 1 : 0.35),
             },
           }}
         />

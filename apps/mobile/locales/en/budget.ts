@@ -39,6 +39,7 @@ export const budget: Translation<typeof source> = {
     invalid: "Enter a whole number from ¥0 to {{maximum}}.",
     spentIn: "Spent in {{month}}",
     previousTotal: "{{amount}} in {{month}}",
+    currentAmount: "Now {{amount}}",
     total: "Monthly total",
   },
   questions: {
@@ -61,7 +62,6 @@ export const budget: Translation<typeof source> = {
     withoutIncome:
       "We have no figures by income for a household like yours, so these cover all incomes and all of Japan.",
     housingHint: "If you pay rent or a mortgage, enter your real payment.",
-    replaces: "Replaces your budget of {{amount}}.",
     omitted:
       "Budgets for categories that aren’t listed, such as tax and insurance, stay as they are.",
     accept: "Use this budget",

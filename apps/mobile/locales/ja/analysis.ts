@@ -18,7 +18,7 @@ export const analysis = {
     title: "現金",
     withdrawn: "引き出した現金",
     recorded: "記録した現金支出",
-    unrecorded: "{{amount}}は、まだ使いみちの記録がありません。",
+    unrecorded: "{{amount}}が未記録です。",
     seeWithdrawals: "引き出しを見る",
     explanation:
       "引き出しは支出に含みません。現金で払った分は、手入力やレシートで記録すると支出になります。",
@@ -33,6 +33,6 @@ export const analysis = {
   breakdown: {
     title: "資産の内訳",
     lockedTitle: "資産の内訳はプレミアムで",
-    lockedMessage: "銀行、証券、電子マネー、ポイントごとの推移を見られます。",
+    lockedMessage: "銀行や証券など、種類別の推移がわかります。",
   },
 };

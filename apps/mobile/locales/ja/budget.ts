@@ -25,7 +25,7 @@ export const budget = {
     spent: "支出",
     budget: "予算",
     dailyAllowance: "あと{{count}}日・1日あたり{{amount}}",
-    allSpending: "予算を決めていない{{amount}}を含めると、支出は{{total}}です。",
+    allSpending: "予算なしの{{amount}}を含む支出合計は{{total}}",
   },
   form: {
     title: "予算の編集",
@@ -35,6 +35,7 @@ export const budget = {
     invalid: "¥0から{{maximum}}までの整数で入力してください。",
     spentIn: "{{month}}の支出",
     previousTotal: "{{month}}実績 {{amount}}",
+    currentAmount: "現在 {{amount}}",
     total: "1か月の合計",
   },
   questions: {
@@ -54,7 +55,6 @@ export const budget = {
     withoutRegion: "この世帯には地域別の統計がないため、全国の平均を使っています。",
     withoutIncome: "この世帯には年収別の統計がないため、年収を問わない全国の平均を使っています。",
     housingHint: "家賃や住宅ローンがある場合は、実際の金額を入力してください。",
-    replaces: "現在の予算{{amount}}を置き換えます。",
     omitted: "税金や保険など、ここにないカテゴリの予算は変わりません。",
     accept: "この予算にする",
   },
