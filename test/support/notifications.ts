@@ -1,6 +1,6 @@
 import { deliveries, notices } from "@tsuzuri/backend/notifications/tables";
 import type { BankTransaction } from "@tsuzuri/dev-backend/stand-ins/bank/logins";
-import { toLedgerDate, type AlertSettings, type PushDevice } from "@tsuzuri/shared";
+import { toLedgerDate, type AlertSettings, type PushDevice, type StoreName } from "@tsuzuri/shared";
 import { eq, getTableColumns } from "drizzle-orm";
 import { randomBytes, randomUUID } from "node:crypto";
 import { linkAccount } from "./accounts";
@@ -45,6 +45,7 @@ export function createRowPoster(
 interface AlertUserOptions {
   settings?: Partial<AlertSettings>;
   platform?: PushDevice["platform"];
+  store?: StoreName;
   language?: "ja" | "en";
   /** What the bank shows at the first sync. */
   transactions?: BankTransaction[];
@@ -52,10 +53,10 @@ interface AlertUserOptions {
 
 /** A premium user with a confirmed address, one device, one link, push on and a ¥100,000 threshold. */
 export async function createAlertUser(backend: TestBackend, options: AlertUserOptions = {}) {
-  const { settings, platform, language = "en", transactions = [] } = options;
+  const { settings, platform, store, language = "en", transactions = [] } = options;
   const user = await signUpUser(backend, { language });
   await confirmEmail(backend, user);
-  await setSubscription(backend, user);
+  await setSubscription(backend, user, { store });
   await user.api.updateAlertSettings({
     body: { newTxPush: true, largeMoveThreshold: 100_000, ...settings },
   });

@@ -1,4 +1,4 @@
-import type { PurchaseInput } from "@tsuzuri/dev-backend/stand-ins/stores/purchases";
+import type { PurchaseInput, StoreFailure } from "@tsuzuri/dev-backend/stand-ins/stores/purchases";
 import type { StoreName } from "@tsuzuri/shared";
 import type { TestBackend } from "./backend";
 import type { TestUser } from "./users";
@@ -41,4 +41,12 @@ export function setSubscription(
 
 export async function getPlan(user: TestUser) {
   return (await user.api.getMe()).plan;
+}
+
+/** Makes both stores' server APIs fail, until it is called with null. */
+export async function setStoreFailure(
+  backend: Pick<TestBackend, "sendControl">,
+  failure: StoreFailure,
+) {
+  await backend.sendControl("PUT", "/store/failure", { failure });
 }

@@ -57,7 +57,10 @@ export async function createManualEntry(
       .onConflictDoNothing();
     await updateVerdicts(tx, userId, [entry]);
   }
-  return { isRetry, row: await loadOwnRow(tx, userId, id) };
+  const row = await loadOwnRow(tx, userId, id);
+  if (row.source !== "synced") return { isRetry, row };
+  // The id of a synced row is not the client's own, so it must not reveal a row that the plan hides.
+  return { isRetry, row: await loadVisibleRow(tx, { userId, now }, id) };
 }
 
 /** The caller holds the user's lock. */

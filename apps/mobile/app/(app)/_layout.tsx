@@ -1,4 +1,5 @@
 import { Stack } from "expo-router";
+import { useReactivatedAccountSync } from "@/components/premium/useReactivatedAccountSync";
 import { useLanguageSync } from "@/hooks/useLanguageSync";
 import { useOfflinePrefetch } from "@/hooks/useOfflinePrefetch";
 import { useSubscriptionWatcher } from "@/hooks/useSubscriptionWatcher";
@@ -10,6 +11,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 export default function SignedInLayout() {
   useSyncWatcher();
   useSubscriptionWatcher();
+  useReactivatedAccountSync();
   useLanguageSync();
   useOfflinePrefetch();
   return <Stack screenOptions={{ headerShown: false }} />;

@@ -8,10 +8,11 @@ import {
   PeriodSelector,
   type Period,
 } from "@/components/charts/PeriodSelector";
-import { Card, QueryContent, Section, Skeleton, Text } from "@/components/ui";
+import { Card, LinkBanner, QueryContent, Section, Skeleton, Text } from "@/components/ui";
 import { radius } from "@/constants/theme";
 import { useApi } from "@/context/runtime";
 import { useToday } from "@/hooks/useToday";
+import { openPaywall } from "@/lib/paywall";
 import { createLedgerKey } from "@/lib/query-keys";
 import { selectBalanceRange } from "./balance-range";
 
@@ -32,10 +33,7 @@ export function BalanceHistorySection({ accountId }: { accountId: string }) {
   const isTruncated = period === "all" && balancesQuery.data?.hasHiddenHistory;
 
   return (
-    <Section
-      title={t("accountDetail.history.title")}
-      footnote={isTruncated ? t("accountDetail.history.hidden") : undefined}
-    >
+    <Section title={t("accountDetail.history.title")}>
       <QueryContent
         query={balancesQuery}
         skeleton={<Skeleton height={SKELETON_HEIGHT} borderRadius={radius.card} />}
@@ -55,6 +53,13 @@ export function BalanceHistorySection({ accountId }: { accountId: string }) {
           </Card>
         )}
       </QueryContent>
+      {isTruncated && (
+        <LinkBanner
+          icon="lock-closed"
+          message={t("accountDetail.history.hidden")}
+          onPress={() => openPaywall("history")}
+        />
+      )}
     </Section>
   );
 }

@@ -13,7 +13,12 @@ import { useTransactionPages } from "@/hooks/useTransactions";
 import type { LedgerFilters } from "@/lib/ledger-filters";
 import { buildLedgerList, type LedgerListItem } from "@/lib/ledger-list";
 import { DayHeading } from "./DayHeading";
-import { HiddenHistoryBanner, isHistoryLocked, LockedMonthNotice } from "./HistoryLimit";
+import {
+  HiddenHistoryBanner,
+  isHistoryLocked,
+  LockedMonthNotice,
+  useIsMonthLocked,
+} from "./HistoryLimit";
 import { LedgerRow } from "./LedgerRow";
 
 interface LedgerListProps {
@@ -41,7 +46,7 @@ export function LedgerList({ query, header, empty }: LedgerListProps) {
   const pagesQuery = useTransactionPages(query);
   const { hasNextPage, isFetching, fetchNextPage } = pagesQuery;
   // After a downgrade, the cache can still hold a month that the server now refuses.
-  const isLocked = isHistoryLocked(pagesQuery.error);
+  const isLocked = useIsMonthLocked(query.month) || isHistoryLocked(pagesQuery.error);
   const pages = isLocked ? undefined : pagesQuery.data?.pages;
   const hiddenBefore = pages?.[0]?.hiddenBefore;
   const transactions = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);

@@ -5,7 +5,7 @@ import { spacing, typography, type ColorName } from "@/constants/theme";
 import { useCategories } from "@/hooks/useCategories";
 import { useSpending } from "@/hooks/useSpending";
 import type { LedgerFilters } from "@/lib/ledger-filters";
-import { isHistoryLocked } from "./HistoryLimit";
+import { isHistoryLocked, useIsMonthLocked } from "./HistoryLimit";
 
 interface Total {
   label: string;
@@ -19,6 +19,7 @@ export function MonthTotals({ categoryId, ...scope }: LedgerFilters & { month: s
   const { t } = useTranslation();
   const { findCategory, getCategoryName } = useCategories();
   const { data: spending, error, isLoading } = useSpending(scope);
+  const isLocked = useIsMonthLocked(scope.month) || isHistoryLocked(error);
 
   function renderTotal({ label, value, color, kind }: Total) {
     const placeholder = isLoading ? (
@@ -50,7 +51,7 @@ export function MonthTotals({ categoryId, ...scope }: LedgerFilters & { month: s
     return { label: getCategoryName(categoryId), value, color: "text" };
   }
 
-  if (isHistoryLocked(error)) return null;
+  if (isLocked) return null;
   return (
     <View testID="month-totals" style={styles.row}>
       {renderTotal({ label: t("ledger.income"), value: spending?.income, color: "inflow" })}

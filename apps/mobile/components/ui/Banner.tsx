@@ -1,8 +1,10 @@
 import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { radius, spacing, type Tone } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 import { useErrorText } from "@/hooks/useErrorText";
+import { findRequiredBenefit, openPaywall } from "@/lib/paywall";
 import { Button, type Action } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -60,9 +62,12 @@ export function Banner({
 
 /** Shows the translated text of `error`, and nothing when it is null or undefined. */
 export function ErrorBanner({ error }: { error: unknown }) {
+  const { t } = useTranslation();
   const getErrorText = useErrorText();
   if (error === null || error === undefined) return null;
-  return <Banner tone="danger" message={getErrorText(error)} />;
+  const benefit = findRequiredBenefit(error);
+  const action = benefit && { label: t("premium.seePremium"), onPress: () => openPaywall(benefit) };
+  return <Banner tone="danger" message={getErrorText(error)} action={action} />;
 }
 
 const styles = StyleSheet.create({

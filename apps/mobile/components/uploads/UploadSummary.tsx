@@ -2,10 +2,11 @@ import { groupDigits, type UploadResult } from "@tsuzuri/shared";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Amount, Card, Divider, IconCircle, Text } from "@/components/ui";
+import { Amount, Card, Divider, IconCircle, LinkBanner, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useDateFormatter } from "@/hooks/useDateFormatter";
 import { useLatestTransactions } from "@/hooks/useTransactions";
+import { openPaywall } from "@/lib/paywall";
 import { useUploadPeriod } from "./useUploadPeriod";
 
 function SummaryLine({ label, children }: PropsWithChildren<{ label: string }>) {
@@ -60,9 +61,11 @@ export function UploadSummary({ fileName, result }: { fileName: string; result: 
         </SummaryLine>
       )}
       {historyStartDate && result.fromDate && result.fromDate < historyStartDate && (
-        <Text variant="caption" color="warning">
-          {t("uploads.result.hiddenRows", { date: formatDate(historyStartDate) })}
-        </Text>
+        <LinkBanner
+          icon="lock-closed"
+          message={t("uploads.result.hiddenRows", { date: formatDate(historyStartDate) })}
+          onPress={() => openPaywall("history")}
+        />
       )}
     </Card>
   );
