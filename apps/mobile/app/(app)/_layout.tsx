@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { useReactivatedAccountSync } from "@/components/premium/useReactivatedAccountSync";
 import { useLanguageSync } from "@/hooks/useLanguageSync";
+import { useNotifications } from "@/hooks/useNotifications";
 import { useOfflinePrefetch } from "@/hooks/useOfflinePrefetch";
 import { useSubscriptionWatcher } from "@/hooks/useSubscriptionWatcher";
 import { useSyncWatcher } from "@/hooks/useSyncWatcher";
@@ -13,6 +14,7 @@ export default function SignedInLayout() {
   useSubscriptionWatcher();
   useReactivatedAccountSync();
   useLanguageSync();
+  useNotifications();
   useOfflinePrefetch();
   return <Stack screenOptions={{ headerShown: false }} />;
 }
