@@ -2,12 +2,14 @@ import appConfig from "@/app.json";
 import { createApp } from "@/create-app";
 import { createBilling } from "./adapters/billing";
 import { openBrowser } from "./adapters/browser";
+import { camera } from "./adapters/camera";
 import { clock } from "./adapters/clock";
 import { DateTimePicker } from "./adapters/DateTimePicker";
 import { pickFile } from "./adapters/file-picker";
 import { push } from "./adapters/notifications/push";
 import { reminders } from "./adapters/notifications/reminders";
 import { notificationCenter } from "./adapters/notifications/system";
+import { photoStorage, pickPhoto, recognizeText } from "./adapters/photos";
 import { ScreenCaptureGuard } from "./adapters/ScreenCaptureGuard";
 import { shareCsvFile } from "./adapters/share-sheet";
 import { tokenStorage } from "./adapters/token-storage";
@@ -22,6 +24,10 @@ export const devApp = createApp({
   tokenStorage,
   billing: createBilling(getSignedInUserId),
   pickFile,
+  camera,
+  pickPhoto,
+  recognizeText,
+  photoStorage,
   shareCsvFile,
   DateTimePicker,
   ScreenCaptureGuard,

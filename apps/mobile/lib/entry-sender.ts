@@ -39,10 +39,11 @@ export function startEntrySender(
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** Resolves to false when the entry must be sent again. */
-  async function sendEntry(entry: Entry): Promise<boolean> {
+  async function sendEntry({ receipt, ...entry }: Entry): Promise<boolean> {
     store.dispatch(entrySendStarted(entry.id));
     try {
-      await api.createTransaction({ body: entry });
+      if (receipt) await api.createReceipt({ body: { ...entry, receipt } });
+      else await api.createTransaction({ body: entry });
     } catch (error) {
       if (!isRejection(error)) return false;
       store.dispatch(entryRejected({ id: entry.id, errorCode: error.code }));

@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 import type { BillingService } from "./billing";
 import type { NotificationCenter, PushService, ReminderScheduler } from "./notification-services";
+import type { ReceiptServices } from "./receipt-services";
 
 /** Holds one secret string: the serialised session. */
 export interface TokenStorage {
@@ -28,7 +29,7 @@ export interface DateTimePickerProps {
 }
 
 /** Everything that the app needs from the device and the build. An entry point supplies it. */
-export interface AppServices {
+export interface AppServices extends ReceiptServices {
   apiUrl: string;
   appVersion: string;
   /** Shown in the list of signed-in devices. */

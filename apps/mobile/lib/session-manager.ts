@@ -1,5 +1,5 @@
 import { onlineManager, type QueryClient } from "@tanstack/react-query";
-import type { SignedIn } from "@tsuzuri/shared";
+import { getReceiptImageDirectory, type SignedIn } from "@tsuzuri/shared";
 import { z } from "zod";
 import type { AppStore } from "@/store";
 import { sessionExpired, sessionStarted, signedOut, type Session } from "@/store/session";
@@ -24,7 +24,7 @@ export interface SessionManager {
   end: () => Promise<void>;
   /** Like `end`, and also revokes the token, as soon as the server can be reached. */
   signOut: () => Promise<void>;
-  /** Like `end`, but keeps preferences and unsent entries for the user's next sign-in. */
+  /** Like `end`, but keeps preferences, unsent entries and receipt photos for the next sign-in. */
   expire: () => Promise<void>;
 }
 
@@ -53,6 +53,9 @@ export function createSessionManager(
     stopCachePersistence?.();
     queryClient.clear();
     await Promise.all([tokenStorage.remove(), removePersistedCache()]);
+    if (createAction === signedOut) {
+      services.photoStorage.removeDirectory(getReceiptImageDirectory(session.userId));
+    }
   }
 
   return {

@@ -14,6 +14,12 @@ export const queuedEntrySchema = z.object({
     amount: z.number(),
     categoryId: z.string(),
     description: z.string(),
+    receipt: z
+      .object({
+        lines: z.array(z.object({ name: z.string(), amount: z.number() })),
+        ocrConfidence: z.number(),
+      })
+      .optional(),
   }),
   /** `sending` lasts until the server answers. It may have the entry, so edits are not allowed. */
   status: z.enum(["waiting", "sending", "rejected"]),

@@ -2,6 +2,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { BankSection } from "./BankSection";
+import { CameraSection } from "./CameraSection";
 import { ClockSection } from "./ClockSection";
 import { panelQueryClient } from "./controls";
 import { DemoSections } from "./DemoSections";
@@ -35,6 +36,7 @@ export function DevPanel() {
         <DemoSections onSignedIn={() => setIsOpen(false)} />
         <BankSection />
         <SubscriptionSection />
+        <CameraSection />
         <ClockSection />
         <PushSection />
         <MailSection />

@@ -1,5 +1,7 @@
+import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui";
 import { useToday } from "@/hooks/useToday";
 import { createUuid } from "@/lib/uuid";
 import { EntryFormScreen } from "./EntryFormScreen";
@@ -11,12 +13,29 @@ export function QuickEntryScreen() {
   const today = useToday();
   const lastCategoryIds = useLastCategoryIds();
   const [entryId] = useState(createUuid);
-  const entryForm = useEntryForm(entryId, {
-    direction: "outflow",
-    amount: "",
-    date: today,
-    categoryId: lastCategoryIds.outflow,
-    description: "",
-  });
-  return <EntryFormScreen title={t("entry.title")} entryForm={entryForm} />;
+  const entryForm = useEntryForm(
+    { id: entryId },
+    {
+      direction: "outflow",
+      amount: "",
+      date: today,
+      categoryId: lastCategoryIds.outflow,
+      description: "",
+    },
+  );
+  return (
+    <EntryFormScreen
+      title={t("entry.title")}
+      entryForm={entryForm}
+      headerActions={
+        <Button
+          variant="text"
+          isCompact
+          icon="camera-outline"
+          label={t("receipts.receipt")}
+          onPress={() => router.replace("/entry/receipt")}
+        />
+      }
+    />
+  );
 }

@@ -1,6 +1,7 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useRemoveReceiptImage } from "@/components/receipts/useRemoveReceiptImage";
 import { Banner, ConfirmDialog, IconButton } from "@/components/ui";
 import { toEntryFormValues } from "@/lib/entry-form";
 import { translateErrorCode } from "@/lib/error-text";
@@ -13,7 +14,8 @@ import { useEntryForm } from "./useEntryForm";
 function UnsentEntryEditor({ entry, errorCode }: QueuedEntry) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const entryForm = useEntryForm(entry.id, toEntryFormValues(entry));
+  const removeReceiptImage = useRemoveReceiptImage();
+  const entryForm = useEntryForm(entry, toEntryFormValues(entry));
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   // The category is the only resource that an entry refers to.
@@ -27,6 +29,7 @@ function UnsentEntryEditor({ entry, errorCode }: QueuedEntry) {
   function deleteEntry() {
     setIsConfirmingDeletion(false);
     dispatch(entryRemoved(entry.id));
+    if (entry.receipt) removeReceiptImage(entry.id);
     entryForm.closeForm();
   }
 

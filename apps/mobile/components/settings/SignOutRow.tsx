@@ -23,7 +23,7 @@ export function SignOutRow() {
       <ConfirmDialog
         isVisible={isConfirming}
         title={t("settings.signOut.title")}
-        message={t("settings.signOut.message")}
+        message={`${t("settings.signOut.message")}\n${t("receipts.signOutNote")}`}
         confirmLabel={t(
           hasUnsentEntries ? "entry.unsent.signOutAnyway" : "settings.signOut.action",
         )}

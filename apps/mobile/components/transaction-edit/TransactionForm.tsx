@@ -3,6 +3,8 @@ import { MAX_MEMO_LENGTH, type Transaction } from "@tsuzuri/shared";
 import { useState } from "react";
 import { Controller, FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { SavedReceipt } from "@/components/receipts/SavedReceipt";
+import { useRemoveReceiptImage } from "@/components/receipts/useRemoveReceiptImage";
 import { DeleteButton } from "@/components/transactions/DeleteButton";
 import {
   FormTextField,
@@ -34,6 +36,7 @@ export function TransactionForm({ transaction }: { transaction: Transaction }) {
   const api = useApi();
   const showToast = useToast();
   const refreshLedger = useRefreshLedger();
+  const removeReceiptImage = useRemoveReceiptImage();
   const [pastRowsOffer, setPastRowsOffer] = useState<PastRowsOffer | null>(null);
   const form = useForm({
     resolver: zodResolver(createTransactionFormSchema(transaction)),
@@ -49,6 +52,11 @@ export function TransactionForm({ transaction }: { transaction: Transaction }) {
     showToast(toastMessage);
     allowLeave();
     goBack();
+  }
+
+  function closeAfterDeletion() {
+    if (transaction.receiptId) removeReceiptImage(transaction.receiptId);
+    closeScreen(t("transactionEdit.deleted"));
   }
 
   const submission = useFormSubmit(
@@ -75,6 +83,9 @@ export function TransactionForm({ transaction }: { transaction: Transaction }) {
       <FormProvider {...form}>
         <TransactionSummary transaction={transaction} />
         <CountingNotice transaction={transaction} />
+        {transaction.receiptId !== null && (
+          <SavedReceipt id={transaction.receiptId} userId={transaction.userId} />
+        )}
         {/* An entry's amount and date are often corrected. A statement's rarely are. */}
         {!transaction.original && <StatementFields />}
         <CategoryFields />
@@ -111,7 +122,7 @@ export function TransactionForm({ transaction }: { transaction: Transaction }) {
             id={transaction.id}
             title={t("transactionEdit.deleteTitle")}
             message={t("transactionEdit.deleteMessage")}
-            onDeleted={() => closeScreen(t("transactionEdit.deleted"))}
+            onDeleted={closeAfterDeletion}
           />
         )}
       </FormProvider>

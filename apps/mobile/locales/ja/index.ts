@@ -18,6 +18,7 @@ export { notifications } from "./notifications";
 export { offers } from "./offers";
 export { premium } from "./premium";
 export { profile } from "./profile";
+export { receipts } from "./receipts";
 export { review } from "./review";
 export { security } from "./security";
 export { settings } from "./settings";

@@ -14,7 +14,7 @@ const BARCODE_ROW = /^(?:JAN)?\W*\d{8,}\s*(?:JAN)?$|^\d+\s*JAN$/;
 const QUANTITY =
   /\(? ?(?:@|単価? ?¥?\d|数量|\d+ ?[個コ点本枚]? ?[xX×] ?[単@¥]? ?\d|(?<![A-Za-z])[xX×] ?\d).*/;
 /** What can follow an item's price: tax marks and closing punctuation. */
-const PRICE_SUFFIX = /^[\s※*軽内外非込税抜也★()A-Z.-]{0,5}$/;
+const PRICE_SUFFIX = /^[\s※*軽内外非込税抜也★()A-OQ-Z.-]{0,5}$/;
 
 const hasName = (text: string) =>
   countLetters(text.replace(QUANTITY, "").replace(/\d[\d.]* ?[点個コL]/g, "")) > 0;
@@ -35,14 +35,15 @@ function isLabelWithoutAmount(row: string): boolean {
   return classifyLabel(row) !== null || (countLetters(row) > 1 && !isMetadataRow(row));
 }
 
-/** Joins a label that was split in two, such as 合 and 計. */
+/** Joins a label that was split in two, such as 合 and 計, or a name and 様. */
 function joinSplitLabels(rows: string[]): string[] {
   const joinedRows: string[] = [];
   for (const row of rows) {
     const previous = joinedRows.at(-1) ?? "";
     const label = previous + row.slice(0, findAmounts(row)[0]?.start);
     const isSplit = /^[合小お現総]$/.test(previous) && classifyLabel(label) !== null;
-    joinedRows.push(isSplit ? `${joinedRows.pop()}${row}` : row);
+    const isHonorific = /^(?:様|御中)$/.test(row) && previous !== "";
+    joinedRows.push(isSplit || isHonorific ? `${joinedRows.pop()}${row}` : row);
   }
   return joinedRows;
 }

@@ -7,6 +7,8 @@ import { findMaximum } from "./statistics";
 const MAX_NAME_LENGTH = 40;
 const COMPANY_FORM =
   /株式会社|有限会社|合同会社|\([株有同]\)|医療法人(?:社団|財団)?(?:\s*\S+会(?=\s|$))?/g;
+const ISSUER_LABEL =
+  /^(?:(?:ご利用)?加盟店名?|店舗?名|ご利用店舗?|発行[者元]|事業者名|医療機関名|駐車場名)[\s:]+/;
 const TRADE_WORD =
   /マート|スーパー|ストア|ドラッグ|薬局|書[店房]|商店|食堂|カフェ|喫茶|珈琲|ベーカリー|レストラン|酒場|居酒屋|タクシー|交通$|石油|クリニック|医院|病院|[歯内眼]科|パーキング|駐車場|ホテル|旅館|センター|工房|[屋堂亭軒]$/;
 /** Ends in 店, but names a trade and not a branch. */
@@ -18,7 +20,7 @@ const SENTENCE =
 const ADVERTISEMENT =
   /セール|キャンペーン|募集|[催施売付]中|ポイント|クーポン|お買い?得|お得|特売|毎[週月日]|限定|感謝|アプリ|半額|\d+(?:[%倍円]|時間)|の日$|フェア$/;
 const FORM_FIELD =
-  /:|^(?:現金?|税率|品名|商品名|外来|入院|保険|氏名|患者|本人|家族|店内|テイクアウト|イートイン|お?持ち?帰り|再発行)(?:$|[\d(・区種])/;
+  /:|\d点$|^(?:現金?|税率|品名|商品名|外来|入院|保険|氏名|患者|本人|家族|店内|テイクアウト|イートイン|お?持ち?帰り|再発行)(?:$|[\d(・区種])/;
 /** A character that names do not use, or a lone kana or kanji between Latin letters. */
 const GARBLED_TEXT =
   /[^A-Za-zé\dぁ-んァ-ヶー一-龠々〆\s&'’.・·-]|[A-Za-z][ぁ-んァ-ヶ一-龠\d][A-Za-z]|[ぁ-んァ-ヶ][A-Za-z\d][ぁ-んァ-ヶ]/;
@@ -55,7 +57,7 @@ function removeBranch(name: string): string {
 }
 
 function cleanName(row: string): string {
-  const name = removeCompanyForm(row.replace(PHONE, ""))
+  const name = removeCompanyForm(row.replace(PHONE, "").replace(ISSUER_LABEL, ""))
     .replace(/領\s*収\s*[書証]$|^領\s*収\s*[書証]\s/, (title, offset: number, text: string) =>
       offset === 0 || /\s/.test(text.charAt(offset - 1)) ? "" : title,
     )

@@ -35,9 +35,8 @@ function reclassifyPartialTotals(entries: Entry[]): Entry[] {
     for (const second of totals.slice(index + 1, index + 3)) {
       if (first.readings.some((value) => second.readings.includes(value))) continue;
       const between = entries.slice(entries.indexOf(first), entries.indexOf(second));
-      const paidSums = listSums([second], filterByKind(between, "payment"));
       const adjustedSums = listSums([first], listAdjustments(between));
-      if (first.readings.some((value) => paidSums.includes(value))) kinds.set(second, "ignored");
+      if (filterByKind(between, "payment").length > 0) kinds.set(second, "ignored");
       else if (second.readings.some((value) => adjustedSums.includes(value)))
         kinds.set(first, "subtotal");
     }
@@ -45,11 +44,17 @@ function reclassifyPartialTotals(entries: Entry[]): Entry[] {
   return entries.map((entry) => ({ ...entry, kind: kinds.get(entry) ?? entry.kind }));
 }
 
-/** A ticket or a formal receipt has no items, and prints its total without a label. */
 function listPrintedTotals(entries: Entry[]): Entry[] {
+  // A ticket or a formal receipt has no items, and prints its total without a label.
   const firstYenAmount = entries.find(({ hasYenSign }) => hasYenSign);
   const isItemized = filterByKind(entries, "item").length > 1;
+  // After the subtotal, an amount without a label is the total if the arithmetic leads to it.
+  const followsSubtotal = createChecks(entries).subtotal;
+  const unlabeledTotals = filterByKind(entries, "unlabeled").filter(({ readings }) =>
+    readings.some(followsSubtotal),
+  );
   return [
+    ...unlabeledTotals,
     ...filterByKind(entries, "billed", "total", "weakTotal"),
     ...(firstYenAmount?.kind === "unlabeled" && !isItemized ? [firstYenAmount] : []),
   ];

@@ -1,0 +1,1 @@
+export { ReceiptCaptureScreen as default } from "@/components/receipts/ReceiptCaptureScreen";

@@ -1,0 +1,110 @@
+import {
+  formatYen,
+  getLatestEntryDate,
+  MAX_DESCRIPTION_LENGTH,
+  MAX_ENTRY_YEN,
+  RECEIPT_REVIEW_THRESHOLD,
+} from "@tsuzuri/shared";
+import { Controller } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { CategoryField } from "@/components/entry/CategoryField";
+import { Banner, Button, Card, DateField, FormTextField, Screen, Text } from "@/components/ui";
+import { spacing, typography } from "@/constants/theme";
+import { useServices } from "@/context/runtime";
+import { ReceiptLineFields } from "./ReceiptLineFields";
+import { ReceiptPhoto } from "./ReceiptPhoto";
+import { RetakeButton } from "./RetakeButton";
+import { useReceiptForm } from "./useReceiptForm";
+import type { ReceiptScan } from "./useReceiptScan";
+
+interface ReceiptDraftScreenProps {
+  scan: ReceiptScan;
+  onRetake: () => void;
+}
+
+export function ReceiptDraftScreen({ scan, onRetake }: ReceiptDraftScreenProps) {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { form, categoryId, discardDialog, isSaving, saveReceipt } = useReceiptForm(scan);
+  const { total, date, confidence } = scan.receipt;
+  const needsReview = confidence < RECEIPT_REVIEW_THRESHOLD;
+  const reviewHint = needsReview ? t("receipts.draft.checkField") : undefined;
+
+  return (
+    <Screen
+      title={t("receipts.draft.title")}
+      headerActions={<RetakeButton hasEdits={form.formState.isDirty} onRetake={onRetake} />}
+      footer={<Button label={t("common.save")} isLoading={isSaving} onPress={saveReceipt} />}
+    >
+      {needsReview && (
+        <Banner
+          tone="warning"
+          message={t(total === null ? "receipts.draft.noTotal" : "receipts.draft.review")}
+        />
+      )}
+      <Card>
+        <View style={styles.summary}>
+          <ReceiptPhoto uri={scan.photoUri} />
+          <View style={styles.total}>
+            <FormTextField
+              control={form.control}
+              name="total"
+              label={t("receipts.draft.total")}
+              hint={reviewHint}
+              invalidMessage={t("transactionEdit.invalidAmount", {
+                maximum: formatYen(MAX_ENTRY_YEN),
+              })}
+              isHighlighted={needsReview}
+              leading={
+                <Text variant="heading" color="textMuted">
+                  ¥
+                </Text>
+              }
+              inputMode="numeric"
+              autoFocus={total === null}
+              style={typography.title}
+            />
+          </View>
+        </View>
+        <Text variant="small" color="textMuted">
+          {t("receipts.draft.photoNote")}
+        </Text>
+      </Card>
+      <FormTextField
+        control={form.control}
+        name="storeName"
+        label={t("receipts.draft.storeName")}
+        hint={reviewHint}
+        invalidMessage={t("transactionEdit.invalidText", { maxLength: MAX_DESCRIPTION_LENGTH })}
+        isHighlighted={needsReview}
+        returnKeyType="done"
+      />
+      <Controller
+        control={form.control}
+        name="date"
+        render={({ field, fieldState }) => (
+          <DateField
+            label={t("transactionEdit.date")}
+            hint={date === null && !fieldState.isDirty ? t("receipts.draft.noDate") : reviewHint}
+            isHighlighted={needsReview}
+            maximumDate={getLatestEntryDate(clock.now())}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <CategoryField
+        categoryId={categoryId}
+        onChange={(value) => form.setValue("categoryId", value, { shouldDirty: true })}
+      />
+      <ReceiptLineFields control={form.control} />
+      {discardDialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: "row", gap: spacing.lg },
+  total: { flex: 1 },
+});

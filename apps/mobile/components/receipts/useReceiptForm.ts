@@ -1,0 +1,66 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { formatYen, getReceiptImageUri } from "@tsuzuri/shared";
+import { useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useQueueEntry } from "@/components/entry/useQueueEntry";
+import { useDiscardGuard, useToast } from "@/components/ui";
+import { useServices } from "@/context/runtime";
+import { useToday } from "@/hooks/useToday";
+import { goBack } from "@/lib/navigation";
+import { receiptFormSchema, toReceiptFormValues, type ReceiptFields } from "@/lib/receipt-form";
+import { createUuid } from "@/lib/uuid";
+import { useAppSelector } from "@/store";
+import { selectUserId } from "@/store/selectors";
+import type { ReceiptScan } from "./useReceiptScan";
+import { useSuggestedCategoryId } from "./useSuggestedCategoryId";
+
+export function useReceiptForm({ photoUri, receipt }: ReceiptScan) {
+  const { t } = useTranslation();
+  const { photoStorage } = useServices();
+  const showToast = useToast();
+  const queueEntry = useQueueEntry();
+  const userId = useAppSelector(selectUserId);
+  const [id] = useState(createUuid);
+  const form = useForm({
+    resolver: zodResolver(receiptFormSchema),
+    defaultValues: toReceiptFormValues(receipt, useToday()),
+  });
+  const { isSubmitting, isSubmitSuccessful } = form.formState;
+  // The photo itself is unsaved input.
+  const { discardDialog, allowLeave } = useDiscardGuard(true);
+  const [storeName, chosenCategoryId] = useWatch({
+    control: form.control,
+    name: ["storeName", "categoryId"],
+  });
+  const suggestedCategoryId = useSuggestedCategoryId(storeName, receipt.lines);
+  const categoryId = chosenCategoryId ?? suggestedCategoryId;
+
+  async function saveFields({ total, storeName: description, date, lines }: ReceiptFields) {
+    if (userId === undefined) return;
+    const [photoResult] = await Promise.allSettled([
+      photoStorage.savePhoto(photoUri, getReceiptImageUri(userId, id)),
+    ]);
+    queueEntry({
+      id,
+      date,
+      amount: -total,
+      categoryId,
+      description,
+      receipt: { lines, ocrConfidence: receipt.confidence },
+    });
+    if (photoResult.status === "rejected")
+      showToast(t("receipts.draft.savedWithoutPhoto", { amount: formatYen(total) }));
+    allowLeave();
+    goBack();
+  }
+
+  return {
+    form,
+    categoryId,
+    discardDialog,
+    /** Stays true while the screen animates out. */
+    isSaving: isSubmitting || isSubmitSuccessful,
+    saveReceipt: () => void form.handleSubmit(saveFields)(),
+  };
+}
