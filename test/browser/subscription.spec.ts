@@ -11,7 +11,7 @@ const DAY_MS = 86_400_000;
 for (const [expectedText, options] of Object.entries({
   "Renews on 6 Feb 2027": { autoRenew: true },
   "Active until 6 Feb 2027, and won’t renew": { autoRenew: false },
-  "Payment due": { status: "grace" },
+  "Your payment didn’t go through": { status: "grace" },
   "Your Premium subscription has ended": { status: "expired" },
   "Premium was refunded or withdrawn by the store": { status: "revoked" },
 } as const)) {

@@ -1,14 +1,6 @@
 import { getPlanStatus, toLedgerDate, type Subscription } from "@tsuzuri/shared";
 import { useTranslation } from "react-i18next";
-import {
-  Badge,
-  Icon,
-  ListCard,
-  ListRow,
-  QueryContent,
-  Section,
-  SkeletonList,
-} from "@/components/ui";
+import { Icon, ListCard, ListRow, QueryContent, Section, SkeletonList } from "@/components/ui";
 import { useDateFormatter } from "@/hooks/useDateFormatter";
 import { useSubscription } from "@/hooks/useSubscription";
 import { useNow } from "@/hooks/useToday";
@@ -47,7 +39,6 @@ function SubscriptionCard({ subscription }: { subscription: Subscription | null 
         icon={isPremium ? "star" : "star-outline"}
         title={t(`premium.plans.${isPremium ? "premium" : "free"}`)}
         subtitle={t(`premium.settings.statuses.${statusKey}`, { date })}
-        trailing={status === "grace" && <Badge tone="warning" label={t("premium.grace.badge")} />}
       />
       {isPremium ? (
         <ManageRow store={subscription.store} />

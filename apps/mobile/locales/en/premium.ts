@@ -13,7 +13,7 @@ export const premium: Translation<typeof source> = {
     },
     mail: {
       title: "E-mail for large movements",
-      description: "An e-mail whenever one movement reaches the amount you set.",
+      description: "Sent to your confirmed address when one movement reaches the amount you set.",
     },
     history: {
       title: "Your whole history",
@@ -22,7 +22,7 @@ export const premium: Translation<typeof source> = {
     },
     links: {
       title: "Unlimited accounts",
-      description: "Link every bank and card. The free plan includes {{linkLimit}}.",
+      description: "Link every bank and card. The free plan includes {{linkLimit}} accounts.",
     },
     groups: {
       title: "Unlimited groups",
@@ -51,7 +51,7 @@ export const premium: Translation<typeof source> = {
     alreadyPremium: "You have Premium.",
     renewalTitle: "Payment and renewal",
     renewalTerms:
-      "Your {{storeName}} account is charged now, and again each month. To stop, cancel in the store at least 24 hours before the month ends; you keep Premium until it does. Deleting the app or your Tsuzuri account doesn’t cancel it.",
+      "Your {{storeName}} account is charged now, and again each month. To stop, cancel in the store at least 24 hours before the next renewal; you keep Premium until then. Deleting the app or your Tsuzuri account doesn’t cancel it.",
     success: { purchase: "Welcome to Premium", restore: "Premium is restored" },
     failures: {
       canceled: "You cancelled the purchase. You haven’t been charged.",
@@ -70,7 +70,7 @@ export const premium: Translation<typeof source> = {
     noneTitle: "None of your accounts can alert you yet",
     noneMessage:
       "Alerts come only from accounts that sync with a login, not from statement files or your own entries.",
-    stoppedTitle: "These can once their login works again",
+    stoppedTitle: "No alerts from these until you fix the login",
     separator: ", ",
   },
   grace: {
@@ -78,7 +78,6 @@ export const premium: Translation<typeof source> = {
     message:
       "Premium stays on until {{time}}. Update your {{storeName}} payment method to keep it.",
     action: "Update payment method",
-    badge: "Payment due",
   },
   settings: {
     title: "Subscription",

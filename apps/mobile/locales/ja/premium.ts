@@ -9,7 +9,7 @@ export const premium = {
     },
     mail: {
       title: "大きな入出金をメールで",
-      description: "設定した金額以上の入出金があると、メールでお知らせします。",
+      description: "設定した金額以上の入出金を、確認済みのメールアドレスにお知らせします。",
     },
     history: {
       title: "すべての履歴を表示",
@@ -72,7 +72,6 @@ export const premium = {
     message:
       "プレミアムは{{time}}まで使えます。続けるには、{{storeName}}でお支払い方法を更新してください。",
     action: "お支払い方法を更新",
-    badge: "お支払い待ち",
   },
   settings: {
     title: "ご利用プラン",
@@ -86,7 +85,7 @@ export const premium = {
     },
     subscribeOrRestore: "登録・購入の復元",
     manage: "登録を管理",
-    manageHere: "{{storeName}}で解約やお支払い方法の変更ができます",
+    manageHere: "{{storeName}}で解約・お支払い方法の変更",
     manageElsewhere: "購入した端末の{{storeName}}から管理できます",
   },
   activeAccounts: {

@@ -1,5 +1,5 @@
 import { addMinutes } from "date-fns/addMinutes";
-import { and, inArray, isNull, lte, or } from "drizzle-orm";
+import { and, eq, inArray, isNull, lte, or } from "drizzle-orm";
 import { z } from "zod";
 import type { Database } from "../../common/database";
 import { defineJob, enqueueJobs, type WorkerModule } from "../../common/jobs";
@@ -40,7 +40,13 @@ export function createSubscriptionWorkerModule(services: SubscriptionServices): 
         name: CHECK_PURCHASES_JOB,
         lane: "stores",
         payload: z.object({ userId: z.uuid() }),
-        run: ({ userId }) => checkDuePurchases(services, userId),
+        async run({ userId }) {
+          await checkDuePurchases(services, userId);
+          await services.db
+            .update(subscriptions)
+            .set({ claimedUntil: null })
+            .where(eq(subscriptions.userId, userId));
+        },
       }),
     ],
     sweeps: [

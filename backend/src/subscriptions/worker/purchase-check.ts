@@ -14,9 +14,9 @@ type CheckSchedule = Pick<SubscriptionRecord, "nextCheckAt" | "failedCheckCount"
 async function checkPurchase(
   { db, clock, logger, stores }: SubscriptionServices,
   record: SubscriptionRecord,
+  checkedAt: Date,
 ): Promise<CheckSchedule> {
   const { store, originalTransactionId } = record;
-  const checkedAt = clock.now();
   try {
     const purchase = await stores[store].fetchPurchase(originalTransactionId);
     if (typeof purchase === "string") {
@@ -55,11 +55,13 @@ export async function checkDuePurchases(
     .from(subscriptions)
     .where(and(eq(subscriptions.userId, userId), lte(subscriptions.nextCheckAt, clock.now())));
   for (const record of dueRecords) {
-    const schedule = await checkPurchase(services, record);
+    const checkedAt = clock.now();
+    const schedule = await checkPurchase(services, record, checkedAt);
+    // A newer answer, stored meanwhile by a request or a notification, has its own schedule.
     await db
       .update(subscriptions)
-      .set({ ...schedule, claimedUntil: null })
-      .where(eq(subscriptions.id, record.id));
+      .set(schedule)
+      .where(and(eq(subscriptions.id, record.id), lte(subscriptions.checkedAt, checkedAt)));
   }
 }
 
