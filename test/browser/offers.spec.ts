@@ -1,6 +1,8 @@
-import { deleteAllOffers, publishOffer } from "../support/offers";
+import { deleteAllOffers } from "@tsuzuri/dev-backend/demo/offers";
+import { publishOffer } from "../support/offers";
 import { expect, test } from "./support/fixtures";
 
+// Offers belong to no user, so they would otherwise be visible to the next test.
 test.afterEach(({ backend }) => deleteAllOffers(backend));
 
 test("Home has no offers section without offers", async ({ page, user: _user }) => {
@@ -41,6 +43,18 @@ test("the English app shows an offer's English text", async ({ page, backend, us
   await page.goto("/offers/loan");
 
   await expect(page.getByRole("heading", { name: "Car loan" })).toBeVisible();
+});
+
+test("an offer's link opens in the browser", async ({ page, backend, user: _user }) => {
+  await publishOffer(backend, "loan", { linkUrl: "https://bank.example/loan" });
+  await page.goto("/offers/loan");
+  await page.evaluate(() => {
+    window.open = (url) => (window.openedUrl = url);
+  });
+
+  await page.getByRole("button", { name: "Open the bank’s website" }).click();
+
+  expect(await page.evaluate(() => window.openedUrl)).toBe("https://bank.example/loan");
 });
 
 test("an expired offer says that it is unavailable", async ({ page, backend, user: _user }) => {

@@ -2,6 +2,7 @@ import type { SignedIn } from "@tsuzuri/shared";
 import { setPermission } from "../adapters/notifications/system";
 import { devApp } from "../dev-app";
 import { sendControl, useControlData, usePanelAction } from "./controls";
+import { OfferSection } from "./OfferSection";
 import { PanelSection } from "./PanelSection";
 
 interface Household {
@@ -60,6 +61,7 @@ export function DemoSections({ onSignedIn }: { onSignedIn: () => void }) {
           ))}
         </dl>
       </PanelSection>
+      <OfferSection />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { Router } from "express";
 import type { DevBackend } from "../dev-backend";
 import { TRIAL_LOGINS } from "./bank-logins";
 import { DEMO_BANK_PASSWORD, DEMO_HOUSEHOLDS, DEMO_PASSWORD } from "./household";
+import { deleteAllOffers, publishSampleOffers } from "./offers";
 import { ensureHousehold } from "./seed";
 
 /** The routes behind the dev panel's demo sections. */
@@ -17,6 +18,14 @@ export function createDemoControls(backend: DevBackend): Router {
       trialLogins: TRIAL_LOGINS,
       bankPassword: DEMO_BANK_PASSWORD,
     });
+  });
+  controls.put("/demo/offers", async (_request, response) => {
+    await publishSampleOffers(backend);
+    response.json({});
+  });
+  controls.delete("/demo/offers", async (_request, response) => {
+    await deleteAllOffers(backend);
+    response.json({});
   });
   for (const household of DEMO_HOUSEHOLDS) {
     controls.post(`/demo/households/${household.id}/sessions`, async (_request, response) => {

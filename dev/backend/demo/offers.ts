@@ -13,7 +13,7 @@ const SAMPLE_OFFERS: SampleOffer[] = [
   {
     id: "time-deposit",
     imageName: "savings",
-    title: "1年もの定期預金が特別金利 年0.85%",
+    title: "年0.85%の特別金利、1年もの定期預金キャンペーン",
     body: "期間中に新しくお預け入れいただくと、1年もの定期預金に年0.85%（税引前）の特別金利を適用します。\n\nお預け入れは10万円から、おひとり500万円まで。窓口とインターネットバンキングでお申し込みいただけます。",
     english: {
       title: "0.85% a year on a one-year time deposit",
@@ -54,9 +54,19 @@ const SAMPLE_OFFERS: SampleOffer[] = [
   },
 ];
 
+export function createPartnerClient(backend: DevBackend) {
+  return createClient({ baseUrl: backend.apiUrl, getToken: () => devPartnerKey });
+}
+
+export async function deleteAllOffers(backend: DevBackend): Promise<void> {
+  const partnerApi = createPartnerClient(backend);
+  const { items } = await partnerApi.listPublishedOffers();
+  for (const { id } of items) await partnerApi.deleteOffer({ params: { id } });
+}
+
 /** Publishes through the partner bank's route, with dates around the clock's current day. */
 export async function publishSampleOffers(backend: DevBackend): Promise<void> {
-  const partnerApi = createClient({ baseUrl: backend.apiUrl, getToken: () => devPartnerKey });
+  const partnerApi = createPartnerClient(backend);
   const today = toLedgerDate(backend.clock.now());
   for (const [index, { id, imageName, ...content }] of SAMPLE_OFFERS.entries()) {
     await partnerApi.publishOffer({

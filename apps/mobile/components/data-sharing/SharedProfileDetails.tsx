@@ -66,7 +66,7 @@ export function SharedProfileDetails({ profile }: { profile: SharedProfile }) {
             value={ageBand ? t(`profile.ageBands.${ageBand}`) : missingValue}
           />
           <ListRow
-            title={t("profile.incomeBand")}
+            title={t("dataSharing.incomeBand")}
             value={incomeBand ? t(`profile.incomeBands.${incomeBand}`) : missingValue}
           />
           <ListRow

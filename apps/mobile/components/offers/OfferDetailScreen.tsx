@@ -2,15 +2,7 @@ import type { Offer } from "@tsuzuri/shared";
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import {
-  Button,
-  Divider,
-  EmptyState,
-  LinkBanner,
-  QueryContent,
-  Screen,
-  Text,
-} from "@/components/ui";
+import { Button, EmptyState, LinkBanner, QueryContent, Screen, Text } from "@/components/ui";
 import { useServices } from "@/context/runtime";
 import { useOffers } from "@/hooks/useOffers";
 import { useServiceInfo } from "@/hooks/useServiceInfo";
@@ -28,7 +20,6 @@ function OfferDetail({ offer }: { offer: Offer }) {
             {offer.title}
           </Text>
           <OfferValidity offer={offer} />
-          <Divider />
           <Text selectable>{offer.body}</Text>
         </OfferCard>
       </View>

@@ -7,10 +7,11 @@ export const dataSharing: Translation<typeof source> = {
   off: "Off",
   activeTitle: "This is all that {{partnerBankName}} receives",
   activeMessage:
-    "The bank uses it to choose offers. Your e-mail address, logins, balances and individual transactions are never shared.",
+    "The bank uses it to choose offers. Your email address, logins, balances and individual transactions are never shared.",
   profile: "About you",
   editProfile: "Edit",
   pseudonymousId: "Random ID",
+  incomeBand: "Income band",
   totals: "Monthly spending by category",
   totalsNote:
     "Covers the last {{monthCount}} completed months. Categories that you created are left out.",

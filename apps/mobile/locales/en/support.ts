@@ -18,7 +18,7 @@ export const support: Translation<typeof source> = {
     textInvalid: "Write between 1 and {{maxLength}} characters",
     priority: "With Premium, your message is handled as a priority.",
     replyAddress: "Any reply goes to {{email}}.",
-    confirmEmail: "Confirm your e-mail address so that we can reply",
+    confirmEmail: "Confirm your email address so that we can reply",
     submit: "Send",
     sent: "Sent. Thank you.",
   },

@@ -1,7 +1,8 @@
 import { startFileBackend } from "@test/file-backend";
 import { addEntry } from "@test/ledger";
-import { createPartnerClient, deleteAllOffers, publishOffer } from "@test/offers";
+import { publishOffer } from "@test/offers";
 import { signUpUser } from "@test/users";
+import { createPartnerClient, deleteAllOffers } from "@tsuzuri/dev-backend/demo/offers";
 import { afterEach, describe, expect, test } from "vitest";
 
 const backend = await startFileBackend();

@@ -1,8 +1,8 @@
 import { linkAccount } from "@test/accounts";
 import { startFileBackend } from "@test/file-backend";
 import { addEntry, getSpending } from "@test/ledger";
-import { createPartnerClient } from "@test/offers";
 import { signUpUser } from "@test/users";
+import { createPartnerClient } from "@tsuzuri/dev-backend/demo/offers";
 import { expect, test } from "vitest";
 
 const backend = await startFileBackend();

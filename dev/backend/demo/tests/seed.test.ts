@@ -30,6 +30,10 @@ test("the demo household has budgets, a group and cash entries", async () => {
   expect((await api.getSpending({ query: {} })).cashRecorded).toBeGreaterThan(0);
 });
 
+test("the demo household matches every sample offer", async () => {
+  expect((await api.listOffers()).items).toHaveLength(4);
+});
+
 test.each(["card_payment", "top_up", "uncategorised"])(
   "no demo spending counts as %s",
   async (categoryId) => {
