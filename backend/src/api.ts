@@ -14,6 +14,8 @@ import { createInstitutionCatalog } from "./institutions/catalog";
 import { APPLE_ROOT_FINGERPRINT, createStoreClients } from "./subscriptions/stores";
 
 const DRAIN_TIMEOUT_MS = 25_000;
+/** Longer than the usual 60 s of proxies, which would otherwise reuse a closing connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 await runProcess(async (logger) => {
   const settings = parseSettings(apiSettings, process.env);
@@ -44,7 +46,8 @@ await runProcess(async (logger) => {
     transportPolicy: requireHttps,
     trustedProxies: settings.TRUSTED_PROXIES,
   });
-  const server = await startHttpServer(createServer(app), {
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const server = await startHttpServer(httpServer, {
     host: settings.HOST,
     port: settings.PORT,
     drainTimeoutMs: DRAIN_TIMEOUT_MS,

@@ -1,4 +1,5 @@
 import { createAuthWorkerModule } from "./auth/jobs";
+import { createExhaustedJobSweep } from "./common/exhausted-jobs";
 import { startJobRunner, type JobRunner, type JobRunnerServices } from "./common/job-runner";
 import type { MailTransport } from "./common/mail";
 import { createRateLimitSweep } from "./common/rate-limit";
@@ -23,7 +24,7 @@ export interface WorkerServices extends JobRunnerServices {
 
 export function startWorker(services: WorkerServices): JobRunner {
   return startJobRunner(services, [
-    { jobs: [], sweeps: [createRateLimitSweep(services)] },
+    { jobs: [], sweeps: [createRateLimitSweep(services), createExhaustedJobSweep(services)] },
     createAuthWorkerModule(services),
     createSubscriptionWorkerModule(services),
     createNotificationWorkerModule(services),

@@ -1,7 +1,7 @@
 import { execFile } from "node:child_process";
 import { fileURLToPath } from "node:url";
 
-const PROJECT_ROOT = fileURLToPath(new URL("../..", import.meta.url));
+export const PROJECT_ROOT = fileURLToPath(new URL("../..", import.meta.url));
 
 /** Runs a TypeScript entry to its end, with `settings` added to the environment. */
 export function runEntry(path: string, settings: Record<string, string> = {}) {

@@ -3,23 +3,17 @@
  * only when no login needs an old key any more.
  */
 import { countLoginsByKeyId, resealLogins } from "../accounts/worker/key-rotation";
-import { connectDatabase } from "../common/database";
-import { runProcess } from "../common/process";
-import { coreSettings, parseSettings } from "../common/settings";
+import { runDatabaseCommand } from "../common/command";
+import { parseSettings } from "../common/settings";
 import { computeKeyId, publicKeySetting } from "../credentials/keys";
 import { createVault, vaultSettings } from "../credentials/worker/vault";
 
 const PROGRESS_INTERVAL = 1000;
 
-const rotationSettings = {
-  DATABASE_URL: coreSettings.DATABASE_URL,
-  CREDENTIAL_PUBLIC_KEY: publicKeySetting,
-  ...vaultSettings,
-};
+const rotationSettings = { CREDENTIAL_PUBLIC_KEY: publicKeySetting, ...vaultSettings };
 
-await runProcess(async (logger) => {
+await runDatabaseCommand(async (db) => {
   const settings = parseSettings(rotationSettings, process.env);
-  const db = connectDatabase(settings.DATABASE_URL, logger);
   const vault = createVault(settings);
   const newPublicKey = settings.CREDENTIAL_PUBLIC_KEY;
   const newKeyId = computeKeyId(newPublicKey);
@@ -44,6 +38,5 @@ await runProcess(async (logger) => {
     if (keyId === newKeyId || loginCounts.has(keyId)) continue;
     console.log(`Key ${keyId}, entry ${index + 1} of CREDENTIAL_PRIVATE_KEYS, can be removed.`);
   }
-  await db.$client.end();
-  process.exit(loginCounts.size === 0 ? 0 : 1);
+  return loginCounts.size === 0 ? 0 : 1;
 });

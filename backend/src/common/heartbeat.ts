@@ -13,15 +13,16 @@ const HEARTBEATS_PER_TIMEOUT = 6;
 
 export function startHeartbeat(
   { db, logger }: CoreServices,
-  poolIds: string[],
+  listPoolIds: () => string[],
   timeoutMs: number,
 ): Stoppable {
   const cutoff = sql`now() - make_interval(secs => ${timeoutMs / 1000})`;
 
   async function recordHeartbeat(): Promise<boolean> {
+    const poolIds = sql.param(listPoolIds());
     await db
       .insert(workerHeartbeats)
-      .values(poolIds.map((poolId) => ({ poolId, seenAt: sql`now()` })))
+      .select(sql`select unnest(${poolIds}::text[]), now()`)
       .onConflictDoUpdate({ target: workerHeartbeats.poolId, set: { seenAt: sql`now()` } });
     await db.delete(workerHeartbeats).where(sql`${workerHeartbeats.seenAt} < ${cutoff}`);
     await db.execute(sql`

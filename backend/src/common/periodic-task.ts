@@ -6,7 +6,7 @@ interface PeriodicTask {
   name: string;
   intervalMs: number;
   /** Resolves to true when more work is waiting, which skips the interval. */
-  run(): Promise<boolean>;
+  run(stopSignal: AbortSignal): Promise<boolean>;
 }
 
 /** Runs `task` until stopped. Runs never overlap, and a failure is logged without ending them. */
@@ -16,7 +16,7 @@ export function startPeriodicTask(task: PeriodicTask, logger: Logger): Stoppable
 
   async function runUntilAborted(): Promise<void> {
     while (!signal.aborted) {
-      const hasMoreWork = await task.run().catch((error: unknown) => {
+      const hasMoreWork = await task.run(signal).catch((error: unknown) => {
         logger.error("periodic_task_failed", { jobName: task.name, ...describeError(error) });
         return false;
       });

@@ -1,0 +1,101 @@
+/**
+ * Runs one lane's jobs on a graphile-worker pool. If a query that claims or completes a job fails,
+ * the job can stay locked by a pool that is not running it. Jobs can only be unlocked by pool id,
+ * so that pool is replaced, drained and then unlocked.
+ */
+import {
+  Logger as QueueLogger,
+  runTaskList,
+  type Task,
+  type TaskList,
+  type WorkerPool,
+} from "graphile-worker";
+import { EventEmitter } from "node:events";
+import type pg from "pg";
+import { LANE_CONCURRENCY, type JobHandler, type Lane } from "./jobs";
+import { describeError, type Logger } from "./logger";
+import { startPeriodicTask } from "./periodic-task";
+import type { Stoppable } from "./process";
+
+const RESTART_DELAY_MS = 2_000;
+
+/** Without batching, a failed completion query is an unhandled rejection and not a pool event. */
+const QUEUE_PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+
+interface LaneOptions {
+  lane: Lane;
+  jobs: JobHandler[];
+  connections: pg.Pool;
+  logger: Logger;
+}
+
+interface JobLane extends Stoppable {
+  /** The current pool, and any replaced pool whose jobs are still running. */
+  listPoolIds(): string[];
+}
+
+/** graphile-worker stores a thrown error in the job's row, so only a fixed one may escape. */
+function toTask(job: JobHandler, logger: Logger): Task {
+  return async (payload) => {
+    await Promise.resolve(payload)
+      .then((value) => job.run(value))
+      .catch((error: unknown) => {
+        logger.error("job_failed", { jobName: job.name, ...describeError(error) });
+        throw new Error(`Job ${job.name} failed; see the job_failed log event.`);
+      });
+  };
+}
+
+export function startJobLane({ lane, jobs, connections, logger }: LaneOptions): JobLane {
+  const tasks: TaskList = Object.fromEntries(jobs.map((job) => [job.name, toTask(job, logger)]));
+  const exitsByPoolId = new Map<string, Promise<void>>();
+  const logQueueError = (error: unknown) => logger.warn("job_queue_error", describeError(error));
+  // The library's messages quote errors, so only their level is kept.
+  const queueLogger = new QueueLogger(() => (level: string, _message, meta) => {
+    if (level === "error") logQueueError(meta?.error);
+  });
+
+  /** If the query fails, the heartbeat unlocks the jobs after its timeout. */
+  async function unlockJobsOnExit(pool: WorkerPool): Promise<void> {
+    await pool.promise.catch(logQueueError);
+    await connections
+      .query("select graphile_worker.force_unlock_workers($1)", [[pool.id]])
+      .catch(logQueueError);
+    exitsByPoolId.delete(pool.id);
+  }
+
+  async function runPoolUntilFailure(stopSignal: AbortSignal): Promise<boolean> {
+    // Throws while the database is down, when a new pool would fail at once.
+    await connections.query("select");
+    if (stopSignal.aborted) return false;
+
+    const events = new EventEmitter();
+    const options = {
+      concurrency: LANE_CONCURRENCY[lane],
+      noHandleSignals: true,
+      logger: queueLogger,
+      preset: QUEUE_PRESET,
+      events,
+    };
+    const pool = runTaskList(options, tasks, connections);
+    exitsByPoolId.set(pool.id, unlockJobsOnExit(pool));
+    await new Promise((resolve) => {
+      events.once("worker:getJob:error", resolve).once("pool:fatalError", resolve);
+      stopSignal.onabort = resolve;
+    });
+    Promise.resolve(pool.gracefulShutdown()).catch(logQueueError);
+    return false;
+  }
+
+  const supervisor = startPeriodicTask(
+    { name: `${lane}_lane`, intervalMs: RESTART_DELAY_MS, run: runPoolUntilFailure },
+    logger,
+  );
+  return {
+    listPoolIds: () => [...exitsByPoolId.keys()],
+    async stop() {
+      await supervisor.stop();
+      await Promise.all(exitsByPoolId.values());
+    },
+  };
+}

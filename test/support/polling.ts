@@ -1,0 +1,14 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
+const TIMEOUT_MS = 90_000;
+const INTERVAL_MS = 25;
+
+export async function waitUntil(isSatisfied: () => boolean | Promise<boolean>): Promise<void> {
+  const deadline = performance.now() + TIMEOUT_MS;
+  while (!(await isSatisfied())) {
+    if (performance.now() > deadline) {
+      throw new Error(`Condition still false after ${TIMEOUT_MS} ms: ${isSatisfied}`);
+    }
+    await sleep(INTERVAL_MS);
+  }
+}
