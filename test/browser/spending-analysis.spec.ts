@@ -94,10 +94,24 @@ test("a month without spending has an empty state", async ({ page }) => {
   await expect(page.getByText("Nothing recorded yet")).toBeVisible();
 });
 
-test("a month that the free plan hides is marked as locked", async ({ page }) => {
+test("a month that the free plan hides is marked as locked", async ({ page, user }) => {
+  await addEntry(user, { date: "2026-01-20" });
+
   await page.goto("/analysis?month=2026-01");
 
   await expect(
     page.getByRole("button", { name: "December 2025: Shown with Premium" }),
   ).toBeVisible();
+});
+
+test("one retry reloads both charts after a failure", async ({ page, allowConsoleError }) => {
+  allowConsoleError(/ERR_FAILED/);
+  await page.route("**/insights/**", (route) => route.abort());
+  await page.goto("/analysis");
+  await expect(page.getByTestId("month-totals")).toContainText("—");
+  await page.unroute("**/insights/**");
+
+  await page.getByRole("button", { name: "Try again" }).click();
+
+  await expect(page.getByRole("img", { name: "spending by" })).toHaveCount(2);
 });

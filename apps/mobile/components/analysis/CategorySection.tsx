@@ -62,7 +62,8 @@ export function CategorySection({ scope, spending }: { scope: MonthScope; spendi
           <ListRow
             key={categoryId}
             testID="category-total"
-            leading={<CategoryIcon categoryId={categoryId} />}
+            leading={<CategoryIcon categoryId={categoryId} size={32} />}
+            titleLineCount={1}
             title={getCategoryName(categoryId)}
             subtitle={
               total > 0 ? formatShare(total, sliceTotal) : t("analysis.categories.refunded")

@@ -43,7 +43,8 @@ export function MonthlyBars({ scope, onSelectMonth }: MonthlyBarsProps) {
     };
   }
 
-  if (isHistoryLocked(totalsQuery.error)) return null;
+  const isEmpty = totalsQuery.data?.items.every(({ total }) => total === 0) ?? false;
+  if (isEmpty || isHistoryLocked(totalsQuery.error)) return null;
   return (
     <View style={styles.frame}>
       <Text role="heading" variant="label" color="textMuted">

@@ -20,6 +20,8 @@ interface SpendingAnalysisProps {
 
 export function SpendingAnalysis({ scope, onSelectMonth }: SpendingAnalysisProps) {
   const spendingQuery = useSpending(scope);
+  const isLocked = isHistoryLocked(spendingQuery.error);
+  const isUnavailable = !isLocked && !spendingQuery.data && !spendingQuery.isFetching;
   return (
     <>
       <Card style={styles.card}>
@@ -29,9 +31,9 @@ export function SpendingAnalysis({ scope, onSelectMonth }: SpendingAnalysisProps
             <MonthTotals {...scope} />
           </View>
         </View>
-        <MonthlyBars scope={scope} onSelectMonth={onSelectMonth} />
+        {!isUnavailable && <MonthlyBars scope={scope} onSelectMonth={onSelectMonth} />}
       </Card>
-      {isHistoryLocked(spendingQuery.error) ? (
+      {isLocked ? (
         <LockedMonthNotice />
       ) : (
         <QueryContent query={spendingQuery}>
@@ -52,5 +54,5 @@ export function SpendingAnalysis({ scope, onSelectMonth }: SpendingAnalysisProps
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.xs },
-  totals: { marginHorizontal: -spacing.md },
+  totals: { marginHorizontal: -spacing.md, paddingBottom: spacing.xs },
 });

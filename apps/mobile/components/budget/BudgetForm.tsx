@@ -38,11 +38,14 @@ export function BudgetForm({
   const saveBudgets = useSaveBudgets(month);
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: Object.fromEntries(
+    // Cached fields may be replaced by a refetch, which must not discard typed amounts.
+    resetOptions: { keepDirtyValues: true },
+    values: Object.fromEntries(
       fields.map(({ categoryId, amount }) => [categoryId, formatBudgetInput(amount)]),
     ),
   });
-  const { discardDialog, allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const hasChanges = Object.keys(form.formState.dirtyFields).length > 0;
+  const { discardDialog, allowLeave } = useDiscardGuard(hasChanges);
   const submission = useFormSubmit(form, async (amountsById) => {
     await saveBudgets(
       Object.entries(amountsById).map(([categoryId, amount]) => ({ categoryId, amount })),

@@ -32,7 +32,7 @@ export function BudgetInputRow({ control, field, month }: BudgetInputRowProps) {
   const { formatShortMonth } = useDateFormatter();
   const name = useCategories().getCategoryName(categoryId);
   const previousMonth = shiftMonth(month, -1);
-  const previousTotal = useCategoryTotal(categoryId, previousMonth);
+  const previousTotal = useCategoryTotal(categoryId, previousMonth) ?? 0;
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { invalid },
@@ -44,7 +44,7 @@ export function BudgetInputRow({ control, field, month }: BudgetInputRowProps) {
         <CategoryIcon categoryId={categoryId} size={28} />
         <View style={styles.texts}>
           <Text numberOfLines={2}>{name}</Text>
-          {previousTotal !== undefined && (
+          {previousTotal !== 0 && (
             <Text variant="small" color="textMuted">
               {t("budget.form.previousTotal", {
                 month: formatShortMonth(previousMonth),

@@ -12,8 +12,6 @@ import { computeYenAxis } from "./ticks";
 
 export const BAR_CHART_HEIGHT = 124;
 const LABEL_HEIGHT = 24;
-/** Keeps the axis readable when every value is 0. */
-const MIN_AXIS_YEN = 1000;
 
 interface BarItem {
   label: string;
@@ -30,7 +28,7 @@ export function BarChart({ label, bars }: { label: string; bars: BarItem[] }) {
   const language = useLanguage();
   const data = bars.map(({ value }, index) => ({ x: index, y: value ?? 0 }));
   const selectedIndex = bars.findIndex(({ isSelected }) => isSelected);
-  const yenAxis = computeYenAxis([0, MIN_AXIS_YEN, ...data.map(({ y }) => y)], language);
+  const yenAxis = computeYenAxis([0, ...data.map(({ y }) => y)], language);
   const padding = {
     top: 10,
     right: 0,

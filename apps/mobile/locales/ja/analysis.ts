@@ -25,7 +25,7 @@ export const analysis = {
   },
   assets: {
     since: "{{date}}から",
-    hidden: "{{date}}より前の推移は、プレミアムで表示できます",
+    hidden: "{{date}}より前はプレミアムで見られます",
     emptyTitle: "まだ残高がありません",
     emptyMessage: "口座を連携するか残高を入力すると、資産の推移を表示します。",
     openAccounts: "口座を見る",
