@@ -31,6 +31,5 @@ export { Skeleton, SkeletonList } from "./Skeleton";
 export { SubmitButton } from "./SubmitButton";
 export { SwitchRow } from "./SwitchRow";
 export { Text } from "./Text";
-export { TextField } from "./TextField";
 export { ToastProvider, useToast } from "./Toast";
 export { useDiscardGuard } from "./useDiscardGuard";
