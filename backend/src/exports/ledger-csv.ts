@@ -7,7 +7,7 @@ import { ledger, type LedgerRow } from "../transactions/tables";
 import type { CsvColumn } from "./columns";
 
 /** Between batches the event loop and the database connection are free for other requests. */
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 200;
 
 const CSV_OPTIONS: Options = {
   record_delimiter: "windows",
