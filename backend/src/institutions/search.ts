@@ -82,14 +82,25 @@ function createQueryScorer(query: string): (keys: SearchKeys) => number {
   };
 }
 
-/** Returns a search over `entries`, best match first. Equal matches keep the entries' order. */
+/**
+ * Returns a search over `entries`, best match first. The first of `names` is the entry's own, and
+ * typing it in full beats another entry's alias. Equal matches keep the entries' order.
+ */
 export function createSearchIndex<Item>(entries: { item: Item; names: string[] }[]) {
-  const index = entries.map(({ item, names }) => ({ item, keys: createSearchKeys(names) }));
+  const index = entries.map(({ item, names }) => ({
+    item,
+    nameKey: toTextKey(names[0] ?? ""),
+    keys: createSearchKeys(names),
+  }));
 
   return function searchItems(query: string): Item[] {
     const scoreKeys = createQueryScorer(query);
+    const queryKey = toTextKey(query);
     return index
-      .map(({ item, keys }) => ({ item, score: scoreKeys(keys) }))
+      .map(({ item, nameKey, keys }) => ({
+        item,
+        score: scoreKeys(keys) + Number(nameKey === queryKey),
+      }))
       .filter(({ score }) => score > Score.none)
       .sort((a, b) => b.score - a.score)
       .map(({ item }) => item);

@@ -1,5 +1,5 @@
 /** Turns a statement's match into the writes that it needs. Pure. */
-import type { MatchableRow } from "./matching/identity";
+import { isDerivedId, type MatchableRow } from "./matching/identity";
 import type { StatementMatch } from "./matching/match-statement";
 import type { StoredRow } from "./matching/stored-rows";
 
@@ -19,6 +19,10 @@ export interface IngestPlan {
   missingPendingRows: StoredRow[];
 }
 
+function hasNewId(stored: StoredRow, incoming: MatchableRow): boolean {
+  return incoming.usableId !== null && incoming.usableId !== stored.usableId;
+}
+
 export function planIngest(
   storedRows: StoredRow[],
   { pairs, newRows }: StatementMatch,
@@ -33,12 +37,26 @@ export function planIngest(
       incoming.contentKey !== stored.contentKey ||
       incoming.pending !== stored.pending ||
       stored.hiddenAt !== null;
-    const hasNewId = incoming.usableId !== null && incoming.usableId !== stored.usableId;
-    if (isVisible || hasNewId) revisions.push({ stored, incoming, isVisible });
+    if (isVisible || hasNewId(stored, incoming)) revisions.push({ stored, incoming, isVisible });
     if (!isVisible && stored.uploadId !== null) relistedUploadRows.push(stored);
   }
   const missingPendingRows = storedRows.filter(
     (row) => isSync && row.pending && row.hiddenAt === null && !pairs.has(row),
   );
   return { newRows, revisions, relistedUploadRows, missingPendingRows };
+}
+
+/** A revised row takes the bank's new id, and a derived id follows the row's content. */
+export function getIdColumns(
+  { stored, incoming }: Revision,
+  allocateExternalId: (row: MatchableRow) => string,
+) {
+  const isDerivedIdStale =
+    isDerivedId(stored.externalId) && incoming.contentKey !== stored.contentKey;
+  const needsExternalId = hasNewId(stored, incoming) || isDerivedIdStale;
+  return {
+    id: stored.id,
+    externalId: needsExternalId ? allocateExternalId(incoming) : stored.externalId,
+    rawId: incoming.usableId === null ? stored.rawId : incoming.rawId,
+  };
 }

@@ -8,8 +8,8 @@ import { mapInSlices } from "../common/collections";
 import type { Queryable } from "../common/database";
 import { getAccountType } from "./account-type";
 import { hasAnyId, insertTransactions, updateTransactions } from "./bulk-writes";
-import type { IngestPlan, Revision } from "./ingest-plan";
-import { createExternalIdAllocator, isDerivedId, type MatchableRow } from "./matching/identity";
+import { getIdColumns, type IngestPlan, type Revision } from "./ingest-plan";
+import { createExternalIdAllocator, type MatchableRow } from "./matching/identity";
 import { findTakenIds, HIDDEN_ROW_RETENTION_DAYS, type StoredRow } from "./matching/stored-rows";
 import { createRowCategorizer, toBankColumns } from "./bank-columns";
 import { transactions, uploadOverlaps } from "./tables";
@@ -33,11 +33,6 @@ export async function deleteExpiredHiddenRows(tx: Queryable, { account, now }: I
     .where(and(eq(accountId, account.id), pending, lt(hiddenAt, expiry)));
 }
 
-function needsNewExternalId({ stored, incoming }: Revision): boolean {
-  if (incoming.usableId !== null && incoming.usableId !== stored.usableId) return true;
-  return isDerivedId(stored.externalId) && incoming.contentKey !== stored.contentKey;
-}
-
 /** Records what undoing the upload restores. A sync's values are final. */
 function getUndoColumns({ origin }: IngestContext, stored: StoredRow) {
   if (origin.kind === "sync") return { uploadId: null, previousVersion: null };
@@ -55,19 +50,10 @@ interface RowWriter extends IngestContext {
   allocateExternalId: (row: MatchableRow) => string;
 }
 
-function getIdColumns({ allocateExternalId }: RowWriter, revision: Revision) {
-  const { stored, incoming } = revision;
-  return {
-    id: stored.id,
-    externalId: needsNewExternalId(revision) ? allocateExternalId(incoming) : stored.externalId,
-    rawId: incoming.usableId === null ? stored.rawId : incoming.rawId,
-  };
-}
-
 async function applyRevisions(writer: RowWriter, revisions: Revision[]): Promise<void> {
   const idUpdates = revisions
     .filter((revision) => !revision.isVisible)
-    .map((revision) => getIdColumns(writer, revision));
+    .map((revision) => getIdColumns(revision, writer.allocateExternalId));
   await updateTransactions(writer.tx, idUpdates);
 
   const visibleRevisions = revisions.filter((revision) => revision.isVisible);
@@ -76,7 +62,7 @@ async function applyRevisions(writer: RowWriter, revisions: Revision[]): Promise
     return {
       ...toBankColumns(incoming),
       ...writer.categorize(incoming),
-      ...getIdColumns(writer, revision),
+      ...getIdColumns(revision, writer.allocateExternalId),
       ...getUndoColumns(writer, stored),
       ...NO_VERDICT,
       pendingFormKey: stored.pending ? stored.contentKey : stored.pendingFormKey,

@@ -38,12 +38,29 @@ function isApplicable(keyword: Keyword, direction: Direction, scope: AccountScop
   return accountScopes.length === 0 ? scope !== "securities" : accountScopes.includes(scope);
 }
 
+function hasRefundWord(scan: DescriptionScan): boolean {
+  return scan.matches.some((match) => match.keyword.role === "refund");
+}
+
+/** A word for money that reaches a card or a wallet from its owner, such as お支払 or 入金. */
+function isFundingWord({ direction, category: { categoryId } }: Keyword): boolean {
+  return direction === "in" && (categoryId === "card_payment" || categoryId === "top_up");
+}
+
 function findDecidingKeyword(scan: DescriptionScan, direction: Direction, scope: AccountScope) {
   const truncatedName = findTruncatedName(scan);
-  const matches = (truncatedName ? [...scan.matches, truncatedName] : scan.matches).filter(
-    (match) => isApplicable(match.keyword, direction, scope) && isPayeeMatch(match, scan),
+  const applicableMatches = (
+    truncatedName ? [...scan.matches, truncatedName] : scan.matches
+  ).filter(
+    ({ keyword }) =>
+      isApplicable(keyword, direction, scope) && !(isFundingWord(keyword) && hasRefundWord(scan)),
   );
-  const keyword = selectMatch(matches, scan.text)?.keyword;
+  const matches = applicableMatches.filter((match) => isPayeeMatch(match, scan));
+  // A funding word also counts within a bank's prefix, as in 口座引落 or 入金 新宿.
+  const keyword = (
+    selectMatch(matches, scan.text) ??
+    applicableMatches.find((match) => isFundingWord(match.keyword))
+  )?.keyword;
   // A transfer that names an ATM or an ATM operator's bank hands out no cash.
   if (scan.isTransfer && keyword?.category.categoryId === "cash_withdrawal") return undefined;
   if (keyword || isPossiblyPerson(scan)) return keyword;
@@ -57,7 +74,7 @@ function findDecidingKeyword(scan: DescriptionScan, direction: Direction, scope:
 function classifyBankInflow({ category, role }: Keyword, scan: DescriptionScan): Categorization {
   if (category.categoryId === "top_up") return OWN_TRANSFER;
   if (PAYOUT_CATEGORY_IDS.has(category.categoryId)) return PAYOUT;
-  if (scan.matches.some((match) => match.keyword.role === "refund")) return category;
+  if (hasRefundWord(scan)) return category;
   // A clinic or a restaurant that pays in may be an employer.
   if (role !== "name") return UNCATEGORISED;
   // A debit card's refund repeats the merchant's name as the purchase printed it.

@@ -119,6 +119,9 @@ test.each(
     横浜農業協同組合: ["JA横浜", "JAよこはま", "ja yokohama"],
     楽天カード: ["楽天カード", "らくてんかーど", "rakuten card"],
     野村證券: ["野村証券", "nomura securities"],
+    PayPay: ["PayPay"],
+    PayPay銀行: ["PayPay銀行", "paypay bank"],
+    docomo: ["docomo"],
     Suica: ["すいか", "suica", "モバイルSuica"],
   }).flatMap(([expectedName, queries]) => queries.map((query) => [query, expectedName])),
 )("the best match for %s is %s", (query, expectedName) => {

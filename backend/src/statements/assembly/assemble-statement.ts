@@ -1,7 +1,12 @@
 import type { DateRange } from "@tsuzuri/shared";
 import type { StatementDraft } from "../draft";
 import { type ReadOptions, type Statement, StatementError, type StatementRow } from "../statement";
-import { assertNoMissingAmounts, listDailyBalances, interpretCardBalances } from "./balances";
+import {
+  assertNoMissingAmounts,
+  listDailyBalances,
+  interpretCardBalances,
+  interpretDeclaredBalance,
+} from "./balances";
 import { assignYears, findFieldOrder, getProvisionalDate } from "./dates";
 import type { Entry } from "./entry";
 import { orientOldestFirst, sortChronologically } from "./order";
@@ -59,7 +64,10 @@ export function assembleStatement(draft: StatementDraft, options: ReadOptions): 
   const balances = listDailyBalances(entries);
   const { amount, date } = draft.declaredBalance;
   if (balances.length === 0 && amount !== undefined) {
-    balances.push({ date: date ?? period?.to ?? options.today, amount });
+    balances.push({
+      date: date ?? period?.to ?? options.today,
+      amount: interpretDeclaredBalance(amount, entries, options.accountType),
+    });
   }
   return {
     rows: entries.filter(({ row }) => row.kind === "transaction").map(toStatementRow),

@@ -24,6 +24,19 @@ export function interpretCardBalances(entries: Entry[], accountType: Institution
   }
 }
 
+/** A card statement that prints purchases as positive amounts prints its debt so too. */
+export function interpretDeclaredBalance(
+  balance: number,
+  entries: Entry[],
+  accountType: InstitutionType,
+): number {
+  const hasPositivePurchase = entries.some(
+    ({ amount, row }) => amount < 0 && row.printedAmount > 0,
+  );
+  const isDebt = accountType === "credit_card" && hasPositivePurchase && balance > 0;
+  return isDebt ? negateYen(balance) : balance;
+}
+
 /** Refuses a row without an amount unless the running balance shows that no money moved. */
 export function assertNoMissingAmounts(entries: Entry[]): void {
   entries.forEach((entry, index) => {

@@ -105,8 +105,9 @@ function parseHeader(cells: string[]): Layout | null {
 
 /** Returns the layout that `cells` starts, as a header or as the first record of a headerless file. */
 export function detectLayout(cells: string[]): Layout | null {
+  const normalizedCells = cells.map((cell) => cell.normalize("NFKC"));
   const headerless = HEADERLESS_LAYOUTS.find(({ signatures }) =>
-    signatures.some((signature) => matchesCellPatterns(cells, signature)),
+    signatures.some((signature) => matchesCellPatterns(normalizedCells, signature)),
   );
   return headerless?.layout ?? parseHeader(cells);
 }

@@ -8,11 +8,11 @@ interface HeaderlessLayout {
   layout: Layout;
 }
 
-const DATE = /^\S{0,3}[\d０-９]/;
+const DATE = /^\S{0,3}\d/;
 const AMOUNT = /^\D{0,2}[\d０-９][\d０-９,，.\s]*\D?$/;
 const OPTIONAL_AMOUNT = new RegExp(`^$|${AMOUNT.source}`);
 const NOT_AN_AMOUNT = /^(?!-?[\d,]{3,}$)/;
-const ONE = /^[1１]$/;
+const ONE = /^1$/;
 const CARD_USER = /^ご?(本人|家族)/;
 const PAYMENT_TYPE = /払|回|リボ|分割/;
 /** `'26/12`, or what Excel makes of it. */

@@ -59,6 +59,13 @@ it("dates a title balance at the last row, so that an old file is not taken as c
   expect(readLines(lines).balances).toEqual([{ date: "2026-11-01", amount: 900 }]);
 });
 
+it("reads a card's title balance as debt when purchases are printed positive", () => {
+  const lines = ["残高,80000", "利用日,利用店名,利用金額", "2026/11/01,A,3000"];
+  expect(readLines(lines, { accountType: "credit_card" }).balances).toEqual([
+    { date: "2026-11-01", amount: -80_000 },
+  ]);
+});
+
 it("dates a title balance at the export date", () => {
   const lines = [
     '現在高：,"1,900",円,',

@@ -118,3 +118,12 @@ describe("descriptions", () => {
     ]);
   });
 });
+
+it("reads zero-padded amounts that have separators", () => {
+  expect(readAmounts(["日付,摘要,入出金額", '2026/11/01,A,"-000005,000"'])).toEqual([-5000]);
+});
+
+it("recognises a headerless layout typed in full-width digits", () => {
+  const line = "２０２６/１１/１,書店,ご本人,１回払い,,'２６/１２,８００,８００,,,,,";
+  expect(readAmounts([line])).toEqual([-800]);
+});

@@ -20,19 +20,26 @@ function isSamePayment(earlier: MatchableRow, later: MatchableRow, comparer: Mer
   return (isAmountEqual || (isAmountNear && isDateNear)) && comparer.isRespelling(earlier, later);
 }
 
+/** Whether every id is a number that is no greater than the row count. */
+function hasLineNumbers(rows: MatchableRow[]): boolean {
+  return rows.every(({ usableId }) => usableId !== null && Number(usableId) <= rows.length);
+}
+
 /**
- * Whether the ids look like line numbers: most of those that the ledger knows have moved to another
- * date, or one that has moved is already on several stored rows.
+ * Whether the bank numbers its rows anew in each statement, in which case an id on another date is
+ * another payment. Judged by the ids that the ledger has on other dates than the statement does.
  */
 export function areIdsRenumbered(storedRows: MatchableRow[], incomingRows: MatchableRow[]) {
   const postedRows = storedRows.filter((row) => !row.pending && row.usableId !== null);
   const holdersById = groupBy(postedRows, (row) => row.usableId);
+  const getHolders = (row: MatchableRow) => holdersById.get(row.usableId) ?? [];
   const knownRows = incomingRows.filter((row) => holdersById.has(row.usableId));
-  const movedRows = knownRows.filter(
-    (row) => !holdersById.get(row.usableId)?.some((holder) => holder.day === row.day),
+  const movedRows = knownRows.filter((row) => getHolders(row).every(({ day }) => day !== row.day));
+  return (
+    movedRows.length > Math.max(1, knownRows.length / 2) ||
+    movedRows.some((row) => getHolders(row).length > 1) ||
+    (movedRows.length > knownRows.length / 2 && hasLineNumbers(incomingRows))
   );
-  const isRepeated = (row: MatchableRow) => (holdersById.get(row.usableId)?.length ?? 0) > 1;
-  return movedRows.length > Math.max(1, knownRows.length / 2) || movedRows.some(isRepeated);
 }
 
 export function createIdPass(

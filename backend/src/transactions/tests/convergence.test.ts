@@ -2,68 +2,23 @@ import { createFileAccount, uploadStatement } from "@test/accounts";
 import { startFileBackend } from "@test/file-backend";
 import { listRows } from "@test/ledger";
 import { signUpUser } from "@test/users";
-import { shiftDate } from "@tsuzuri/shared";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { formatFileWithIds, MIZUHO_BANK, MUFG_BANK } from "./fixtures";
+import {
+  historyArbitrary,
+  listStatementRows,
+  rangesArbitrary,
+  shuffle,
+  sortByDay,
+  toDate,
+  toSortedLines,
+} from "./generated-history";
 
 const backend = await startFileBackend();
 
 const PROPERTY_OPTIONS = { seed: 20_270_107, numRuns: 25 };
 const PROPERTY_TIMEOUT_MS = 180_000;
-const FIRST_DATE = "2026-09-01";
-const HISTORY_DAYS = 12;
-
-const toDate = (day) => shiftDate(FIRST_DATE, day);
-const sortByDay = (rows) => rows.toSorted((a, b) => a.day - b.day);
-const shuffle = (items) => fc.shuffledSubarray(items, { minLength: items.length });
-
-const ID_STYLES = {
-  missing: () => "",
-  repeated: () => "0",
-  stable: ({ paymentIndex }) => `payment-${paymentIndex}`,
-  partial: ({ paymentIndex }) => (paymentIndex % 2 ? `payment-${paymentIndex}` : " "),
-  fresh: ({ paymentIndex, statementIndex }) => `${statementIndex}-${paymentIndex}`,
-  lineNumber: ({ lineIndex }) => String(lineIndex + 1),
-};
-
-/** Few distinct values, so that equal purchases on one day are common. */
-const historyArbitrary = fc
-  .array(
-    fc.record({
-      day: fc.nat(HISTORY_DAYS - 1),
-      amount: fc.constantFrom(-150, -160, -1100, 150),
-      description: fc.constantFrom("自販機", "ローソン 渋谷店", "ローソン 新宿店"),
-    }),
-    { minLength: 5, maxLength: 60, size: "max" },
-  )
-  .map(sortByDay);
-
-/** Ranges of whole days that overlap their neighbours and cover the history, in any order. */
-const rangesArbitrary = fc
-  .uniqueArray(fc.integer({ min: 1, max: HISTORY_DAYS - 1 }), { minLength: 1, maxLength: 4 })
-  .chain((cutDays) => {
-    const startDays = [0, ...cutDays.toSorted((a, b) => a - b)];
-    const ranges = startDays.map((startDay, index) =>
-      fc.record({
-        firstDay: fc.nat(3).map((overlap) => startDay - overlap),
-        lastDay: fc.nat(3).map((overlap) => (startDays[index + 1] ?? HISTORY_DAYS) - 1 + overlap),
-        idStyle: fc.constantFrom(...Object.keys(ID_STYLES)),
-      }),
-    );
-    return fc.tuple(...ranges).chain(shuffle);
-  });
-
-function formatStatement(history, { firstDay, lastDay, idStyle }, statementIndex) {
-  const rows = history
-    .map((row, paymentIndex) => ({ ...row, paymentIndex, date: toDate(row.day) }))
-    .filter(({ day }) => day >= firstDay && day <= lastDay)
-    .map((row, lineIndex) => ({
-      ...row,
-      id: ID_STYLES[idStyle]({ ...row, statementIndex, lineIndex }),
-    }));
-  return formatFileWithIds(rows);
-}
 
 test(
   "overlapping statements in any order leave the ledger equal to the true history",
@@ -74,12 +29,11 @@ test(
         const account = await createFileAccount(user);
 
         for (const [index, range] of ranges.entries()) {
-          await uploadStatement(user, account, formatStatement(history, range, index));
+          const file = formatFileWithIds(listStatementRows(history, range, index));
+          await uploadStatement(user, account, file);
         }
 
-        const toLine = ({ date, amount, description }) => `${date} ${amount} ${description}`;
-        const expected = history.map((row) => toLine({ ...row, date: toDate(row.day) }));
-        expect((await listRows(user)).map(toLine).sort()).toEqual(expected.sort());
+        expect(toSortedLines(await listRows(user))).toEqual(toSortedLines(history));
       }),
       PROPERTY_OPTIONS,
     ),

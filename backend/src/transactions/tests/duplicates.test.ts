@@ -129,6 +129,57 @@ describe("a purchase in two accounts", () => {
   });
 });
 
+describe("a carrier's bill that the carrier itemises", () => {
+  const BILL = createPostedRow("2027-01-06", -7800, "ドコモご利用料金", "bill");
+  const CHARGES = [
+    createPostedRow("2027-01-01", -8000, "基本使用料"),
+    createPostedRow("2027-01-04", -900, "通話料"),
+    createPostedRow("2027-01-04", 1100, "ドコモ光セット割"),
+  ];
+  const linkCard = (bills = [BILL]) => linkRows("rakuten-card", bills);
+  const linkCarrier = () => linkRows("docomo", CHARGES);
+
+  test.each([
+    ["card", linkCard, linkCarrier],
+    ["carrier", linkCarrier, linkCard],
+  ])("counts once when the %s is linked first", async (_name, linkFirst, linkSecond) => {
+    await linkFirst();
+
+    await linkSecond();
+
+    expect(await getSpending(user)).toMatchObject({ total: 7800 });
+  });
+
+  test.each([
+    ["another amount", { amount: -7700 }],
+    ["another carrier", { description: "ソフトバンクＭ" }],
+  ])("does not cover a bill of %s", async (_name, changes) => {
+    await linkCarrier();
+
+    await linkCard([{ ...BILL, ...changes }]);
+
+    expect(await findRow(user, { externalId: "bill" })).toMatchObject({ notCounted: null });
+  });
+
+  test("counts again when the carrier is unlinked", async () => {
+    const carrier = await linkCarrier();
+    await linkCard();
+
+    await user.api.deleteAccount({ params: carrier.params });
+
+    expect(await getSpending(user)).toMatchObject({ total: 7800 });
+  });
+
+  test("counts when the user says so", async () => {
+    await linkCarrier();
+    await linkCard();
+
+    await editRow(user, await findRow(user, { externalId: "bill" }), { forceCounted: true });
+
+    expect(await getSpending(user)).toMatchObject({ total: 15_600 });
+  });
+});
+
 describe("a manual entry that a card row repeats", () => {
   let card, entry;
   beforeEach(async () => {

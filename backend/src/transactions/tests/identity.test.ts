@@ -101,6 +101,14 @@ describe("ids", () => {
     expect(await listRows(user)).toHaveLength(4);
   });
 
+  test.each(["1", "001", "0"])("the line number %s on a lone row does not move it", async (id) => {
+    const account = await linkRows([createPostedRow("2027-01-03", -150, "自販機", id)]);
+
+    await account.syncAgain({ transactions: [createPostedRow("2027-01-05", -160, "自販機", id)] });
+
+    expect(await listAmounts()).toEqual([-160, -150]);
+  });
+
   test("two sub-accounts can use the same id", async () => {
     const transactions = [createPostedRow("2027-01-04", -500, "ローソン", "1")];
     const subAccounts = [{ name: "貯蓄預金", kind: "deposit", transactions }];

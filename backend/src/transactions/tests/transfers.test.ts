@@ -191,3 +191,11 @@ describe("the user's choice", () => {
     await expect(user.api.confirmPair({ body })).rejects.toMatchObject({ status: 409 });
   });
 });
+
+test("a transfer's separate fee is the only spending", async () => {
+  const { payer } = await linkLegs(OWNER, OWNER);
+
+  await payer.syncAgain({ transactions: [createPostedRow("2027-01-01", -220, "振込手数料")] });
+
+  expect((await getSpending(user)).categories).toEqual([{ categoryId: "fees", total: 220 }]);
+});

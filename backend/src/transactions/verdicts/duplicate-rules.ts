@@ -4,6 +4,9 @@ import type { MerchantComparer } from "../merchant-comparison";
 import { hasTransferCategory, namesAccountOf, namesAnyBrand, type Candidate } from "./candidates";
 import type { PairRule } from "./pair-rule";
 
+/** A carrier collects a month's charges by the end of the next month. */
+export const CARRIER_BILL_WINDOW = { daysBefore: 31, daysAfter: 5 };
+
 function isOn(row: Candidate, ...types: InstitutionType[]): boolean {
   return row.account !== null && types.includes(row.account.type);
 }
@@ -50,8 +53,7 @@ export function createDuplicateRules({ isSameMerchant, mayBeSameMerchant }: Merc
     verdict: "duplicate",
     selectRow: (row) => !isOn(row, "mobile") && mayFundPurchase(row),
     selectCounterpart: (row) => isOn(row, "mobile") && isPurchaseOrRefund(row),
-    // A carrier collects a month's charges by the end of the next month.
-    window: { daysBefore: 31, daysAfter: 5 },
+    window: CARRIER_BILL_WINDOW,
     conditions: [
       namesAccountOf,
       (row, charge) => row.day === charge.day && isSameMerchant(row, charge),

@@ -2,11 +2,12 @@
  * A verdict says that a row's yen are counted in another row. Every ledger write ends by deciding
  * again the verdicts that it can affect: those of nearby rows of equal amount, and of nearby bills.
  */
-import { shiftDate, type DateRange } from "@tsuzuri/shared";
 import type { Queryable } from "../../common/database";
 import { updateTransactions } from "../bulk-writes";
 import { findPairableAmounts, loadCandidates } from "./candidates";
+import { getDateRange, widenRange } from "./date-ranges";
 import { decidePairs, PAIRING_RADIUS_DAYS } from "./decide-pairs";
+import { updateItemizedBillVerdicts } from "./itemized-bills";
 import { loadLinkedAccounts, type LinkedAccount } from "./linked-accounts";
 import { updateBillVerdicts } from "./update-bill-verdicts";
 
@@ -23,18 +24,6 @@ export const NO_VERDICT = {
   counterpartSubAccountId: null,
   suggestedCounterpartId: null,
 };
-
-function getDateRange(changes: LedgerChange[]): DateRange {
-  const dates = changes.map((change) => change.date);
-  return {
-    from: dates.reduce((earliest, date) => (date < earliest ? date : earliest)),
-    to: dates.reduce((latest, date) => (date > latest ? date : latest)),
-  };
-}
-
-function widenRange({ from, to }: DateRange, dayCount: number): DateRange {
-  return { from: shiftDate(from, -dayCount), to: shiftDate(to, dayCount) };
-}
 
 /** Returns the rows whose verdict or suggestion changed. */
 async function updatePairVerdicts(
@@ -80,5 +69,7 @@ export async function updateVerdicts(
   if (changes.length === 0) return;
   const owner = { userId, linkedAccounts: await loadLinkedAccounts(tx, userId) };
   const changedRows = await updatePairVerdicts(tx, owner, changes);
-  await updateBillVerdicts(tx, owner, getDateRange([...changes, ...changedRows]));
+  const changedRange = getDateRange([...changes, ...changedRows]);
+  await updateBillVerdicts(tx, owner, changedRange);
+  await updateItemizedBillVerdicts(tx, owner.linkedAccounts, changedRange);
 }
