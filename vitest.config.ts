@@ -11,7 +11,7 @@ export default defineConfig({
     include: ["{apps,backend,dev,packages,test}/**/*.test.ts"],
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    // One test file opens up to 18 connections, and a stock PostgreSQL allows 100.
+    // The heaviest test files open about 30 connections each, and a stock PostgreSQL allows 100.
     maxWorkers: 3,
   },
 });

@@ -39,9 +39,9 @@ export async function readMail(backend: TestBackend, email: string) {
 }
 
 export async function readLatestCode(backend: TestBackend, email: string): Promise<string> {
-  const latestMail = (await readMail(backend, email)).at(-1);
-  const code = latestMail?.text.match(/\b\d{6}\b/)?.[0];
-  if (!code) throw new Error(`The latest mail to ${email} holds no code.`);
+  const messages = await readMail(backend, email);
+  const code = messages.flatMap((mail) => mail.text.match(/\b\d{6}\b/) ?? []).at(-1);
+  if (!code) throw new Error(`No mail to ${email} holds a code.`);
   return code;
 }
 

@@ -14,6 +14,14 @@ import { once } from "node:events";
 import { TEST_START_TIME } from "./backend";
 import { createTestDatabase } from "./database";
 
+interface ServiceOptions {
+  heartbeatTimeoutMs?: number;
+  poolSize?: number;
+}
+
+/** Lets a test with several processes fit a stock PostgreSQL's 100 connections. */
+export const SMALL_POOL_SIZE = 3;
+
 /** Starts the real API and the stand-ins on a database of their own. Jobs wait for a worker. */
 export async function startWorkerlessBackend() {
   const database = await createTestDatabase();
@@ -28,11 +36,17 @@ export async function startWorkerlessBackend() {
   const endpoints = getStandInEndpoints(standIns, standInContext);
   const api = await startDevApi(core, endpoints, 0);
 
-  /** Starts a worker in a child process, whose output is added to `logLines`. */
-  function spawnWorker({ heartbeatTimeoutMs }: { heartbeatTimeoutMs?: number } = {}) {
+  /** Starts an API or a worker in a child process, whose output is added to `logLines`. */
+  function spawnService(role: "api" | "worker", serviceOptions: ServiceOptions) {
     const clockOffsetMs = clock.now().getTime() - Date.now();
-    const options = { databaseUrl: database.url, endpoints, clockOffsetMs, heartbeatTimeoutMs };
-    const child = fork(new URL("worker-process.ts", import.meta.url), [JSON.stringify(options)], {
+    const options = {
+      ...serviceOptions,
+      role,
+      databaseUrl: database.url,
+      endpoints,
+      clockOffsetMs,
+    };
+    const child = fork(new URL("service-process.ts", import.meta.url), [JSON.stringify(options)], {
       execArgv: ["--import", "tsx"],
       silent: true,
     });
@@ -42,7 +56,7 @@ export async function startWorkerlessBackend() {
     const exit = once(child, "exit");
     return {
       started: once(child, "message"),
-      /** Moves only this worker's clock. */
+      /** Moves only this process's clock. */
       advanceClock: (seconds: number) => child.send(seconds),
       async kill(signal: NodeJS.Signals) {
         child.kill(signal);
@@ -57,7 +71,12 @@ export async function startWorkerlessBackend() {
     standIns,
     endpoints,
     logLines,
-    spawnWorker,
+    spawnWorker: (options: ServiceOptions = {}) => spawnService("worker", options),
+    async spawnApi() {
+      const { started, kill } = spawnService("api", { poolSize: SMALL_POOL_SIZE });
+      const [{ port }] = await started;
+      return { apiUrl: `http://${LOOPBACK_ADDRESS}:${port}`, kill };
+    },
     async stop() {
       for (const service of [api, ...Object.values(standIns)]) await service.stop();
       await db.$client.end();

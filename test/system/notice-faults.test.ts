@@ -1,7 +1,7 @@
 import { listRows } from "@test/ledger";
 import { listAlertMail } from "@test/notifications";
 import { createSyncTarget, LARGE_MOVE_THRESHOLD } from "@test/sync-commits";
-import { startWorkerlessBackend } from "@test/workerless-backend";
+import { SMALL_POOL_SIZE, startWorkerlessBackend } from "@test/workerless-backend";
 import { deliveries, notices } from "@tsuzuri/backend/notifications/tables";
 import { and, eq, isNull, lte, or } from "drizzle-orm";
 import { randomInt } from "node:crypto";
@@ -12,7 +12,7 @@ const ROWS_PER_SYNC = 20;
 const FAILURE_PROBABILITY = 0.2;
 /** Longer than any retry delay. */
 const RETRY_JUMP_SECONDS = 20 * 60;
-const WORKER_OPTIONS = { heartbeatTimeoutMs: 3000 };
+const WORKER_OPTIONS = { heartbeatTimeoutMs: 3000, poolSize: SMALL_POOL_SIZE };
 const WAIT_OPTIONS = { timeout: 90_000, interval: 5 };
 
 /** In each round every user syncs once, the gateways fail in this way, and one worker is killed. */

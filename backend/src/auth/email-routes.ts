@@ -7,21 +7,26 @@ import { implementRoute } from "../common/routing";
 import { issueChallenge, redeemChallenge } from "./challenges";
 import { createPasswordVerifier } from "./passwords";
 import { AUTH_RATE_LIMITS } from "./rate-limits";
-import { challenges, type ChallengeRecord } from "./tables";
+import { queueSecurityAlert } from "./security-alerts";
+import { challenges } from "./tables";
 import { EmailTakenError, loadUser, serializeUser, updateUser, type AuthServices } from "./users";
 
-/** Makes the challenge's recipient the confirmed address, and voids codes sent to any other. */
-async function confirmRecipient(services: AuthServices, { userId, recipient }: ChallengeRecord) {
-  const user = await services.db
-    .transaction(async (tx) => {
-      const emailConfirmedAt = services.clock.now();
-      const updatedUser = await updateUser(tx, userId, { email: recipient, emailConfirmedAt });
-      await tx.delete(challenges).where(eq(challenges.userId, userId));
-      return updatedUser;
-    })
-    .catch((error: unknown) => {
-      throw isUniqueViolation(error) ? new EmailTakenError() : error;
-    });
+/** Makes the code's recipient the confirmed address, and voids codes sent to any other. */
+async function confirmRecipient(
+  services: AuthServices,
+  answer: { userId: string; purpose: "confirm_email" | "change_email"; code: string },
+) {
+  const user = await redeemChallenge(services, answer, async (tx, { userId, recipient }) => {
+    const now = services.clock.now();
+    const previousUser = await loadUser(tx, userId);
+    if (previousUser.email !== recipient) {
+      await queueSecurityAlert(tx, previousUser, "email_changed", now);
+    }
+    await tx.delete(challenges).where(eq(challenges.userId, userId));
+    return updateUser(tx, userId, { email: recipient, emailConfirmedAt: now });
+  }).catch((error: unknown) => {
+    throw isUniqueViolation(error) ? new EmailTakenError() : error;
+  });
   return serializeUser(services, user);
 }
 
@@ -31,12 +36,8 @@ export function createEmailRoutes(services: AuthServices) {
 
   return [
     implementRoute(routes.confirmEmail, async ({ body, userId }) => {
-      const challenge = await redeemChallenge(
-        services,
-        { purpose: "confirm_email", userId },
-        body.code,
-      );
-      return { status: 200, body: await confirmRecipient(services, challenge) };
+      const user = await confirmRecipient(services, { ...body, userId, purpose: "confirm_email" });
+      return { status: 200, body: user };
     }),
 
     implementRoute(routes.resendConfirmationCode, async ({ userId }) => {
@@ -45,24 +46,20 @@ export function createEmailRoutes(services: AuthServices) {
         throw new HttpError(409, "email_already_confirmed", "The address is already confirmed.");
       }
       await codeLimiter.consume(userId);
-      await issueChallenge(services, { userId, purpose: "confirm_email", recipient: user.email });
+      await issueChallenge(services, user, { purpose: "confirm_email" });
       return { status: 204 };
     }),
 
     implementRoute(routes.requestEmailChange, async ({ body, userId }) => {
-      await passwordVerifier.reauthenticateUser(userId, body.password);
+      const user = await passwordVerifier.reauthenticateUser(userId, body.password);
       await codeLimiter.consume(userId);
-      await issueChallenge(services, { userId, purpose: "change_email", recipient: body.email });
+      await issueChallenge(services, user, { purpose: "change_email", recipient: body.email });
       return { status: 204 };
     }),
 
     implementRoute(routes.completeEmailChange, async ({ body, userId }) => {
-      const challenge = await redeemChallenge(
-        services,
-        { purpose: "change_email", userId },
-        body.code,
-      );
-      return { status: 200, body: await confirmRecipient(services, challenge) };
+      const user = await confirmRecipient(services, { ...body, userId, purpose: "change_email" });
+      return { status: 200, body: user };
     }),
   ];
 }

@@ -2,7 +2,7 @@ import { addSeconds } from "date-fns/addSeconds";
 import { and, eq, gt, lte } from "drizzle-orm";
 import { randomInt, randomUUID } from "node:crypto";
 import { z } from "zod";
-import { defineJob, enqueueJobs, type WorkerModule } from "../common/jobs";
+import { createRetrySweep, defineJob, type WorkerModule } from "../common/jobs";
 import type { MailTransport } from "../common/mail";
 import type { CoreServices } from "../common/services";
 import { SEND_CODE_JOB } from "./challenges";
@@ -41,18 +41,6 @@ async function sendCode({ db, clock, logger, mail }: AuthWorkerServices, challen
   await db.update(challenges).set({ resendAt }).where(isThisChallenge);
 }
 
-function enqueueDueCodes({ db }: CoreServices, now: Date): Promise<number> {
-  return db.transaction(async (tx) => {
-    const payloads = await tx
-      .update(challenges)
-      .set({ resendAt: null })
-      .where(lte(challenges.resendAt, now))
-      .returning({ challengeId: challenges.id });
-    await enqueueJobs(tx, SEND_CODE_JOB, payloads);
-    return payloads.length;
-  });
-}
-
 export function createAuthWorkerModule(services: AuthWorkerServices): WorkerModule {
   const { db } = services;
   return {
@@ -65,11 +53,13 @@ export function createAuthWorkerModule(services: AuthWorkerServices): WorkerModu
       }),
     ],
     sweeps: [
-      {
-        name: "resend_codes",
-        frequency: "continuous",
-        run: (now) => enqueueDueCodes(services, now),
-      },
+      createRetrySweep(db, SEND_CODE_JOB, (tx, now) =>
+        tx
+          .update(challenges)
+          .set({ resendAt: null })
+          .where(lte(challenges.resendAt, now))
+          .returning({ challengeId: challenges.id }),
+      ),
       {
         name: "delete_expired_sessions_and_codes",
         frequency: "housekeeping",

@@ -10,7 +10,7 @@ import type { CoreServices } from "../common/services";
 import { computeSha256 } from "./hashing";
 import { AUTH_RATE_LIMITS } from "./rate-limits";
 import { sessions, type UserRecord } from "./tables";
-import { serializeUser, type AuthServices } from "./users";
+import { runWithUnchangedCredentials, serializeUser, type AuthServices } from "./users";
 
 const SESSION_IDLE_HOURS = 180 * 24;
 /** `lastUsedAt` is written at most this often, to keep writes off the path of most requests. */
@@ -28,13 +28,15 @@ export async function startSession(
 ): Promise<SignedIn> {
   const token = randomBytes(32).toString("base64url");
   const now = services.clock.now();
-  await services.db.insert(sessions).values({
-    userId: user.id,
-    tokenHash: computeSha256(token),
-    deviceName,
-    createdAt: now,
-    lastUsedAt: now,
-  });
+  await runWithUnchangedCredentials(services.db, user, (tx) =>
+    tx.insert(sessions).values({
+      userId: user.id,
+      tokenHash: computeSha256(token),
+      deviceName,
+      createdAt: now,
+      lastUsedAt: now,
+    }),
+  );
   return { token, user: await serializeUser(services, user) };
 }
 

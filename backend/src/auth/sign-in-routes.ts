@@ -32,11 +32,7 @@ export function createSignInRoutes(services: AuthServices) {
         .onConflictDoNothing()
         .returning();
       if (!user) throw new EmailTakenError();
-      await issueChallenge(services, {
-        userId: user.id,
-        purpose: "confirm_email",
-        recipient: user.email,
-      });
+      await issueChallenge(services, user, { purpose: "confirm_email" });
       return { status: 201, body: await startSession(services, user, body.deviceName) };
     }),
 
@@ -47,19 +43,18 @@ export function createSignInRoutes(services: AuthServices) {
         return { status: 200, body: await startSession(services, user, body.deviceName) };
       }
       await codeLimiter.consume(user.id);
-      const challengeId = await issueChallenge(services, {
-        userId: user.id,
-        purpose: "sign_in",
-        recipient: user.email,
-      });
+      const challengeId = await issueChallenge(services, user, { purpose: "sign_in" });
       return { status: 202, body: { challengeId } };
     }),
 
     implementRoute(routes.completeSignIn, async ({ body, ipAddress }) => {
       await ipLimiter.consume(ipAddress);
       const { challengeId, code, deviceName } = body;
-      const { userId } = await redeemChallenge(services, { purpose: "sign_in", challengeId }, code);
-      const user = await loadUser(db, userId);
+      const user = await redeemChallenge(
+        services,
+        { purpose: "sign_in", challengeId, code },
+        (tx, { userId }) => loadUser(tx, userId),
+      );
       return { status: 200, body: await startSession(services, user, deviceName) };
     }),
   ];

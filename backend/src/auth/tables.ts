@@ -60,3 +60,20 @@ export const challenges = pgTable(
 );
 export type ChallengeRecord = typeof challenges.$inferSelect;
 export type ChallengePurpose = ChallengeRecord["purpose"];
+
+/** An unsent mail that reports a changed password or address. */
+export const securityAlerts = pgTable(
+  "security_alerts",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: userIdColumn(),
+    kind: text({ enum: ["password_changed", "email_changed"] }).notNull(),
+    recipient: text().notNull(),
+    language: text().$type<Language>().notNull(),
+    /** When to try the mail again after an SMTP failure. */
+    resendAt: instantColumn(),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.resendAt)],
+);
+export type SecurityAlertRecord = typeof securityAlerts.$inferSelect;

@@ -1,10 +1,10 @@
 import type { Entitlements, User } from "@tsuzuri/shared";
 import { eq } from "drizzle-orm";
-import type { Queryable } from "../common/database";
+import type { Database, DatabaseTransaction, Queryable } from "../common/database";
 import { HttpError } from "../common/http-error";
 import type { CoreServices } from "../common/services";
 import { users, type UserRecord } from "./tables";
-import { UserDeletedError } from "./user-lock";
+import { runWithUserLock, UserDeletedError } from "./user-lock";
 
 export interface AuthServices extends CoreServices {
   /** Injected, because the subscriptions domain depends on this one. */
@@ -21,6 +21,25 @@ export async function loadUser(db: Queryable, userId: string): Promise<UserRecor
   const [user] = await db.select().from(users).where(eq(users.id, userId));
   if (!user) throw new UserDeletedError();
   return user;
+}
+
+/**
+ * Runs `write` under the user's lock, unless the address or password has changed since `user` was
+ * read. Verifying a password takes long enough for a change to commit in between.
+ */
+export function runWithUnchangedCredentials<Result>(
+  db: Database,
+  user: UserRecord,
+  write: (tx: DatabaseTransaction) => Promise<Result>,
+): Promise<Result> {
+  return runWithUserLock(db, user.id, async (tx) => {
+    const { email, passwordHash } = await loadUser(tx, user.id);
+    if (email !== user.email || passwordHash !== user.passwordHash) {
+      const message = "The address or the password changed during this request.";
+      throw new HttpError(409, "credentials_changed", message);
+    }
+    return write(tx);
+  });
 }
 
 export async function findUserByEmail(db: Queryable, email: string) {

@@ -28,7 +28,8 @@ export function startHeartbeat(
     await db.execute(sql`
       select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
       from graphile_worker.jobs
-      where locked_at < ${cutoff} and locked_by not in (select pool_id from ${workerHeartbeats})
+      where locked_at < ${cutoff} and locked_by <> all(${poolIds}::text[])
+        and locked_by not in (select pool_id from ${workerHeartbeats})
       having count(*) > 0`);
     return false;
   }

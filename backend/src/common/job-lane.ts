@@ -49,6 +49,7 @@ function toTask(job: JobHandler, logger: Logger): Task {
 export function startJobLane({ lane, jobs, connections, logger }: LaneOptions): JobLane {
   const tasks: TaskList = Object.fromEntries(jobs.map((job) => [job.name, toTask(job, logger)]));
   const exitsByPoolId = new Map<string, Promise<void>>();
+  let currentPool: WorkerPool | undefined;
   const logQueueError = (error: unknown) => logger.warn("job_queue_error", describeError(error));
   // The library's messages quote errors, so only their level is kept.
   const queueLogger = new QueueLogger(() => (level: string, _message, meta) => {
@@ -64,6 +65,10 @@ export function startJobLane({ lane, jobs, connections, logger }: LaneOptions): 
     exitsByPoolId.delete(pool.id);
   }
 
+  function drainCurrentPool(): void {
+    Promise.resolve(currentPool?.gracefulShutdown()).catch(logQueueError);
+  }
+
   async function runPoolUntilFailure(stopSignal: AbortSignal): Promise<boolean> {
     // Throws while the database is down, when a new pool would fail at once.
     await connections.query("select");
@@ -77,13 +82,13 @@ export function startJobLane({ lane, jobs, connections, logger }: LaneOptions): 
       preset: QUEUE_PRESET,
       events,
     };
-    const pool = runTaskList(options, tasks, connections);
-    exitsByPoolId.set(pool.id, unlockJobsOnExit(pool));
+    drainCurrentPool();
+    currentPool = runTaskList(options, tasks, connections);
+    exitsByPoolId.set(currentPool.id, unlockJobsOnExit(currentPool));
     await new Promise((resolve) => {
       events.once("worker:getJob:error", resolve).once("pool:fatalError", resolve);
       stopSignal.onabort = resolve;
     });
-    Promise.resolve(pool.gracefulShutdown()).catch(logQueueError);
     return false;
   }
 
@@ -95,6 +100,7 @@ export function startJobLane({ lane, jobs, connections, logger }: LaneOptions): 
     listPoolIds: () => [...exitsByPoolId.keys()],
     async stop() {
       await supervisor.stop();
+      drainCurrentPool();
       await Promise.all(exitsByPoolId.values());
     },
   };

@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import type { z } from "zod";
-import type { Queryable } from "./database";
+import type { Database, Queryable } from "./database";
 
 /** Each lane has its own job slots, so an outage behind one lane delays no other. */
 export const LANE_CONCURRENCY = { sync: 100, apns: 10, fcm: 10, mail: 10, stores: 5, general: 10 };
@@ -61,4 +61,22 @@ export async function enqueueJobs(
     select count(*) from graphile_worker.add_jobs(array(
       select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)})
     ))`);
+}
+
+/** `claimDueRows` clears the due time of the rows that are due, and returns their job payloads. */
+export function createRetrySweep(
+  db: Database,
+  jobName: string,
+  claimDueRows: (tx: Queryable, now: Date) => Promise<JobPayload[]>,
+): Sweep {
+  return {
+    name: `retry_${jobName}`,
+    frequency: "continuous",
+    run: (now) =>
+      db.transaction(async (tx) => {
+        const payloads = await claimDueRows(tx, now);
+        await enqueueJobs(tx, jobName, payloads);
+        return payloads.length;
+      }),
+  };
 }

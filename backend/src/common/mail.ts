@@ -42,13 +42,17 @@ interface SmtpError {
   code?: string;
   command?: string;
   responseCode?: number;
+  syscall?: string;
 }
 
-function classifyFailure({ code = "unknown", command, responseCode }: SmtpError): MailResult {
+function classifyFailure(error: SmtpError): MailResult {
+  const { code = "unknown", command, responseCode, syscall } = error;
   const reason = responseCode ? `${code} ${responseCode}` : code;
   const isTemporary = responseCode !== undefined && responseCode < 500;
   if (isTemporary) return { outcome: "deferred", reason };
-  if (code === "EAUTH" || code === "ETLS" || command === "MAIL FROM") {
+  // nodemailer reports a refused certificate as a socket error, but with no failed system call.
+  const isTlsFailure = code === "ETLS" || (code === "ESOCKET" && syscall === undefined);
+  if (isTlsFailure || code === "EAUTH" || command === "MAIL FROM") {
     return { outcome: "misconfigured", reason };
   }
   return { outcome: code === "EENVELOPE" || code === "EMESSAGE" ? "rejected" : "deferred", reason };

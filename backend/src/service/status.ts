@@ -48,13 +48,15 @@ async function loadJobStatus(db: Queryable): Promise<JobStatus[]> {
 
 /** A due link has no job until its institution has a free session, so this is a queue of its own. */
 async function loadDueSyncs(db: Queryable, now: Date) {
+  // A requested sync has a backdated due time, for priority. Its wait began with the request.
+  const oldestDueTime = sql`min(greatest(next_sync_at, last_sync_started_at))`;
   const { rows } = await db.execute<{
     institutionId: string;
     waiting: number;
     lagSeconds: number;
   }>(sql`
     select institution_id as "institutionId", count(*)::int as waiting,
-      ${computeAgeSeconds(sql`min(next_sync_at)`, now)} as "lagSeconds"
+      ${computeAgeSeconds(oldestDueTime, now)} as "lagSeconds"
     from ${accounts} where next_sync_at <= ${now}
     group by institution_id order by "lagSeconds" desc`);
   return rows;

@@ -8,9 +8,9 @@ import {
   signUpUser,
 } from "@test/users";
 import { describe, expect, test } from "vitest";
+import { changeEmail, changePassword, NEW_PASSWORD } from "./credential-changes";
 
 const DAY_SECONDS = 86_400;
-const NEW_PASSWORD = "camellia-river-stone-7";
 
 const backend = await startFileBackend();
 const api = createApiClient(backend);
@@ -67,9 +67,7 @@ describe("password change", () => {
   test("ends the other sessions", async () => {
     const user = await signUpUser(backend);
     const secondDevice = await signInSecondDevice(user);
-    await user.api.changePassword({
-      body: { currentPassword: user.password, newPassword: NEW_PASSWORD },
-    });
+    await changePassword(user);
     await expectSignedOut(secondDevice);
   });
 
@@ -119,14 +117,9 @@ describe("password reset", () => {
 });
 
 describe("address change", () => {
-  async function changeEmail(user, email) {
-    await user.api.requestEmailChange({ body: { email, password: user.password } });
-    return user.api.completeEmailChange({ body: { code: await readLatestCode(backend, email) } });
-  }
-
   test("takes the code that was mailed to the new address", async () => {
     const email = createTestEmail();
-    expect(await changeEmail(await signUpUser(backend), email)).toMatchObject({
+    expect(await changeEmail(backend, await signUpUser(backend), email)).toMatchObject({
       email,
       emailConfirmed: true,
     });
@@ -135,7 +128,7 @@ describe("address change", () => {
   test("voids a code that was mailed to the old address", async () => {
     const user = await signUpUser(backend);
     const code = await readLatestCode(backend, user.email);
-    await changeEmail(user, createTestEmail());
+    await changeEmail(backend, user, createTestEmail());
     await expect(user.api.confirmEmail({ body: { code } })).rejects.toMatchObject({
       code: "invalid_code",
     });
@@ -144,7 +137,9 @@ describe("address change", () => {
   test("refuses an address that another user has", async () => {
     const otherUser = await signUpUser(backend);
     await confirmEmail(backend, otherUser);
-    await expect(changeEmail(await signUpUser(backend), otherUser.email)).rejects.toMatchObject({
+    await expect(
+      changeEmail(backend, await signUpUser(backend), otherUser.email),
+    ).rejects.toMatchObject({
       status: 409,
     });
   });

@@ -2,7 +2,7 @@ import { addMinutes } from "date-fns/addMinutes";
 import { and, eq, isNull, lte } from "drizzle-orm";
 import { z } from "zod";
 import { users } from "../../auth/tables";
-import { defineJob, enqueueJobs, type WorkerModule } from "../../common/jobs";
+import { createRetrySweep, defineJob, type WorkerModule } from "../../common/jobs";
 import type { MailTransport } from "../../common/mail";
 import type { CoreServices } from "../../common/services";
 import { MAIL_FEEDBACK_JOB } from "../feedback";
@@ -40,18 +40,6 @@ async function mailFeedback(services: SupportWorkerServices, feedbackId: string)
   await db.update(feedbackMessages).set({ retryAt }).where(isThisMessage);
 }
 
-function enqueueDueFeedback({ db }: CoreServices, now: Date): Promise<number> {
-  return db.transaction(async (tx) => {
-    const payloads = await tx
-      .update(feedbackMessages)
-      .set({ retryAt: null })
-      .where(lte(feedbackMessages.retryAt, now))
-      .returning({ feedbackId: feedbackMessages.id });
-    await enqueueJobs(tx, MAIL_FEEDBACK_JOB, payloads);
-    return payloads.length;
-  });
-}
-
 export function createSupportWorkerModule(services: SupportWorkerServices): WorkerModule {
   return {
     jobs: [
@@ -63,11 +51,13 @@ export function createSupportWorkerModule(services: SupportWorkerServices): Work
       }),
     ],
     sweeps: [
-      {
-        name: "retry_feedback_mail",
-        frequency: "continuous",
-        run: (now) => enqueueDueFeedback(services, now),
-      },
+      createRetrySweep(services.db, MAIL_FEEDBACK_JOB, (tx, now) =>
+        tx
+          .update(feedbackMessages)
+          .set({ retryAt: null })
+          .where(lte(feedbackMessages.retryAt, now))
+          .returning({ feedbackId: feedbackMessages.id }),
+      ),
     ],
   };
 }
