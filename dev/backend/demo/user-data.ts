@@ -1,4 +1,4 @@
-/** What a demo household has entered itself: cash spending, budgets and a group. */
+/** What a demo household has entered itself: cash spending, a receipt, budgets and a group. */
 import type { TsuzuriClient } from "@tsuzuri/api-client";
 import { listMonths, shiftMonth, toMonth } from "@tsuzuri/shared";
 import { randomUUID } from "node:crypto";
@@ -45,6 +45,17 @@ async function createCashEntries(api: TsuzuriClient, today: string): Promise<voi
   }
 }
 
+async function createBakeryReceipt(api: TsuzuriClient, today: string): Promise<void> {
+  const lines = [
+    { name: "クロワッサン", amount: 280 },
+    { name: "食パン", amount: 583 },
+  ];
+  const entry = { date: today, amount: -863, description: "ベーカリー麦の音", categoryId: "food" };
+  await api.createReceipt({
+    body: { ...entry, id: randomUUID(), receipt: { lines, ocrConfidence: 1 } },
+  });
+}
+
 async function createBudgets(api: TsuzuriClient, today: string): Promise<void> {
   const month = shiftMonth(toMonth(today), 1 - MONTH_COUNT);
   const items = Object.entries(BUDGET_AMOUNTS).map(([categoryId, amount]) => ({
@@ -66,6 +77,7 @@ async function createHouseholdGroup(api: TsuzuriClient): Promise<void> {
 
 export async function seedUserData(api: TsuzuriClient, today: string): Promise<void> {
   await createCashEntries(api, today);
+  await createBakeryReceipt(api, today);
   await createBudgets(api, today);
   await createHouseholdGroup(api);
 }

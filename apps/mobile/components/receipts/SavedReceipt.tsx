@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { getReceiptImageUri, type Receipt } from "@tsuzuri/shared";
+import { getReceiptImageUri, sumAmounts, type Receipt } from "@tsuzuri/shared";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Amount, Card, Divider, QueryContent, Section, Text } from "@/components/ui";
@@ -10,9 +10,14 @@ import { ReceiptPhoto } from "./ReceiptPhoto";
 
 function ReceiptLines({ lines, total }: Receipt) {
   const { t } = useTranslation();
+  const remainder = total - sumAmounts(lines.map(({ amount }) => amount));
+  const hasRemainder = lines.length > 0 && remainder !== 0;
+  const rows = hasRemainder
+    ? [...lines, { name: t("receipts.lines.remainder"), amount: remainder }]
+    : lines;
   return (
     <>
-      {lines.map(({ name, amount }, index) => (
+      {rows.map(({ name, amount }, index) => (
         <View key={index} style={styles.row}>
           <Text variant="caption" style={styles.name}>
             {name}

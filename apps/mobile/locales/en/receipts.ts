@@ -37,6 +37,7 @@ export const receipts: Translation<typeof source> = {
   },
   lines: {
     title: "Items",
+    remainder: "Tax and other",
     add: "Add item",
     name: "Item",
     amount: "Price",

@@ -12,7 +12,7 @@ export const receipts = {
     failed: "写真を取り込めませんでした。もう一度お試しください。",
     openSettings: "設定でカメラを許可する",
     denied: {
-      title: "カメラの使用が許可されていません",
+      title: "カメラが許可されていません",
       message: "撮影済みのレシートの写真からも読み取れます。",
     },
     unavailable: {
@@ -34,6 +34,7 @@ export const receipts = {
   },
   lines: {
     title: "品目",
+    remainder: "税・その他",
     add: "品目を追加",
     name: "品名",
     amount: "金額",
@@ -41,7 +42,7 @@ export const receipts = {
     amountLabel: "品目{{number}}の金額",
     remove: "品目{{number}}を削除",
     invalid: "品名（{{maxLength}}文字まで）と、1円単位の金額を入力してください",
-    footnote: "家計簿には合計の金額を記録します。品目は税抜の場合があります。",
+    footnote: "家計簿には合計を記録します。品目は税抜の場合があります。",
   },
   photo: {
     title: "レシートの写真",

@@ -1,9 +1,16 @@
 /** Computes the totals that the other figures on a receipt allow. */
 import { filterByKind, takeUntilKind, type Entry } from "./entries";
 
-/** Bounds the search, which is exponential in the number of ambiguous entries. */
+/** These bound the search, which is exponential in the number of ambiguous entries. */
 export const MAX_SUM_COUNT = 2000;
+const MAX_ADJUSTMENT_COUNT = 8;
+export const MAX_TOTAL_COUNT = 8;
+
 const TAX_RATES = [8, 10];
+
+export function isIncludedTax(tax: number, total: number): boolean {
+  return TAX_RATES.some((rate) => Math.abs((total * rate) / (100 + rate) - tax) < 1);
+}
 
 export function getSignedReadings({ kind, readings }: Entry): number[] {
   return kind === "discount" || kind === "change" ? readings.map((value) => -value) : readings;
@@ -37,7 +44,8 @@ export function listItemEntries(entries: Entry[]): Entry[] {
 
 /** Tax, discounts and service charges among `entries`, up to the first payment. */
 export function listAdjustments(entries: Entry[]): Entry[] {
-  return filterByKind(takeUntilKind(entries, "cash", "payment"), "tax", "discount", "item");
+  const unpaidEntries = takeUntilKind(entries, "cash", "payment");
+  return filterByKind(unpaidEntries, "tax", "discount", "item").slice(0, MAX_ADJUSTMENT_COUNT);
 }
 
 /** A card slip repeats the payment, and お預り合計 repeats お預り. */
@@ -58,7 +66,10 @@ export function deriveTotals(entries: Entry[]): number[] {
   const subtotal = filterByKind(entries, "subtotal").at(-1);
   const adjustments = subtotal ? listAdjustments(entries.slice(entries.indexOf(subtotal))) : [];
   const isTaxPrinted = filterByKind(entries, "tax", "includedTax").length > 0;
+  const isTaxIncluded = filterByKind(entries, "includedTax").length > 0;
+  const taxBases = removeRepeatedAmounts(filterByKind(entries, "taxBase"));
   return [
+    ...(isTaxIncluded ? listSums(taxBases) : []),
     ...(isChangeMissing ? [] : listSums([...payments, ...change])),
     ...(subtotal && isTaxPrinted
       ? listSums([subtotal, ...removeRepeatedAmounts(adjustments)])
@@ -77,9 +88,11 @@ export function createChecks(entries: Entry[]) {
     filterByKind(entries, "change").slice(0, 1),
     filterByKind(entries, "cash", "payment"),
   );
-  const subtotalSums = filterByKind(entries, "subtotal").flatMap((subtotal) =>
-    listSums([subtotal], listAdjustments(entries.slice(entries.indexOf(subtotal)))),
-  );
+  const subtotalSums = filterByKind(entries, "subtotal")
+    .slice(-MAX_TOTAL_COUNT)
+    .flatMap((subtotal) =>
+      listSums([subtotal], listAdjustments(entries.slice(entries.indexOf(subtotal)))),
+    );
   const taxBaseSums = taxBases.length > 0 ? listSums(taxBases, addedTaxes) : [];
   const itemSums = items.length > 0 ? listSums(items, addedTaxes) : [];
   const taxAmounts = taxes.flatMap(({ readings }) => readings).filter((tax) => tax > 0);
@@ -89,9 +102,6 @@ export function createChecks(entries: Entry[]) {
     subtotal: (total: number) => subtotalSums.includes(total),
     taxBases: (total: number) => taxBaseSums.includes(total),
     items: (total: number) => itemSums.includes(total),
-    taxRate: (total: number) =>
-      TAX_RATES.some((rate) =>
-        taxAmounts.some((tax) => Math.abs((total * rate) / (100 + rate) - tax) < 1),
-      ),
+    taxRate: (total: number) => taxAmounts.some((tax) => isIncludedTax(tax, total)),
   };
 }

@@ -15,7 +15,7 @@ const COMPACT_DATE = /^\D*()(20\d\d|[23]\d)(\d\d)(\d\d)(?!\d)/g;
 const PURCHASE_LABEL = /発行|買上|購入|領収|取引|利用日|精算|出庫|会計|乗車|受診|診療日|日付|日時/;
 const SECONDARY_LABEL = /入庫|入場|入店|到着|チェックイン|注文|受付|処方/;
 const OTHER_DATE_LABEL =
-  /期限|有効|まで|迄|から|保証|期間|次回|予約|予定|生年|セール|開催|お渡し|仕上|お届け|~/;
+  /期限|有効|まで|迄|から|保証|期間|次回|予約|予定|生年|セール|開催|お渡し|仕上|お届け|~(?!\d+:)/;
 
 function toYear(era: string | undefined, yearText: string): number {
   const year = yearText === "元" ? 1 : Number(yearText);

@@ -1,8 +1,7 @@
-/** Pairs each amount with its label, also when the two are on different rows. */
+/** Pairs each amount in a row with its label. */
 import { findAmounts, type PrintedAmount } from "./amounts";
 import { classifyLabel, type LabelKind } from "./labels";
 import { countLetters, isMetadataRow } from "./patterns";
-import { CELL_SEPARATOR } from "./rows";
 
 export interface Entry extends Pick<PrintedAmount, "readings" | "hasYenSign"> {
   kind: LabelKind | "item" | "unlabeled";
@@ -10,74 +9,13 @@ export interface Entry extends Pick<PrintedAmount, "readings" | "hasYenSign"> {
   rowIndex: number;
 }
 
-const BARCODE_ROW = /^(?:JAN)?\W*\d{8,}\s*(?:JAN)?$|^\d+\s*JAN$/;
 const QUANTITY =
   /\(? ?(?:@|単価? ?¥?\d|数量|\d+ ?[個コ点本枚]? ?[xX×] ?[単@¥]? ?\d|(?<![A-Za-z])[xX×] ?\d).*/;
 /** What can follow an item's price: tax marks and closing punctuation. */
-const PRICE_SUFFIX = /^[\s※*軽内外非込税抜也★()A-OQ-Z.-]{0,5}$/;
+export const PRICE_SUFFIX = /^[\s※*軽内外非込税抜也★()A-OQ-Z.-]{0,5}$/;
 
-const hasName = (text: string) =>
+export const hasName = (text: string) =>
   countLetters(text.replace(QUANTITY, "").replace(/\d[\d.]* ?[点個コL]/g, "")) > 0;
-
-/** True for a row that has an amount, and at most a quantity or a tax rate before it. */
-function isUnlabeledAmount(row: string): boolean {
-  const amount = findAmounts(row).at(-1);
-  return (
-    amount !== undefined &&
-    !hasName(row.slice(0, amount.start)) &&
-    PRICE_SUFFIX.test(row.slice(amount.end)) &&
-    !isMetadataRow(row)
-  );
-}
-
-function isLabelWithoutAmount(row: string): boolean {
-  if (readRow(row, 0).length > 0) return false;
-  return classifyLabel(row) !== null || (countLetters(row) > 1 && !isMetadataRow(row));
-}
-
-/** Joins a label that was split in two, such as 合 and 計, or a name and 様. */
-function joinSplitLabels(rows: string[]): string[] {
-  const joinedRows: string[] = [];
-  for (const row of rows) {
-    const previous = joinedRows.at(-1) ?? "";
-    const label = previous + row.slice(0, findAmounts(row)[0]?.start);
-    const isSplit = /^[合小お現総]$/.test(previous) && classifyLabel(label) !== null;
-    const isHonorific = /^(?:様|御中)$/.test(row) && previous !== "";
-    joinedRows.push(isSplit || isHonorific ? `${joinedRows.pop()}${row}` : row);
-  }
-  return joinedRows;
-}
-
-function countLeadingRows(rows: string[], predicate: (row: string) => boolean): number {
-  const index = rows.findIndex((row) => !predicate(row));
-  return index === -1 ? rows.length : index;
-}
-
-/** Joins each run of amounts to the same number of labels directly above it. */
-function joinAmountRuns(rows: string[]): string[] {
-  const joinedRows: string[] = [];
-  const remainingRows = [...rows];
-  while (remainingRows.length > 0) {
-    const amounts = remainingRows.splice(0, countLeadingRows(remainingRows, isUnlabeledAmount));
-    if (amounts.length === 0) {
-      joinedRows.push(...remainingRows.splice(0, 1));
-      continue;
-    }
-    const labelCount = countLeadingRows(
-      joinedRows.slice(-amounts.length).reverse(),
-      isLabelWithoutAmount,
-    );
-    const labels = joinedRows.splice(joinedRows.length - labelCount);
-    joinedRows.push(
-      ...amounts.map((amount, index) => `${labels[index] ?? ""}${CELL_SEPARATOR}${amount}`.trim()),
-    );
-  }
-  return joinedRows;
-}
-
-export function joinContinuationRows(rows: string[]): string[] {
-  return joinAmountRuns(joinSplitLabels(rows.filter((row) => !BARCODE_ROW.test(row))));
-}
 
 /** One row can have several, as in `(10%対象 ¥4,290 内税 ¥390)`. */
 function readLabeledAmounts(row: string, amounts: PrintedAmount[], rowIndex: number): Entry[] {
@@ -113,7 +51,7 @@ function readRow(row: string, rowIndex: number): Entry[] {
 }
 
 export function readEntries(rows: string[]): Entry[] {
-  return rows.flatMap(readRow).filter(({ kind }) => kind !== "ignored");
+  return rows.flatMap(readRow);
 }
 
 export function filterByKind(entries: Entry[], ...kinds: Entry["kind"][]): Entry[] {

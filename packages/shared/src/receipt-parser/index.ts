@@ -1,11 +1,13 @@
 import type { ReceiptLine } from "../routes/receipts";
 import type { RecognizedLine } from "./boxes";
+import { joinContinuationRows } from "./continuation-rows";
 import { findDate } from "./date";
-import { joinContinuationRows, readEntries } from "./entries";
+import { readEntries } from "./entries";
 import { findItems } from "./items";
 import { buildRows } from "./rows";
 import { findStore } from "./store";
-import { findTotal } from "./total";
+import { findTotal, TOTAL_CONFIDENCES } from "./total";
+import { findUnpairedTotal } from "./unpaired-total";
 
 export type { RecognizedLine } from "./boxes";
 export { removeCompanyForm } from "./store";
@@ -40,11 +42,14 @@ export function parseReceipt(
     .slice(0, MAX_RECOGNIZED_LINE_COUNT)
     .map((line) => ({ ...line, text: line.text.slice(0, MAX_RECOGNIZED_LINE_LENGTH) }));
 
-  const rows = joinContinuationRows(buildRows(lines));
+  const printedRows = buildRows(lines);
+  const rows = joinContinuationRows(printedRows);
   const entries = readEntries(rows);
   const store = findStore(rows, entries);
   const date = findDate(rows, latestDate);
-  const total = findTotal(entries);
+  const pairedTotal = findTotal(entries);
+  const isConfirmed = pairedTotal?.confidence === TOTAL_CONFIDENCES.confirmed;
+  const total = isConfirmed ? pairedTotal : (findUnpairedTotal(printedRows) ?? pairedTotal);
   const confidence =
     (store?.confidence ?? MISSING_FIELD_CONFIDENCE) *
     (date?.confidence ?? MISSING_FIELD_CONFIDENCE) *

@@ -31,12 +31,14 @@ export function findItems(entries: Entry[], total: number | null): ReceiptLine[]
   const subtotals = filterByKind(entries, "subtotal", "weakTotal").flatMap(
     ({ readings }) => readings,
   );
+  // Reading 4 as ¥ in both an item and the subtotal gives the smaller of two matching sums.
+  subtotals.sort((first, second) => first - second);
   const amounts = chooseReadings(itemEntries, total === null ? subtotals : [total, ...subtotals]);
 
   const lines: ReceiptLine[] = [];
   itemEntries.forEach((entry, index) => {
     const readings = getSignedReadings(entry);
-    const plausibleReading = readings.find((value) => value <= (total ?? Infinity));
+    const plausibleReading = readings.find((value) => Math.abs(value) <= (total ?? Infinity));
     const amount = amounts?.[index] ?? plausibleReading ?? Math.min(...readings);
     const previous = lines.at(-1);
     if (amount < 0 && previous && previous.amount + amount >= 0) previous.amount += amount;

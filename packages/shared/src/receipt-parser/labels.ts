@@ -20,7 +20,7 @@ export type LabelKind =
 /** Characters that ML Kit confuses in the most important labels. */
 const MISREADINGS: [RegExp, string][] = [
   [/言[十+]/, "計"],
-  [/^[合舎含台今令谷][計十言討針訃許汁評什][額]?$/, "合計"],
+  [/^[合舎含台今令谷][計十言討針訃許汁評什][額]?$|^合$/, "合計"],
   [/^[小少][計十言討針訃許汁評什]/, "小計"],
   [/^お[頂頭予領]か?り/, "お預り"],
   [/^お[的鈎約鉤均]/, "お釣"],
@@ -29,7 +29,7 @@ const MISREADINGS: [RegExp, string][] = [
 
 const PAYMENT_METHOD =
   "クレジット|クレジットカード|カード|デビット|電子マネー|マネー|交通系|IC|QR|コード|バーコード|プリペイド|プリカ|" +
-  "商品券|金券|ギフト|ギフト券|食事券|買物券|図書カード|チケット|" +
+  "商品券|金券|ギフト|ギフト券|食事券|お?買い?物券|図書カード|チケット|" +
   "VISA|JCB|MASTER|AMEX|CREDIT|CARD|SUICA|PASMO|ICOCA|WAON|NANACO|.*EDY|ID|.*PAY|.*ペイ|D払い";
 
 /** The first match applies, so the lookalikes of a total come before it. */

@@ -15,6 +15,7 @@ function normalizeText(text: string): string {
     .normalize("NFKC")
     .replace(/[‐‑–—―−]|(?<=\d)ー|(?<=^|\s)ー(?=[¥\d])/g, "-")
     .replace(/\\/g, "¥")
+    .replace(/([/.-]\d\d)(\d\d:\d\d)/, "$1 $2")
     .replace(/\s{2,}|\t/g, CELL_SEPARATOR)
     .trim();
 }

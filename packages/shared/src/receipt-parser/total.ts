@@ -1,7 +1,13 @@
 /** Chooses the total by its label and by how much of the receipt's arithmetic agrees with it. */
 import { MAX_ENTRY_YEN } from "../transaction-schemas";
 import { sumAmounts } from "../yen";
-import { createChecks, deriveTotals, listAdjustments, listSums } from "./arithmetic";
+import {
+  createChecks,
+  deriveTotals,
+  listAdjustments,
+  listSums,
+  MAX_TOTAL_COUNT,
+} from "./arithmetic";
 import { filterByKind, type Entry } from "./entries";
 
 const LABEL_WEIGHTS: Partial<Record<Entry["kind"], number>> = {
@@ -22,23 +28,28 @@ const PREFERRED_READING_WEIGHT = 0.25;
 /** A smaller lead over the second candidate makes the total uncertain. */
 const MIN_SCORE_MARGIN = 0.5;
 
-const CONFIDENCES = { confirmed: 1, labeled: 0.75, uncertain: 0.5 };
+export const TOTAL_CONFIDENCES = { confirmed: 1, labeled: 0.75, uncertain: 0.5 };
 
 /**
  * Of two totals, the first is a subtotal if tax or a discount leads to the second, and the second
  * is only the remainder if points or vouchers lead to it.
  */
 function reclassifyPartialTotals(entries: Entry[]): Entry[] {
-  const totals = filterByKind(entries, "total", "billed");
+  const totals = filterByKind(entries, "total", "billed").slice(0, MAX_TOTAL_COUNT);
   const kinds = new Map<Entry, Entry["kind"]>();
   totals.forEach((first, index) => {
     for (const second of totals.slice(index + 1, index + 3)) {
       if (first.readings.some((value) => second.readings.includes(value))) continue;
       const between = entries.slice(entries.indexOf(first), entries.indexOf(second));
       const adjustedSums = listSums([first], listAdjustments(between));
-      if (filterByKind(between, "payment").length > 0) kinds.set(second, "ignored");
-      else if (second.readings.some((value) => adjustedSums.includes(value)))
+      const tenderedSums = between.slice(1).flatMap((entry) => listSums([second, entry]));
+      const isRemainder =
+        filterByKind(between, "payment").length > 0 ||
+        first.readings.some((value) => tenderedSums.includes(value));
+      if (isRemainder) kinds.set(second, "ignored");
+      else if (second.readings.some((value) => adjustedSums.includes(value))) {
         kinds.set(first, "subtotal");
+      }
     }
   });
   return entries.map((entry) => ({ ...entry, kind: kinds.get(entry) ?? entry.kind }));
@@ -60,10 +71,19 @@ function listPrintedTotals(entries: Entry[]): Entry[] {
   ];
 }
 
-/** Where other amounts have a yen sign, a leading 4 before three or more digits is probably one. */
-function getPreferredReading({ readings }: Entry, entries: Entry[]): number | undefined {
-  const withoutFour = readings.find((value) => value >= 100 && `4${value}` === String(readings[0]));
-  return entries.some(({ hasYenSign }) => hasYenSign) ? (withoutFour ?? readings[0]) : readings[0];
+function findReadingWithoutFour({ readings }: Entry): number | undefined {
+  return readings.find((value) => value >= 100 && `4${value}` === String(readings[0]));
+}
+
+/** A leading 4 is probably a yen sign if other amounts have one, or also start with 4. */
+function getPreferredReading(entry: Entry, entries: Entry[]): number | undefined {
+  const [literalReading] = entry.readings;
+  const printsYenSigns = entries.some(
+    (other) =>
+      other.hasYenSign ||
+      (other.readings[0] !== literalReading && findReadingWithoutFour(other) !== undefined),
+  );
+  return printsYenSigns ? (findReadingWithoutFour(entry) ?? literalReading) : literalReading;
 }
 
 export function findTotal(allEntries: Entry[]): { value: number; confidence: number } | null {
@@ -98,6 +118,9 @@ export function findTotal(allEntries: Entry[]): { value: number; confidence: num
   const isContradicted =
     !isConfirmed && filterByKind(entries, "subtotal", "change", "payment", "item").length > 0;
   if (!isLabeled || isAmbiguous || isContradicted)
-    return { value, confidence: CONFIDENCES.uncertain };
-  return { value, confidence: isConfirmed ? CONFIDENCES.confirmed : CONFIDENCES.labeled };
+    return { value, confidence: TOTAL_CONFIDENCES.uncertain };
+  return {
+    value,
+    confidence: isConfirmed ? TOTAL_CONFIDENCES.confirmed : TOTAL_CONFIDENCES.labeled,
+  };
 }

@@ -42,6 +42,14 @@ test.each([
   expect(lines.map(({ name, amount }) => [name, amount])).toEqual(expectedLines);
 });
 
+test.each([
+  ["the payment and the change", "お預り ¥1,000\nお釣り ¥460"],
+  ["the subtotal and the tax", "小計 ¥500\n外税 ¥40"],
+  ["the amount that includes tax", "(8%対象 ¥540)\n(内消費税 ¥40)"],
+])("an illegible total is derived from %s", (_name, body) => {
+  expect(parseReceipt(HEADER + body).total).toBe(540);
+});
+
 test("a total that the arithmetic confirms has full confidence", () => {
   expect(parseReceipt(`${HEADER}合計 ¥645\nお預り ¥1,000\nお釣り ¥355`).confidence).toBe(1);
 });
