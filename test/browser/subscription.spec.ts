@@ -1,12 +1,18 @@
 import { linkAccount } from "../support/accounts";
 import { addEntry } from "../support/ledger";
-import { setSubscription } from "../support/premium";
+import { setStorePurchase, setSubscription } from "../support/premium";
 import { getButton, getVisibleText } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import { getLedgerRows } from "./support/ledger";
 import { createFileAccounts } from "./support/premium";
 
 const DAY_MS = 86_400_000;
+
+/** Moves only the device's clock, and brings the app back to the foreground. */
+async function resumeAppAfterDays(page, dayCount: number) {
+  await page.clock.setSystemTime(Date.now() + dayCount * DAY_MS);
+  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+}
 
 for (const [expectedText, options] of Object.entries({
   "Renews on 6 Feb 2027": { autoRenew: true },
@@ -37,6 +43,20 @@ test("Manage subscription opens the store's page", async ({ page, backend, user 
   expect(await dialogMessage).toContain("subscription page");
 });
 
+test("an app that stays open checks the store again the next day", async ({
+  page,
+  backend,
+  user,
+}) => {
+  await Promise.all([page.waitForResponse(/\/store\/customers\//), page.goto("/settings")]);
+  await expect(getVisibleText(page, "Free plan")).toBeVisible();
+  setStorePurchase(backend, user, { autoRenew: true });
+
+  await resumeAppAfterDays(page, 1);
+
+  await expect(getVisibleText(page, "Renews on 6 Feb 2027")).toBeVisible();
+});
+
 test("reopened without a connection, the app is premium until the expiry", async ({
   page,
   backend,
@@ -57,8 +77,7 @@ test("reopened without a connection, the app is premium until the expiry", async
   await page.reload();
   await expect(getLedgerRows(page, "Bakery")).toBeVisible();
 
-  await page.clock.setSystemTime(Date.now() + 31 * DAY_MS);
-  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  await resumeAppAfterDays(page, 31);
   await expect(page.getByText("This month needs Premium")).toBeVisible();
 });
 

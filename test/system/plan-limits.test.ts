@@ -103,6 +103,11 @@ const PROBES: Record<string, (household: Household) => Promise<boolean>> = {
     (await api.getAssetHistory({ query: {} })).points.some(
       ({ assetsByType }) => assetsByType !== null,
     ),
+  "export old rows": async ({ api }) =>
+    (await api.exportLedger({ query: {} })).includes("ズイウンドウ"),
+  "download the backup": ({ api }) => isAccepted(api.exportBackup({ query: {} })),
+  "get priority support": async ({ api }) =>
+    (await api.sendFeedback({ body: { kind: "question", text: "Hello" } })).isPriority,
   "change the e-mail threshold": ({ api }) =>
     isAccepted(api.updateAlertSettings({ body: { largeMoveThreshold: 90_000 } })),
   "send a test push": ({ api }) => isAccepted(api.sendTestNotice({ body: { medium: "push" } })),

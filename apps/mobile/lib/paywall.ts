@@ -26,6 +26,7 @@ const BENEFITS_BY_ERROR_CODE: Partial<Record<string, Benefit>> = {
   account_read_only: "links",
   group_limit_reached: "groups",
   group_read_only: "groups",
+  backup_locked: "support",
 };
 
 /** Returns the benefit that lifts the plan limit that `error` reports, if it reports one. */

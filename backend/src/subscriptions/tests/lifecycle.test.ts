@@ -1,8 +1,10 @@
 import { startFileBackend } from "@test/file-backend";
 import { getPlan, setStoreFailure, setStorePurchase, setSubscription } from "@test/premium";
 import { signUpUser } from "@test/users";
+import { createDevStoreClients } from "@tsuzuri/dev-backend/stand-ins/stores/index";
 import { storeNameSchema, subscriptionStatusSchema } from "@tsuzuri/shared";
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
+import { APPLE_ROOT_FINGERPRINT } from "../stores";
 
 const HOUR_SECONDS = 3600;
 const DAY_SECONDS = 86_400;
@@ -127,6 +129,14 @@ test("the App Store is not asked again before its Retry-After time", async () =>
   expect(await getPlan(user)).toBe("premium");
   await backend.advanceClock(HOUR_SECONDS / 2);
   expect(await getPlan(user)).toBe("free");
+});
+
+test("an App Store answer that is not signed under the pinned root is refused", async () => {
+  const endpoint = { ...backend.endpoints.stores, appleRootFingerprint: APPLE_ROOT_FINGERPRINT };
+  const client = createDevStoreClients(endpoint, backend.clock).app_store;
+  await expect(client.fetchPurchase(setStorePurchase(backend, user))).rejects.toMatchObject({
+    reason: "invalid_signature",
+  });
 });
 
 describe("a Play purchase", () => {
