@@ -11,7 +11,7 @@ import { ChartPath } from "./primitives";
 import { computeDateTicks, computeYenAxis } from "./ticks";
 
 /** One band of a stacked chart. `x` is an epoch day, and the band spans `y0` to `y`. */
-export interface AreaLayer {
+interface AreaLayer {
   color: string;
   data: { x: number; y0: number; y: number }[];
 }
