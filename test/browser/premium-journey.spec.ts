@@ -86,7 +86,7 @@ test("alerts follow the subscription from purchase through grace and lapse to re
 
 test("buying from the locked e-mail turns that alert on, and not push", async ({ page, user }) => {
   await page.goto("/settings/notifications");
-  await getButton(page, "Unlock large-movement e-mails").click();
+  await getButton(page, "Unlock e-mail alerts").click();
   await expectPaywall(page, "E-mail for large movements");
 
   await getButton(page, "Subscribe").click();

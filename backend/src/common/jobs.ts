@@ -45,16 +45,21 @@ export function defineJob<Payload>(job: {
   return { name: job.name, lane: job.lane, run: (payload) => job.run(job.payload.parse(payload)) };
 }
 
-/** Queues one job for each payload, in one query. In a transaction they start after its commit. */
+/**
+ * Queues one job for each payload, in one query. In a transaction they start after its commit.
+ * Within a lane, jobs with a lower `priority` start first.
+ */
 export async function enqueueJobs(
   db: Queryable,
   name: string,
   payloads: JobPayload[],
+  { priority = 0 } = {},
 ): Promise<void> {
   if (payloads.length === 0) return;
   const specs = payloads.map((payload) => ({
     identifier: name,
     payload,
+    priority,
     max_attempts: MAX_JOB_ATTEMPTS,
   }));
   await db.execute(sql`

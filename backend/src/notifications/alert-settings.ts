@@ -7,7 +7,7 @@ import { loadEntitlements } from "../subscriptions/entitlements";
 import { rescheduleHeldPushes } from "./outbox";
 import { alertSettings } from "./tables";
 
-const DEFAULT_ALERT_SETTINGS: AlertSettings = {
+export const DEFAULT_ALERT_SETTINGS: AlertSettings = {
   newTxPush: false,
   showDetails: false,
   mutedAccountIds: [],

@@ -9,6 +9,8 @@ import { deliveries, notices, type Channel, type DeviceRecord } from "./tables";
 /** A delivery older than this is dropped. Its notice stays in the app's list. */
 const LIFETIME_HOURS: Record<Channel, number> = { apns: 24, fcm: 24, mail: 72 };
 const SWEEP_BATCH_SIZE = 1000;
+/** Sign-in codes share the mail lane, and start ahead of a backlog of alerts. */
+const DELIVERY_JOB_PRIORITY = 1;
 
 export const QUIET_HOURS_REASON = "quiet_hours";
 
@@ -38,7 +40,9 @@ export function createPushDeliveries(noticeId: string, devices: DeviceRecord[]):
 
 async function enqueueAttempts(tx: Queryable, attempts: DeliveryAttempt[]): Promise<void> {
   for (const [channel, payloads] of groupBy(attempts, (attempt) => attempt.channel)) {
-    await enqueueJobs(tx, getDeliveryJobName(channel), payloads);
+    await enqueueJobs(tx, getDeliveryJobName(channel), payloads, {
+      priority: DELIVERY_JOB_PRIORITY,
+    });
   }
 }
 

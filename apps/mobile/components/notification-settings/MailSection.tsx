@@ -2,12 +2,11 @@ import { composeLargeMoveSubject, formatSignedYen, formatYen } from "@tsuzuri/sh
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, ListCard, ListRow, Section, SwitchRow } from "@/components/ui";
+import { Banner, ListRow } from "@/components/ui";
 import { useSaveAlertSettings } from "@/hooks/useAlertSettings";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useLanguage } from "@/hooks/useLanguage";
-import { usePremiumUnlock } from "@/hooks/usePremiumUnlock";
-import { LockedAlertSection } from "./LockedAlertSection";
+import { AlertSection } from "./AlertSection";
 import type { NotificationPreviewProps } from "./NotificationPreview";
 import { SendTestButton } from "./SendTestButton";
 import { ThresholdSheet } from "./ThresholdSheet";
@@ -24,71 +23,61 @@ function useMailPreview(): NotificationPreviewProps {
   };
 }
 
-interface MailSectionProps {
-  threshold: number | null;
-  isLocked: boolean;
+function ThresholdRow({ threshold }: { threshold: number }) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        title={t("notifications.threshold.title")}
+        value={t("notifications.threshold.value", { amount: formatYen(threshold) })}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <ThresholdSheet threshold={threshold} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
 }
 
-export function MailSection({ threshold, isLocked }: MailSectionProps) {
+function UnconfirmedAddressBanner({ email }: { email: string }) {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      tone="warning"
+      message={t("notifications.mail.unconfirmed", { email })}
+      action={{
+        label: t("notifications.mail.confirm"),
+        onPress: () => router.navigate("/confirm-email"),
+      }}
+    />
+  );
+}
+
+export function MailSection({ threshold }: { threshold: number | null }) {
   const { t } = useTranslation();
   const user = useCurrentUser().data;
   const saveSettings = useSaveAlertSettings();
-  const unlockPremium = usePremiumUnlock();
-  const preview = useMailPreview();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const section = {
-    title: t("notifications.mail.section"),
-    footnote: user?.emailConfirmed
-      ? t("notifications.mail.recipient", { email: user.email })
-      : t("notifications.mail.footnote"),
-  };
-  const row = { title: t("notifications.mail.title"), subtitle: t("notifications.mail.subtitle") };
-  const isOn = threshold !== null;
+  const lockedPreview = useMailPreview();
+  const footnote = user?.emailConfirmed
+    ? t("notifications.mail.recipient", { email: user.email })
+    : t("notifications.mail.footnote");
 
-  function setMail(isEnabled: boolean) {
-    saveSettings({ largeMoveThreshold: isEnabled ? (threshold ?? DEFAULT_THRESHOLD) : null });
+  function setMail(isOn: boolean) {
+    saveSettings({ largeMoveThreshold: isOn ? (threshold ?? DEFAULT_THRESHOLD) : null });
   }
 
-  if (isLocked) {
-    const unlockAction = {
-      label: t("notifications.mail.unlock"),
-      onPress: () => unlockPremium("mail", () => setMail(true)),
-    };
-    return (
-      <LockedAlertSection
-        section={section}
-        row={row}
-        preview={preview}
-        unlockAction={unlockAction}
-      />
-    );
-  }
   return (
-    <Section {...section}>
-      <ListCard>
-        <SwitchRow {...row} isOn={isOn} onChange={setMail} />
-        {isOn && (
-          <ListRow
-            title={t("notifications.threshold.title")}
-            value={t("notifications.threshold.value", { amount: formatYen(threshold) })}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        )}
-        {isOn && user?.emailConfirmed && <SendTestButton medium="mail" />}
-      </ListCard>
-      {isOn && user?.emailConfirmed === false && (
-        <Banner
-          tone="warning"
-          message={t("notifications.mail.unconfirmed", { email: user.email })}
-          action={{
-            label: t("notifications.mail.confirm"),
-            onPress: () => router.navigate("/confirm-email"),
-          }}
-        />
-      )}
-      {isOn && isSheetOpen && (
-        <ThresholdSheet threshold={threshold} onClose={() => setIsSheetOpen(false)} />
-      )}
-    </Section>
+    <AlertSection
+      medium="mail"
+      isOn={threshold !== null}
+      onChange={setMail}
+      lockedPreview={lockedPreview}
+      footnote={footnote}
+      banner={user?.emailConfirmed === false && <UnconfirmedAddressBanner email={user.email} />}
+    >
+      {threshold !== null && <ThresholdRow threshold={threshold} />}
+      {user?.emailConfirmed && <SendTestButton medium="mail" />}
+    </AlertSection>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { GraceNotice } from "@/components/premium/GraceNotice";
 import { Banner, QueryContent, Screen } from "@/components/ui";
 import { useAlertSettings, usePendingAlertChanges } from "@/hooks/useAlertSettings";
-import { useEntitlements, usePlanStatus } from "@/hooks/useEntitlements";
+import { usePlanStatus } from "@/hooks/useEntitlements";
 import { useSubscription } from "@/hooks/useSubscription";
 import { MailSection } from "./MailSection";
 import { PermissionDeniedBanner, PermissionRequestBanner } from "./PermissionBanners";
@@ -25,14 +25,13 @@ function LapseBanner() {
 
 function SettingsSections({ savedSettings }: { savedSettings: AlertSettings }) {
   const settings = { ...savedSettings, ...usePendingAlertChanges() };
-  const isLocked = !useEntitlements()?.canReceiveAlerts;
   return (
     <>
       <QueryContent query={useSubscription()}>
         {() => (
           <>
-            <PushSection settings={settings} isLocked={isLocked} />
-            <MailSection threshold={settings.largeMoveThreshold} isLocked={isLocked} />
+            <PushSection settings={settings} />
+            <MailSection threshold={settings.largeMoveThreshold} />
           </>
         )}
       </QueryContent>

@@ -64,7 +64,7 @@ export const notifications: Translation<typeof source> = {
     recipient: "E-mail goes to your confirmed address, {{email}}.",
     unconfirmed: "No e-mail is sent until you confirm {{email}}.",
     confirm: "Confirm address",
-    unlock: "Unlock large-movement e-mails",
+    unlock: "Unlock e-mail alerts",
     sendTest: "Send a test e-mail",
   },
   threshold: {

@@ -24,9 +24,9 @@ export const notifications = {
     action: "通知を許可する",
   },
   lapse: {
-    expired: "プレミアムが終了したため、入出金の通知は停止中です",
+    expired: "プレミアムが終了し、入出金の通知は停止中です",
     revoked: "プレミアムが取り消されたため、入出金の通知は停止中です",
-    message: "設定は保存されています。再登録すると元に戻ります。",
+    message: "再登録すると、今までの設定のまま再開します。",
   },
   push: {
     section: "プッシュ通知",
@@ -49,14 +49,14 @@ export const notifications = {
   },
   quietHours: {
     title: "おやすみ時間",
-    subtitle: "この間の通知は、終わってから届きます（日本時間）",
+    subtitle: "通知は終了後に届きます（日本時間）",
     start: "開始",
     end: "終了",
   },
   mail: {
     section: "メール",
     title: "大きな入出金",
-    subtitle: "決めた金額以上の入出金をメールでお知らせします",
+    subtitle: "決めた金額以上の入出金をお知らせします",
     footnote: "メールは確認済みのアドレスにだけ送ります。",
     recipient: "確認済みのアドレス（{{email}}）に送ります。",
     unconfirmed: "{{email}} の確認が済むまで、メールは届きません。",

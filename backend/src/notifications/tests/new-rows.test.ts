@@ -1,6 +1,11 @@
 import { createFileAccount, linkAccount, uploadStatement } from "@test/accounts";
 import { startFileBackend } from "@test/file-backend";
-import { createAlertUser, createRowPoster, listAlertMail } from "@test/notifications";
+import {
+  createAlertUser,
+  createRowPoster,
+  listAlertMail,
+  loadDeliveries,
+} from "@test/notifications";
 import { shiftDate, toLedgerDate } from "@tsuzuri/shared";
 import { expect, test } from "vitest";
 
@@ -139,4 +144,26 @@ test("muting one account leaves the pushes of another", async () => {
   await createRowPoster(backend, otherLink)({});
 
   expect(device.listPushes()).toMatchObject([{ data: { accountId: otherLink.id } }]);
+});
+
+test("the queued push of a pending row that was cancelled is dropped", async () => {
+  const { user, link } = await createAlertUser(backend);
+  backend.standIns.push.setFailure("ios", { reason: "ServiceUnavailable", count: 1 });
+  await link.syncAgain({ transactions: createRows(1, { pending: true }) });
+
+  await link.syncAgain({ transactions: [] });
+  await backend.advanceClock(1000);
+
+  expect(await loadDeliveries(backend, user)).toMatchObject([
+    { state: "dropped", reason: "obsolete" },
+  ]);
+});
+
+test.each(["ios", "android"])("a timed sync days later still reaches %s", async (platform) => {
+  const { device, link } = await createAlertUser(backend, { platform });
+  link.bank.update({ transactions: createRows(1) });
+
+  await backend.advanceClock(3 * 86_400);
+
+  expect(device.listPushes()).toHaveLength(1);
 });

@@ -9,7 +9,7 @@ import type { SubscriptionServices } from "../../subscriptions/services";
 import { QUIET_HOURS_REASON } from "../outbox";
 import { deliveries, devices, type DeliveryRecord, type DeviceRecord } from "../tables";
 import {
-  loadDeliveryContext,
+  createDeliveryContextLoader,
   matchOpenAttempt,
   type DeliveryAttempt,
   type DeliveryContext,
@@ -92,12 +92,13 @@ async function runAttempt(
   return computeFailureChanges(delivery, result, clock.now());
 }
 
-export async function deliverNotice(
-  services: DeliveryServices,
-  attempt: DeliveryAttempt,
-): Promise<void> {
-  const context = await loadDeliveryContext(services, attempt);
-  if (!context) return;
-  const changes = await runAttempt(services, context);
-  await services.db.update(deliveries).set(changes).where(matchOpenAttempt(attempt));
+export function createDeliveryHandler(services: DeliveryServices) {
+  const loadDeliveryContext = createDeliveryContextLoader(services);
+
+  return async (attempt: DeliveryAttempt): Promise<void> => {
+    const context = await loadDeliveryContext(attempt);
+    if (!context) return;
+    const changes = await runAttempt(services, context);
+    await services.db.update(deliveries).set(changes).where(matchOpenAttempt(attempt));
+  };
 }

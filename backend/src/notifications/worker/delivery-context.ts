@@ -4,19 +4,19 @@ import {
   formatDescription,
   type AlertSettings,
   type AnnouncedTransaction,
-  type Language,
 } from "@tsuzuri/shared";
-import { and, eq, isNull } from "drizzle-orm";
-import { accounts, type AccountRecord } from "../../accounts/tables";
+import { and, eq, isNull, sql, type Placeholder } from "drizzle-orm";
+import { accounts } from "../../accounts/tables";
 import { users, type UserRecord } from "../../auth/tables";
 import { userCategories } from "../../categories/tables";
-import type { Queryable } from "../../common/database";
+import type { Database } from "../../common/database";
 import type { SubscriptionServices } from "../../subscriptions/services";
 import { loadEntitlementsSince } from "../../subscriptions/worker/purchase-check";
 import { ledger } from "../../transactions/tables";
-import { loadAlertSettings } from "../alert-settings";
+import { DEFAULT_ALERT_SETTINGS } from "../alert-settings";
 import { hasSyncedSince } from "../notice-list";
 import {
+  alertSettings,
   deliveries,
   devices,
   notices,
@@ -48,83 +48,91 @@ export interface DeliveryContext {
   canReceiveAlerts: boolean;
 }
 
-/** A notice reports the bank's values, whatever the user has edited since. */
-async function loadAnnouncedTransaction(db: Queryable, id: string, language: Language) {
-  const [row] = await db
-    .select({
-      date: ledger.originalDate,
-      amount: ledger.originalAmount,
-      description: ledger.originalDescription,
-      categoryId: ledger.categoryId,
-      userCategoryName: userCategories.name,
-    })
-    .from(ledger)
-    .leftJoin(userCategories, eq(userCategories.id, ledger.categoryId))
-    .where(eq(ledger.id, id));
-  if (!row) return undefined;
-  const { date, amount, description, categoryId, userCategoryName } = row;
-  const categoryName = findBuiltInCategory(categoryId)?.names[language] ?? userCategoryName ?? "";
-  return { date, amount, description: formatDescription(description), categoryName };
-}
-
-async function loadContent(
-  db: Queryable,
-  notice: NoticeRecord,
-  account: Pick<AccountRecord, "id" | "displayName" | "lastSyncedAt"> | null,
-  language: Language,
-): Promise<NoticeContent | null> {
-  if (!account) return { kind: "test" };
-  const { id: accountId, displayName: accountName } = account;
-  const { transactionId, rowCount } = notice;
-  if (transactionId !== null) {
-    const row = await loadAnnouncedTransaction(db, transactionId, language);
-    return row ? { kind: "transaction", accountId, transaction: { ...row, accountName } } : null;
-  }
-  if (rowCount !== null) return { kind: "summary", accountId, accountName, rowCount };
-  return hasSyncedSince(account, notice) ? null : { kind: "link_stopped", accountName };
-}
-
 /** Matches the delivery while `attempt` is its latest and has recorded no result. */
-export function matchOpenAttempt({ deliveryId, attemptCount }: DeliveryAttempt) {
+export function matchOpenAttempt(
+  attempt: DeliveryAttempt | Record<keyof DeliveryAttempt, Placeholder>,
+) {
   return and(
-    eq(deliveries.id, deliveryId),
-    eq(deliveries.attemptCount, attemptCount),
+    eq(deliveries.id, attempt.deliveryId),
+    eq(deliveries.attemptCount, attempt.attemptCount),
     eq(deliveries.state, "queued"),
     isNull(deliveries.dueAt),
   );
 }
 
-/** Returns undefined if the attempt is over, or the delivery was deleted with its device. */
-export async function loadDeliveryContext(
-  services: SubscriptionServices,
-  attempt: DeliveryAttempt,
-): Promise<DeliveryContext | undefined> {
-  const { db } = services;
-  const [row] = await db
+/** Prepared, because building and planning this query would cost more than running it. */
+function prepareDeliveryQuery(db: Database) {
+  return db
     .select({
       delivery: deliveries,
       notice: notices,
       device: devices,
+      settings: alertSettings,
       user: { email: users.email, language: users.language },
-      account: {
-        id: accounts.id,
-        displayName: accounts.displayName,
-        lastSyncedAt: accounts.lastSyncedAt,
+      account: { id: accounts.id, name: accounts.displayName, lastSyncedAt: accounts.lastSyncedAt },
+      // A notice reports the bank's values, whatever the user has edited since.
+      ledgerRow: {
+        date: ledger.originalDate,
+        amount: ledger.originalAmount,
+        description: ledger.originalDescription,
+        categoryId: ledger.categoryId,
       },
+      userCategoryName: userCategories.name,
     })
     .from(deliveries)
     .innerJoin(notices, eq(notices.id, deliveries.noticeId))
     .innerJoin(users, eq(users.id, notices.userId))
     .leftJoin(devices, eq(devices.id, deliveries.deviceId))
+    .leftJoin(alertSettings, eq(alertSettings.userId, notices.userId))
     .leftJoin(accounts, eq(accounts.id, notices.accountId))
-    .where(matchOpenAttempt(attempt));
-  if (!row) return undefined;
+    .leftJoin(ledger, eq(ledger.id, notices.transactionId))
+    .leftJoin(userCategories, eq(userCategories.id, ledger.categoryId))
+    .where(
+      matchOpenAttempt({
+        deliveryId: sql.placeholder("deliveryId"),
+        attemptCount: sql.placeholder("attemptCount"),
+      }),
+    )
+    .prepare("load_delivery");
+}
+type DeliveryQuery = ReturnType<typeof prepareDeliveryQuery>;
+type DeliveryRow = Awaited<ReturnType<DeliveryQuery["execute"]>>[number];
 
-  const { delivery, notice, device, user, account } = row;
-  const [content, settings, { canReceiveAlerts }] = await Promise.all([
-    loadContent(db, notice, account, user.language),
-    loadAlertSettings(db, notice.userId),
-    loadEntitlementsSince(services, notice.userId, notice.createdAt),
-  ]);
-  return { delivery, notice, content, device, user, settings, canReceiveAlerts };
+function getContent(row: DeliveryRow): NoticeContent | null {
+  const { notice, account, ledgerRow, user, userCategoryName } = row;
+  if (!account) return { kind: "test" };
+  const { id: accountId, name: accountName } = account;
+  const { kind, rowCount } = notice;
+  if (kind === "link_stopped")
+    return hasSyncedSince(account, notice) ? null : { kind, accountName };
+  if (rowCount !== null) return { kind: "summary", accountId, accountName, rowCount };
+  if (!ledgerRow) return null;
+
+  const builtInCategory = findBuiltInCategory(ledgerRow.categoryId);
+  const transaction = {
+    accountName,
+    date: ledgerRow.date,
+    amount: ledgerRow.amount,
+    description: formatDescription(ledgerRow.description),
+    categoryName: builtInCategory?.names[user.language] ?? userCategoryName ?? "",
+  };
+  return { kind: "transaction", accountId, transaction };
+}
+
+/** The loader returns undefined if the attempt is over, or the delivery has been deleted. */
+export function createDeliveryContextLoader(services: SubscriptionServices) {
+  const deliveryQuery = prepareDeliveryQuery(services.db);
+
+  return async (attempt: DeliveryAttempt): Promise<DeliveryContext | undefined> => {
+    const [row] = await deliveryQuery.execute({ ...attempt });
+    if (!row) return undefined;
+    const { delivery, notice, device, user } = row;
+    const settings = row.settings ?? DEFAULT_ALERT_SETTINGS;
+    const { canReceiveAlerts } = await loadEntitlementsSince(
+      services,
+      notice.userId,
+      notice.createdAt,
+    );
+    return { delivery, notice, content: getContent(row), device, user, settings, canReceiveAlerts };
+  };
 }

@@ -4,7 +4,7 @@ import { z } from "zod";
 import { defineJob, type WorkerModule } from "../../common/jobs";
 import { enqueueDueDeliveries, getDeliveryJobName } from "../outbox";
 import { deliveries, notices } from "../tables";
-import { deliverNotice, type DeliveryServices } from "./deliver";
+import { createDeliveryHandler, type DeliveryServices } from "./deliver";
 
 /** Longer than a row can stay pending, so that settling never repeats its e-mail. */
 const NOTICE_RETENTION_DAYS = 180;
@@ -17,7 +17,7 @@ export function createNotificationWorkerModule(services: DeliveryServices): Work
         name: getDeliveryJobName(channel),
         lane: channel,
         payload: z.object({ deliveryId: z.uuid(), attemptCount: z.int() }),
-        run: (attempt) => deliverNotice(services, attempt),
+        run: createDeliveryHandler(services),
       }),
     ),
     sweeps: [
