@@ -1,5 +1,5 @@
 import { toLedgerDate, type UploadResult } from "@tsuzuri/shared";
-import { eq } from "drizzle-orm";
+import { and, eq, not } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { updateAccount } from "../accounts/account-access";
 import {
@@ -14,6 +14,7 @@ import { uploads, type AccountRecord } from "../accounts/tables";
 import type { DatabaseTransaction } from "../common/database";
 import type { Statement } from "../statements/statement";
 import { ingestStatements } from "../transactions/ingest";
+import { transactions } from "../transactions/tables";
 import { chooseUploadSubAccount } from "./sub-account-matching";
 
 interface UploadInput {
@@ -23,19 +24,51 @@ interface UploadInput {
   now: Date;
 }
 
+function sumAmounts(rows: { amount: number }[]): number {
+  return rows.reduce((sum, row) => sum + row.amount, 0);
+}
+
+/** Sums the sub-account's posted rows of one day that `statement` does not list. */
+async function sumUnlistedRows(
+  tx: DatabaseTransaction,
+  statement: Statement,
+  { subAccountId, date, accountId }: SubAccountBalance & { accountId: string },
+): Promise<number> {
+  const storedRows = await tx
+    .select({ amount: transactions.originalAmount })
+    .from(transactions)
+    .where(
+      and(
+        eq(transactions.accountId, accountId),
+        eq(transactions.originalDate, date),
+        eq(transactions.subAccountId, subAccountId),
+        not(transactions.pending),
+      ),
+    );
+  const listedRows = statement.rows.filter((row) => row.date === date && !row.pending);
+  return sumAmounts(storedRows) - sumAmounts(listedRows);
+}
+
 /**
- * A file may have been saved part-way through its last day. If a different balance is stored for
- * that day and the file's last row was already known, the file is the older of the two.
+ * A file may end part-way through its last day. If a different balance is stored for that day, the
+ * file is the older of the two when its last row was known, or when the day's other rows lead from
+ * its balance to the stored one.
  */
 async function dropStaleClosingBalance(
   tx: DatabaseTransaction,
+  { account, statement }: Pick<UploadInput, "account" | "statement">,
   entries: SubAccountBalance[],
   isLastRowNew: boolean,
 ): Promise<SubAccountBalance[]> {
   const closing = entries.at(-1);
-  if (!closing || isLastRowNew) return entries;
+  if (!closing) return entries;
   const stored = await findBalanceOnOrAfter(tx, closing.subAccountId, closing.date);
-  const isStale = stored?.date === closing.date && stored.amount !== closing.amount;
+  if (stored?.date !== closing.date || stored.amount === closing.amount) return entries;
+  const unlistedAmount = await sumUnlistedRows(tx, statement, {
+    ...closing,
+    accountId: account.id,
+  });
+  const isStale = !isLastRowNew || closing.amount + unlistedAmount === stored.amount;
   return isStale ? entries.slice(0, -1) : entries;
 }
 
@@ -65,7 +98,12 @@ export async function storeUpload(
 
   const entries = toSubAccountBalances(subAccount.id, statement.balances, today);
   const isLastRowNew = addedRows.some((row) => row.date === upload.toDate);
-  const currentEntries = await dropStaleClosingBalance(tx, entries, isLastRowNew);
+  const currentEntries = await dropStaleClosingBalance(
+    tx,
+    { account, statement },
+    entries,
+    isLastRowNew,
+  );
   await storeUploadedBalances(tx, upload.id, currentEntries);
   if (!(await findStoredLogin(tx, account.id))) {
     await updateAccount(tx, account.id, { lastSyncedAt: now });

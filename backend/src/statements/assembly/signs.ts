@@ -1,6 +1,6 @@
 import type { InstitutionType } from "@tsuzuri/shared";
 import { negateYen } from "../cells/amount-cell";
-import { inferDirection } from "../cells/direction";
+import { describesCardCredit, inferDirection } from "../cells/direction";
 import type { DraftRow, SignConvention } from "../draft";
 import { StatementError } from "../statement";
 import { type Entry, getBalanceChange } from "./entry";
@@ -15,9 +15,17 @@ const PREPAID_ACCOUNT_TYPES: InstitutionType[] = ["emoney", "points"];
 interface SignEvidence {
   accountType: InstitutionType;
   negativeCount: number;
-  positiveCount: number;
+  arePurchasesNegative: boolean;
   negativeOutflowCount: number;
   positiveOutflowCount: number;
+}
+
+/** Most rows of a card statement are purchases, and a row worded as a credit has the other sign. */
+function arePurchasesNegative(rows: DraftRow[]): boolean {
+  const purchaseSigns = rows
+    .filter((row) => row.signConvention === "usage" || row.signConvention === "unspecified")
+    .map((row) => Math.sign(row.printedAmount) * (describesCardCredit(row.description) ? -1 : 1));
+  return purchaseSigns.reduce((sum, sign) => sum + sign, 0) < 0;
 }
 
 export function collectSignEvidence(rows: DraftRow[], accountType: InstitutionType): SignEvidence {
@@ -27,7 +35,7 @@ export function collectSignEvidence(rows: DraftRow[], accountType: InstitutionTy
   return {
     accountType,
     negativeCount: negativeRows.length,
-    positiveCount: positiveRows.length,
+    arePurchasesNegative: arePurchasesNegative(rows),
     negativeOutflowCount: negativeRows.filter(isOutflow).length,
     positiveOutflowCount: positiveRows.filter(isOutflow).length,
   };
@@ -37,7 +45,7 @@ function resolveConvention(
   convention: SignConvention,
   evidence: SignEvidence,
 ): "directed" | "signed" | "charge" {
-  const { accountType, negativeCount, positiveCount, positiveOutflowCount } = evidence;
+  const { accountType, negativeCount, positiveOutflowCount } = evidence;
   if (convention === "directed" || convention === "charge") return convention;
   if (convention === "signed") {
     return negativeCount === 0 && positiveOutflowCount > 0 ? "directed" : "signed";
@@ -47,8 +55,7 @@ function resolveConvention(
   const listsCharges =
     BILLING_ACCOUNT_TYPES.includes(accountType) ||
     (convention === "usage" && !PREPAID_ACCOUNT_TYPES.includes(accountType));
-  // Most rows of a card statement are purchases, whichever sign they are printed with.
-  if (listsCharges) return negativeCount > positiveCount ? "signed" : "charge";
+  if (listsCharges) return evidence.arePurchasesNegative ? "signed" : "charge";
   return negativeCount > 0 && positiveOutflowCount === 0 ? "signed" : "directed";
 }
 

@@ -7,7 +7,8 @@ export type AmountCell = number | "blank" | "foreign" | "invalid";
 const MAX_YEN = 999_999_999_999;
 const MAX_CELL_LENGTH = 60;
 const COMMON_FORM = /^-?\\?(\d{1,12}|\d{1,3}(,\d{3}){1,3})円?$/;
-const DECORATION = /[\s¥\\円"=]|^'|jpy|yen|ポイント|pts?$|p$/gi;
+/** A passbook pads amounts with asterisks. */
+const DECORATION = /[\s¥\\円"=]|^['*]+|jpy|yen|ポイント|pts?$|p$/gi;
 /** View Card appends the part that is interest: `10,120(120)`. */
 const TRAILING_REMARK = /(?<=\d)\([^()]*\)$/;
 const NEGATIVE_FORM = /^[-−‐–―ー▲△](.+)$|^\((.+)\)$|^(.+)-$/;

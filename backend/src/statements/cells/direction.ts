@@ -28,6 +28,7 @@ const DIRECTION_RULES: [RegExp, Direction][] = [
 /** Descriptions hold merchants' names, so only words that cannot be part of one count there. */
 const INFLOW_DESCRIPTION = /入金|預入|給与|給料|賞与|返金|配当|獲得|付与|salary|refund/;
 const OUTFLOW_DESCRIPTION = /出金|引き?[出落]|支払|手数料|口座振替|ポイント利用|withdrawal/;
+const CARD_CREDIT_DESCRIPTION = /返品|返金|取消|入金|キャッシュバック|refund/;
 
 export function parseDirectionCell(text: string): Direction | null {
   const wording = foldWording(text);
@@ -39,4 +40,8 @@ export function inferDirection(description: string): Direction | null {
   const isInflow = INFLOW_DESCRIPTION.test(wording);
   if (isInflow === OUTFLOW_DESCRIPTION.test(wording)) return null;
   return isInflow ? "inflow" : "outflow";
+}
+
+export function describesCardCredit(description: string): boolean {
+  return CARD_CREDIT_DESCRIPTION.test(foldWording(description));
 }

@@ -171,3 +171,13 @@ describe("signs and balances", () => {
     expect(readLines(lines, CARD_OPTIONS).balances).toEqual([]);
   });
 });
+
+it("keeps the signs of a card statement that has more refunds than purchases", () => {
+  const lines = [
+    "日付,内容,金額",
+    "2026/11/01,書店,800",
+    "2026/11/02,靴店 返品,-5200",
+    "2026/11/03,花店 取消,-100",
+  ];
+  expect(readAmounts(lines, CARD_OPTIONS)).toEqual([-800, 5200, 100]);
+});

@@ -127,3 +127,7 @@ it("recognises a headerless layout typed in full-width digits", () => {
   const line = "２０２６/１１/１,書店,ご本人,１回払い,,'２６/１２,８００,８００,,,,,";
   expect(readAmounts([line])).toEqual([-800]);
 });
+
+it("reads amounts padded with asterisks, as in a passbook", () => {
+  expect(readAmounts([BANK_HEADER, '2026/11/01,A,"*1,000",,＊＊9000'])).toEqual([-1000]);
+});

@@ -108,6 +108,14 @@ describe("the current balance", () => {
     expect(await getBalance()).toBe(296_070);
   });
 
+  test.each([
+    ["earlier", LATER_SAME_DAY_FILE],
+    ["later", LATER_SAME_DAY_FILE.toReversed()],
+  ])("ends a day that is split over two files, the %s one first", async (_name, rows) => {
+    for (const row of rows) await uploadFile([row]);
+    expect(await getBalance()).toBe(296_070);
+  });
+
   test("stays as typed when an older file arrives", async () => {
     await user.api.setBalance({ params: account.params, body: { balance: 123_456 } });
     await uploadFile(JANUARY_FILE);
