@@ -24,21 +24,29 @@ export async function loadOwnedAccount(
   return account;
 }
 
-/** Returns the links beyond the plan's limit. The user's choices stay active, then the oldest. */
-export async function loadReadOnlyAccountIds(
+/** The user's choices count towards `linkLimit` first, then the oldest links. */
+export async function loadAccountIdsBeyondLimit(
   db: Queryable,
   userId: string,
-  now: Date,
-): Promise<Set<string>> {
-  const { linkLimit } = await loadEntitlements(db, userId, now);
-  if (linkLimit === null) return new Set();
+  linkLimit: number,
+): Promise<string[]> {
   const rows = await db
     .select({ id: accounts.id })
     .from(accounts)
     .where(eq(accounts.userId, userId))
     .orderBy(desc(accounts.isPreferred), accounts.sequence)
     .offset(linkLimit);
-  return new Set(rows.map((row) => row.id));
+  return rows.map((row) => row.id);
+}
+
+/** Returns the links beyond the plan's limit. */
+export async function loadReadOnlyAccountIds(
+  db: Queryable,
+  userId: string,
+  now: Date,
+): Promise<Set<string>> {
+  const { linkLimit } = await loadEntitlements(db, userId, now);
+  return new Set(linkLimit === null ? [] : await loadAccountIdsBeyondLimit(db, userId, linkLimit));
 }
 
 /** Runs `write` under the user's lock. Throws a 404, or a 402 if the account is read-only. */

@@ -1,7 +1,4 @@
 import { routes, toLedgerDate } from "@tsuzuri/shared";
-import { eq, inArray } from "drizzle-orm";
-import { runWithUserLock } from "../auth/user-lock";
-import { NotFoundError } from "../common/http-error";
 import { implementRoute, type RouteImplementation } from "../common/routing";
 import { loadEntitlements } from "../subscriptions/entitlements";
 import { runWithWritableAccount, updateAccount } from "./account-access";
@@ -14,9 +11,8 @@ import {
   type AccountServices,
 } from "./linked-accounts";
 import { resolveSubAccount } from "./sub-accounts";
-import { accounts } from "./tables";
 
-/** Routes that also write logins or transactions are in the sync domain. */
+/** Routes that also write logins or transactions, or schedule syncs, are in the sync domain. */
 export function createAccountRoutes(services: AccountServices): RouteImplementation[] {
   const { db, clock } = services;
   return [
@@ -48,19 +44,6 @@ export function createAccountRoutes(services: AccountServices): RouteImplementat
         await storeBalances(tx, [{ subAccountId: id, date, amount: request.body.balance }]);
       });
       return { status: 200, body: await loadLinkedAccount(services, request) };
-    }),
-
-    implementRoute(routes.chooseActiveAccounts, async ({ userId, body }) => {
-      await runWithUserLock(db, userId, async (tx) => {
-        const updated = await tx
-          .update(accounts)
-          .set({ isPreferred: inArray(accounts.id, body.accountIds) })
-          .where(eq(accounts.userId, userId))
-          .returning({ isPreferred: accounts.isPreferred });
-        const preferredCount = updated.filter((account) => account.isPreferred).length;
-        if (preferredCount < new Set(body.accountIds).size) throw new NotFoundError("Account");
-      });
-      return { status: 204 };
     }),
 
     ...createHistoryRoutes(services),

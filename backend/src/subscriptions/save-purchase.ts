@@ -8,10 +8,14 @@ import { and, eq, sql } from "drizzle-orm";
 import { z } from "zod";
 import { users } from "../auth/tables";
 import type { Database, DatabaseTransaction } from "../common/database";
+import { enqueueJobs } from "../common/jobs";
 import { computeNextCheckTime } from "./check-schedule";
 import { findCurrentSubscription } from "./entitlements";
 import type { StorePurchase } from "./stores/store-client";
 import { subscriptions, type SubscriptionRecord } from "./tables";
+
+/** Queued when a user without a paid subscription gains one. The sync domain runs it. */
+export const HANDLE_UPGRADE_JOB = "handle_upgrade";
 
 interface PurchaseReport {
   purchase: StorePurchase;
@@ -80,7 +84,9 @@ export function savePurchase(
     if (isOutdated) return stored.userId === userId ? stored : undefined;
 
     const current = await findCurrentSubscription(tx, userId);
-    const paidSince = current && isPaidStatus(current.status) ? current.paidSince : checkedAt;
+    const wasPaid = current !== null && isPaidStatus(current.status);
+    const paidSince = wasPaid ? current.paidSince : checkedAt;
+    if (!wasPaid && isPaidStatus(status)) await enqueueJobs(tx, HANDLE_UPGRADE_JOB, [{ userId }]);
     if (purchase.replacedTransactionId !== undefined) {
       await tx
         .update(subscriptions)

@@ -1,5 +1,5 @@
 import { routes, toLedgerDate } from "@tsuzuri/shared";
-import { eq } from "drizzle-orm";
+import { eq, inArray } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import {
   loadOwnedAccount,
@@ -17,11 +17,12 @@ import {
 import { accounts } from "../accounts/tables";
 import { runWithUserLock } from "../auth/user-lock";
 import type { DatabaseTransaction } from "../common/database";
-import { HttpError } from "../common/http-error";
+import { HttpError, NotFoundError } from "../common/http-error";
 import { createRateLimiter } from "../common/rate-limit";
 import { implementRoute, type RouteImplementation } from "../common/routing";
 import { loadEntitlements } from "../subscriptions/entitlements";
 import { deleteAccountTransactions } from "../transactions/removal";
+import { changeActiveLinks } from "./link-resumption";
 import { requestSync } from "./sync-request";
 
 const NEW_LINK_LIMIT = { name: "new_links", maxHits: 100, windowSeconds: 3600 };
@@ -89,6 +90,19 @@ export function createLinkRoutes(services: LinkServices): RouteImplementation[] 
       return { status: 200, body: await loadLinkedAccount(services, request) };
     }),
 
+    implementRoute(routes.chooseActiveAccounts, async ({ userId, body }) => {
+      await changeActiveLinks(services, userId, async (tx) => {
+        const updated = await tx
+          .update(accounts)
+          .set({ isPreferred: inArray(accounts.id, body.accountIds) })
+          .where(eq(accounts.userId, userId))
+          .returning({ isPreferred: accounts.isPreferred });
+        const preferredCount = updated.filter((account) => account.isPreferred).length;
+        if (preferredCount < new Set(body.accountIds).size) throw new NotFoundError("Account");
+      });
+      return { status: 204 };
+    }),
+
     // This route and the next also work on a read-only link: a secret can always be withdrawn.
     implementRoute(routes.removeCredentials, async (request) => {
       await runWithUserLock(db, request.userId, async (tx) => {
@@ -106,7 +120,7 @@ export function createLinkRoutes(services: LinkServices): RouteImplementation[] 
     }),
 
     implementRoute(routes.deleteAccount, async (request) => {
-      await runWithUserLock(db, request.userId, async (tx) => {
+      await changeActiveLinks(services, request.userId, async (tx) => {
         const account = await loadOwnedAccount(tx, request);
         await deleteAccountTransactions(tx, account);
         await tx.delete(accounts).where(eq(accounts.id, account.id));

@@ -1,7 +1,6 @@
-import { shiftDate, toLedgerDate } from "@tsuzuri/shared";
 import { addMilliseconds } from "date-fns/addMilliseconds";
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
-import { min } from "date-fns/min";
+import { subMilliseconds } from "date-fns/subMilliseconds";
 
 const SYNC_INTERVAL_MS = 6 * millisecondsInHour;
 /** Subtracted at random, so that links added or recovered together drift apart. */
@@ -14,14 +13,13 @@ export function computeScheduledSyncTime(now: Date): Date {
   return addMilliseconds(now, SYNC_INTERVAL_MS - Math.random() * SYNC_JITTER_MS);
 }
 
+/** A link that last synced at or before this time has missed a scheduled sync. */
+export function computeMissedSyncCutoff(now: Date): Date {
+  return subMilliseconds(now, SYNC_INTERVAL_MS - SYNC_JITTER_MS);
+}
+
 /** `failureCount` includes the failure that has just happened. */
 export function computeRetryTime(failureCount: number, now: Date): Date {
   const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
   return addMilliseconds(now, delayMs * (1 - Math.random() * RETRY_JITTER_RATIO));
-}
-
-/** A paused link is also checked at midnight, so that the day on which it resumes is known. */
-export function computePauseCheckTime(now: Date): Date {
-  const nextMidnight = new Date(`${shiftDate(toLedgerDate(now), 1)}T00:00:00+09:00`);
-  return min([computeScheduledSyncTime(now), nextMidnight]);
 }

@@ -10,7 +10,7 @@ import {
 } from "../../accounts/tables";
 import type { DatabaseTransaction } from "../../common/database";
 import type { CoreServices } from "../../common/services";
-import { computePauseCheckTime } from "../schedule";
+import { computeScheduledSyncTime } from "../schedule";
 import { syncLeases } from "../tables";
 
 export interface ActiveSync {
@@ -36,11 +36,12 @@ async function lockLeasedAccount(tx: DatabaseTransaction, syncId: string) {
   return account;
 }
 
+/** The link keeps its schedule, because the end of a store outage resumes it without an event. */
 function pauseLink(tx: DatabaseTransaction, account: AccountRecord, now: Date): Promise<void> {
   return updateAccount(tx, account.id, {
     syncState: "ok",
     silentBeforeDate: toLedgerDate(now),
-    nextSyncAt: computePauseCheckTime(now),
+    nextSyncAt: computeScheduledSyncTime(now),
     nextSyncTrigger: "schedule",
   });
 }

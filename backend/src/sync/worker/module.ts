@@ -3,6 +3,8 @@ import { and, lte, ne, sql } from "drizzle-orm";
 import { z } from "zod";
 import { loginUses } from "../../accounts/tables";
 import { defineJob, type WorkerModule } from "../../common/jobs";
+import { HANDLE_UPGRADE_JOB } from "../../subscriptions/save-purchase";
+import { resumeLinksAfterUpgrade } from "../link-resumption";
 import { DISPATCH_SYNCS_JOB } from "../sync-request";
 import { syncLeases } from "../tables";
 import { dispatchAllDueSyncs, dispatchSyncs, SYNC_ACCOUNT_JOB } from "./dispatch";
@@ -53,6 +55,12 @@ export function createSyncWorkerModule(services: SyncServices): WorkerModule {
         lane: "sync",
         payload: z.object({ syncId: z.uuid() }),
         run: ({ syncId }) => runSync(services, syncId),
+      }),
+      defineJob({
+        name: HANDLE_UPGRADE_JOB,
+        lane: "general",
+        payload: z.object({ userId: z.uuid() }),
+        run: ({ userId }) => resumeLinksAfterUpgrade(services.db, userId),
       }),
     ],
     sweeps: [
