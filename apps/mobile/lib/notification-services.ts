@@ -6,7 +6,7 @@ type Unsubscribe = () => void;
 export type NotificationPermission = "granted" | "denied" | "undetermined";
 
 export const REMINDER_CHANNEL_ID = "reminder";
-export type ChannelNames = Record<PushChannelId | typeof REMINDER_CHANNEL_ID, string>;
+type ChannelNames = Record<PushChannelId | typeof REMINDER_CHANNEL_ID, string>;
 
 /** What pushes and reminders have in common on the device. */
 export interface NotificationCenter {
