@@ -3,7 +3,7 @@ import { addEntry } from "../support/ledger";
 import { setStorePurchase, setSubscription } from "../support/premium";
 import { getButton, getVisibleText } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
-import { getLedgerRows } from "./support/ledger";
+import { getLedgerRows, openTransaction } from "./support/ledger";
 import { createFileAccounts } from "./support/premium";
 
 const DAY_MS = 86_400_000;
@@ -79,6 +79,31 @@ test("reopened without a connection, the app is premium until the expiry", async
 
   await resumeAppAfterDays(page, 31);
   await expect(page.getByText("This month needs Premium")).toBeVisible();
+});
+
+test.describe("the warning that the plan hides a date", () => {
+  const getWarning = (page) => page.getByText("you will need Premium to see or change the record");
+
+  async function chooseDate(page, date: string) {
+    await page.getByRole("button", { name: "Date: " }).click();
+    await page.getByTestId("date-time-input").fill(date);
+    await getButton(page, "Done").click();
+  }
+
+  test.beforeEach(async ({ page, user }) => {
+    await addEntry(user, { date: "2027-01-05", description: "Bakery" });
+    await openTransaction(page, "Bakery");
+    await chooseDate(page, "2026-01-06");
+  });
+
+  test("is shown for the day before the free history", async ({ page }) => {
+    await expect(getWarning(page)).toBeVisible();
+  });
+
+  test("is removed for the first day of the free history", async ({ page }) => {
+    await chooseDate(page, "2026-01-07");
+    await expect(getWarning(page)).toBeHidden();
+  });
 });
 
 test.describe("after a downgrade with 11 links", () => {

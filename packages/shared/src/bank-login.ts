@@ -41,14 +41,21 @@ function toHalfWidthAscii(text: string): string {
     .replace(/(\d)[ー−‐―](?=\d)/g, "$1-");
 }
 
+/** Pasted text can hold zero-width characters, which would cost one of the bank's login attempts. */
+function removeFormatCharacters(text: string): string {
+  return text.replace(/\p{Cf}/gu, "");
+}
+
 /** The only two fields that are ever accepted for a bank. */
 export const bankLoginSchema = z.strictObject({
   loginId: z
     .string()
     .max(MAX_LOGIN_ID_LENGTH)
     .overwrite(toHalfWidthAscii)
+    .overwrite(removeFormatCharacters)
     .trim()
     .min(1)
+    .refine((loginId) => !/\p{Cc}/u.test(loginId), "Must not contain a control character")
     .refine((loginId) => !isPaymentCardNumber(loginId), {
       message: "A payment-card number is never stored. Use the login ID of the issuer's website",
       params: { code: "card_number_refused" },

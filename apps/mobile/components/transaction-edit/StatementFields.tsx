@@ -1,15 +1,10 @@
-import {
-  formatYen,
-  getLatestEntryDate,
-  MAX_DESCRIPTION_LENGTH,
-  MAX_ENTRY_YEN,
-} from "@tsuzuri/shared";
+import { formatYen, MAX_DESCRIPTION_LENGTH, MAX_ENTRY_YEN } from "@tsuzuri/shared";
 import { Controller, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { DateField, FormTextField, SegmentedControl, Text } from "@/components/ui";
+import { LedgerDateField } from "@/components/transactions/LedgerDateField";
+import { FormTextField, SegmentedControl, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
-import { useServices } from "@/context/runtime";
 import type { TransactionFormValues } from "@/lib/transaction-form";
 
 const DIRECTIONS = ["outflow", "inflow"] as const;
@@ -17,7 +12,6 @@ const DIRECTIONS = ["outflow", "inflow"] as const;
 /** Amount, date and description. */
 export function StatementFields() {
   const { t } = useTranslation();
-  const { clock } = useServices();
   const { control } = useFormContext<TransactionFormValues>();
   return (
     <>
@@ -48,10 +42,8 @@ export function StatementFields() {
         control={control}
         name="date"
         render={({ field, fieldState }) => (
-          <DateField
-            label={t("transactionEdit.date")}
+          <LedgerDateField
             value={field.value}
-            maximumDate={getLatestEntryDate(clock.now())}
             error={fieldState.error?.message}
             onChange={field.onChange}
           />

@@ -9,6 +9,8 @@ export const transactionEdit: Translation<typeof source> = {
   outflow: "Money out",
   inflow: "Money in",
   date: "Date",
+  hiddenDate:
+    "The free plan shows the last {{monthCount}} months. You can save this date, but you will need Premium to see or change the record.",
   description: "Description",
   memo: "Memo",
   invalidText: "Use up to {{maxLength}} characters",

@@ -6,6 +6,8 @@ export const transactionEdit = {
   outflow: "出金",
   inflow: "入金",
   date: "日付",
+  hiddenDate:
+    "無料プランで見られるのは過去{{monthCount}}か月分です。この日付でも保存できますが、表示や編集にはプレミアムが必要です。",
   description: "内容",
   memo: "メモ",
   invalidText: "{{maxLength}}文字以内で入力してください",

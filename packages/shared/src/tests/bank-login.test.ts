@@ -35,6 +35,14 @@ test("a login ID typed in full-width characters becomes half-width", () => {
   expect(parseLoginId("　Ａｂ１２３ー４５６ ").data.loginId).toBe("Ab123-456");
 });
 
+test("zero-width characters are removed from a pasted login ID", () => {
+  expect(parseLoginId("\u202a0123\u200b456\u202c").data.loginId).toBe("0123456");
+});
+
+test("a login ID that contains a control character is refused", () => {
+  expect(parseLoginId("0123\u0000456").success).toBe(false);
+});
+
 test("the password is kept exactly as typed", () => {
   const password = " Ｐａｓｓ ﾜｰﾄﾞ ";
   expect(bankLoginSchema.parse({ loginId: "taro", password }).password).toBe(password);
