@@ -6,12 +6,19 @@ import { createTestDatabase } from "./database";
 /** 2027-01-07 12:00 in Tokyo. Fixed, so that literal dates in tests never leave the free history. */
 export const TEST_START_TIME = new Date("2027-01-07T03:00:00Z");
 
+interface TestBackendOptions {
+  startTime?: Date;
+  /** Fills the empty database before it is migrated. */
+  loadDatabase?: (databaseUrl: string) => Promise<unknown>;
+}
+
 /**
  * Starts the real API and worker, with the stand-ins, on free ports and a database of their own.
  * Set `TEST_LOGS=1` to print the log.
  */
-export async function startTestBackend(options: { startTime?: Date } = {}) {
+export async function startTestBackend({ startTime, loadDatabase }: TestBackendOptions = {}) {
   const database = await createTestDatabase();
+  await loadDatabase?.(database.url);
   const logLines: string[] = [];
   const backend = await startDevBackend({
     databaseUrl: database.url,
@@ -24,7 +31,7 @@ export async function startTestBackend(options: { startTime?: Date } = {}) {
         if (process.env.TEST_LOGS) process.stdout.write(line);
       },
     }),
-    ...options,
+    startTime,
   });
 
   return {

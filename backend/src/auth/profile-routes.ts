@@ -8,7 +8,7 @@ import { users } from "./tables";
 import { loadUser, serializeUser, updateUser, type AuthServices } from "./users";
 
 export function createProfileRoutes(services: AuthServices) {
-  const { db } = services;
+  const { db, logger } = services;
   const passwordVerifier = createPasswordVerifier(services);
 
   return [
@@ -25,6 +25,8 @@ export function createProfileRoutes(services: AuthServices) {
       const user = await passwordVerifier.reauthenticateUser(userId, body.password);
       // Foreign keys cascade to every other row of the user.
       await db.delete(users).where(eq(users.id, userId));
+      // After a restore, the operator repeats the deletions that were logged since the backup.
+      logger.info("user_deleted", { userId });
       await deleteRateLimitCounters(db, [userId, computeSha256(user.email)]);
       return { status: 204 };
     }),

@@ -38,7 +38,7 @@ class UnknownCategoryError extends HttpError {
 }
 
 /** Returns undefined for an unknown built-in id. Throws a 404 for a UUID that is not the user's. */
-async function findCategory(db: Queryable, userId: string, id: string) {
+export async function findCategory(db: Queryable, userId: string, id: string) {
   if (!z.guid().safeParse(id).success) return BUILT_INS_BY_ID.get(id);
   const [category] = await db
     .select()

@@ -7,6 +7,8 @@ import {
 } from "@tsuzuri/shared";
 import { and, desc, eq, or, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
+import { accounts, subAccounts } from "../accounts/tables";
+import { findCategory } from "../categories/category-choice";
 import type { Queryable } from "../common/database";
 import { HttpError, NotFoundError } from "../common/http-error";
 import { loadEntitlements } from "../subscriptions/entitlements";
@@ -45,6 +47,22 @@ function matchSearchWords(query: string): SQL | undefined {
   return and(...conditions);
 }
 
+/** Throws a 404 for another user's id. Such an id matches no row, so only an empty list needs it. */
+async function assertOwnFilterIds(
+  db: Queryable,
+  userId: string,
+  { subAccountId, categoryId }: Pick<TransactionQuery, "subAccountId" | "categoryId">,
+): Promise<void> {
+  if (categoryId) await findCategory(db, userId, categoryId);
+  if (!subAccountId) return;
+  const [subAccount] = await db
+    .select({ id: subAccounts.id })
+    .from(subAccounts)
+    .innerJoin(accounts, eq(accounts.id, subAccounts.accountId))
+    .where(and(eq(subAccounts.id, subAccountId), eq(accounts.userId, userId)));
+  if (!subAccount) throw new NotFoundError("Sub-account");
+}
+
 export async function listTransactions(
   db: Queryable,
   caller: LedgerCaller,
@@ -66,6 +84,7 @@ export async function listTransactions(
     )
     .orderBy(desc(ledger.date), desc(ledger.sequence))
     .limit(limit + 1);
+  if (rows.length === 0) await assertOwnFilterIds(db, caller.userId, { subAccountId, categoryId });
 
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {

@@ -1,9 +1,11 @@
 import { startLinking } from "@test/accounts";
 import { startSplitBackend } from "@test/split-backend";
+import { lockTable } from "@test/table-lock";
 import { signUpUser } from "@test/users";
 import { beforeEach, describe, expect, test } from "vitest";
 import { storedLogins } from "../../accounts/tables";
 import { users } from "../../auth/tables";
+import { transactions } from "../../transactions/tables";
 import { syncLeases } from "../tables";
 import { DAY_SECONDS, listAmounts } from "./fixtures";
 import { SESSION_LIMIT, startGatedWorkers } from "./gated-connector";
@@ -18,6 +20,11 @@ beforeEach(async () => {
   backend.logLines.length = 0;
   user = await signUpUser(backend);
 });
+
+const DELETIONS = [
+  ["link", (link) => user.api.deleteAccount({ params: link.params })],
+  ["user", () => user.api.deleteMe({ body: { password: user.password } })],
+];
 
 const getSyncState = async (link) => (await link.getAccount()).syncState;
 
@@ -90,16 +97,32 @@ describe("during a sync", () => {
     expect(await listAmounts(user)).toEqual([]);
   });
 
-  test.each([
-    ["link", (link) => user.api.deleteAccount({ params: link.params })],
-    ["user", () => user.api.deleteMe({ body: { password: user.password } })],
-  ])("deleting the %s frees the lease and logs no error", async (_name, deleteOwner) => {
-    const { link, finishSyncs } = await startBlockedSyncs();
-    await deleteOwner(link);
-    await finishSyncs();
-    expect(await backend.db.$count(syncLeases)).toBe(0);
-    expect(backend.logLines.filter((line) => line.includes("_failed"))).toEqual([]);
-  });
+  test.each(DELETIONS)(
+    "deleting the %s frees the lease and logs no error",
+    async (_name, deleteOwner) => {
+      const { link, finishSyncs } = await startBlockedSyncs();
+      await deleteOwner(link);
+      await finishSyncs();
+      expect(await backend.db.$count(syncLeases)).toBe(0);
+      expect(backend.logLines.filter((line) => line.includes("_failed"))).toEqual([]);
+    },
+  );
+
+  test.each(DELETIONS)(
+    "deleting the %s also deletes rows being stored",
+    async (_name, deleteOwner) => {
+      const { link, openGate, finishSyncs } = await startBlockedSyncs();
+      const lock = await lockTable(backend, "transactions");
+      openGate();
+      await lock.waitForBlockedWrites(1);
+      const deletion = deleteOwner(link);
+      await lock.waitForBlockedWrites(2);
+      await lock.release();
+      await Promise.all([deletion, finishSyncs()]);
+      expect(await backend.db.$count(transactions)).toBe(0);
+      expect(backend.logLines.filter((line) => line.includes("_failed"))).toEqual([]);
+    },
+  );
 
   test("a jump of the clock does not interrupt it", async () => {
     const { link, openGate } = await startBlockedSyncs();

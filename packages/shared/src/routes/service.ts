@@ -34,6 +34,6 @@ export const serviceRoutes = {
     path: "/openapi.json",
     summary: "Get this document",
     access: "public",
-    responses: { 200: z.object({ openapi: z.string() }) },
+    responses: { 200: z.looseObject({ openapi: z.string() }) },
   }),
 };
