@@ -2,6 +2,7 @@
 import { createServer } from "node:http";
 import { createApiApp } from "./api-app";
 import { apiSettings } from "./api-settings";
+import { loadDictionary } from "./categories/categorizer/dictionary";
 import { systemClock } from "./common/clock";
 import { connectDatabase } from "./common/database";
 import { requireHttps } from "./common/http-middleware";
@@ -22,6 +23,7 @@ await runProcess(async (logger) => {
   const profiles = loadSiteProfiles(settings.SITE_PROFILES_DIRECTORY);
   const db = connectDatabase(settings.DATABASE_URL, logger, settings.DATABASE_POOL_SIZE);
   await migrateDatabase(db);
+  loadDictionary();
 
   const app = createApiApp({
     db,

@@ -1,4 +1,5 @@
 /** The production entry of the worker. */
+import { loadDictionary } from "./categories/categorizer/dictionary";
 import { systemClock } from "./common/clock";
 import { connectDatabase } from "./common/database";
 import { createSmtpTransport } from "./common/mail";
@@ -19,6 +20,7 @@ await runProcess(async (logger) => {
   const profiles = loadSiteProfiles(settings.SITE_PROFILES_DIRECTORY);
   const db = connectDatabase(settings.DATABASE_URL, logger, settings.DATABASE_POOL_SIZE);
   await migrateDatabase(db);
+  loadDictionary();
 
   const mail = createSmtpTransport(settings);
   const apns = createApnsGateway(settings);

@@ -66,6 +66,7 @@ export async function startDevBackend(options: DevBackendOptions) {
     state,
     standIns,
     endpoints,
+    sweeps: worker.sweeps,
     advanceClock,
     async stop() {
       for (const service of [api, controlServer, worker, ...Object.values(standIns)]) {

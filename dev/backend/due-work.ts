@@ -6,7 +6,7 @@ const POLL_INTERVAL_MS = 10;
 /** The worker's own sweep may hold due rows in a transaction that has not queued their jobs yet. */
 const REQUIRED_IDLE_ROUNDS = 2;
 
-async function hasRunnableJobs({ db }: CoreServices): Promise<boolean> {
+export async function hasRunnableJobs({ db }: CoreServices): Promise<boolean> {
   const { rowCount } = await db.$client.query(
     `select from graphile_worker.jobs
      where locked_at is not null or (run_at <= now() and attempts < max_attempts) limit 1`,

@@ -1,5 +1,4 @@
-import type { Database } from "@tsuzuri/backend/common/database";
-import { drizzle } from "drizzle-orm/node-postgres";
+import { wrapPool, type Database } from "@tsuzuri/backend/common/database";
 
 /** Returns the number of queries that `runQueries` makes through the database that it is given. */
 export async function countQueries(
@@ -8,6 +7,6 @@ export async function countQueries(
 ): Promise<number> {
   let queryCount = 0;
   const logger = { logQuery: () => queryCount++ };
-  await runQueries(drizzle(backend.db.$client, { casing: "snake_case", logger }));
+  await runQueries(wrapPool(backend.db.$client, logger));
   return queryCount;
 }

@@ -55,6 +55,7 @@ export async function startWorkerlessBackend() {
     }
     const exit = once(child, "exit");
     return {
+      pid: child.pid,
       started: once(child, "message"),
       /** Moves only this process's clock. */
       advanceClock: (seconds: number) => child.send(seconds),
@@ -72,10 +73,10 @@ export async function startWorkerlessBackend() {
     endpoints,
     logLines,
     spawnWorker: (options: ServiceOptions = {}) => spawnService("worker", options),
-    async spawnApi() {
-      const { started, kill } = spawnService("api", { poolSize: SMALL_POOL_SIZE });
+    async spawnApi(options: ServiceOptions = { poolSize: SMALL_POOL_SIZE }) {
+      const { started, pid, kill } = spawnService("api", options);
       const [{ port }] = await started;
-      return { apiUrl: `http://${LOOPBACK_ADDRESS}:${port}`, kill };
+      return { apiUrl: `http://${LOOPBACK_ADDRESS}:${port}`, pid, kill };
     },
     async stop() {
       for (const service of [api, ...Object.values(standIns)]) await service.stop();

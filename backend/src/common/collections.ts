@@ -1,20 +1,3 @@
-import { setImmediate } from "node:timers/promises";
-
-const SLICE_LENGTH = 2000;
-
-/** Like `items.map`, but yields to the event loop between slices, so that other requests run. */
-export async function mapInSlices<Item, Result>(
-  items: Item[],
-  convert: (item: Item) => Result,
-): Promise<Result[]> {
-  const results: Result[] = [];
-  for (const item of items) {
-    results.push(convert(item));
-    if (results.length % SLICE_LENGTH === 0) await setImmediate();
-  }
-  return results;
-}
-
 export function groupBy<Item, Key>(
   items: Iterable<Item>,
   getKey: (item: Item) => Key,

@@ -19,8 +19,18 @@ import type { Stoppable } from "./process";
 
 const RESTART_DELAY_MS = 2_000;
 
-/** Without batching, a failed completion query is an unhandled rejection and not a pool event. */
-const QUEUE_PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+const QUEUE_PRESET = {
+  worker: {
+    // Without batching, a failed completion query is an unhandled rejection and not a pool event.
+    completeJobBatchDelay: 0,
+    failJobBatchDelay: 0,
+    // One query claims jobs for the whole pool, instead of each idle slot polling on its own. The
+    // size is small because another worker cannot take a claimed job that waits for a slot.
+    localQueue: { size: 5 },
+  },
+};
+
+class JobFailedError extends Error {}
 
 interface LaneOptions {
   lane: Lane;
@@ -41,7 +51,7 @@ function toTask(job: JobHandler, logger: Logger): Task {
       .then((value) => job.run(value))
       .catch((error: unknown) => {
         logger.error("job_failed", { jobName: job.name, ...describeError(error) });
-        throw new Error(`Job ${job.name} failed; see the job_failed log event.`);
+        throw new JobFailedError(`Job ${job.name} failed; see the job_failed log event.`);
       });
   };
 }
@@ -51,10 +61,6 @@ export function startJobLane({ lane, jobs, connections, logger }: LaneOptions): 
   const exitsByPoolId = new Map<string, Promise<void>>();
   let currentPool: WorkerPool | undefined;
   const logQueueError = (error: unknown) => logger.warn("job_queue_error", describeError(error));
-  // The library's messages quote errors, so only their level is kept.
-  const queueLogger = new QueueLogger(() => (level: string, _message, meta) => {
-    if (level === "error") logQueueError(meta?.error);
-  });
 
   /** If the query fails, the heartbeat unlocks the jobs after its timeout. */
   async function unlockJobsOnExit(pool: WorkerPool): Promise<void> {
@@ -75,6 +81,13 @@ export function startJobLane({ lane, jobs, connections, logger }: LaneOptions): 
     if (stopSignal.aborted) return false;
 
     const events = new EventEmitter();
+    // The library's messages quote errors, so only their level is kept. It has no event for a
+    // failed claim.
+    const queueLogger = new QueueLogger(() => (level: string, _message, meta) => {
+      if (level !== "error" || meta?.error instanceof JobFailedError) return;
+      logQueueError(meta?.error);
+      events.emit("queueError");
+    });
     const options = {
       concurrency: LANE_CONCURRENCY[lane],
       noHandleSignals: true,
@@ -86,7 +99,7 @@ export function startJobLane({ lane, jobs, connections, logger }: LaneOptions): 
     currentPool = runTaskList(options, tasks, connections);
     exitsByPoolId.set(currentPool.id, unlockJobsOnExit(currentPool));
     await new Promise((resolve) => {
-      events.once("worker:getJob:error", resolve).once("pool:fatalError", resolve);
+      events.once("queueError", resolve).once("pool:fatalError", resolve);
       stopSignal.onabort = resolve;
     });
     return false;

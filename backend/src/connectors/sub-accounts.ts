@@ -1,6 +1,7 @@
 import { shiftDateByMonths, type DateRange } from "@tsuzuri/shared";
+import { runInSlices } from "../common/resumable";
 import { readStatement, readStatementPages } from "../statements/read-statement";
-import type { DatedBalance, ReadOptions, Statement } from "../statements/statement";
+import type { DatedBalance, ReadOptions } from "../statements/statement";
 import { openAccountList, type ListedSubAccount } from "./account-list";
 import type { SiteVisit } from "./browser/site-visit";
 import type { FetchedSubAccount, FetchRequest } from "./connector";
@@ -13,9 +14,9 @@ function getLaterDate(date: string, otherDate: string | undefined): string {
   return otherDate !== undefined && otherDate > date ? otherDate : date;
 }
 
-function readPages(pages: Buffer[], source: StatementSource, options: ReadOptions): Statement {
+function* readPages(pages: Buffer[], source: StatementSource, options: ReadOptions) {
   const isSingleStatement = pages.length > 0 && !source.previousMonth;
-  if (isSingleStatement) return readStatementPages(pages, options);
+  if (isSingleStatement) return yield* readStatementPages(pages, options);
   return mergeStatements(pages.toReversed().map((page) => readStatement(page, options)));
 }
 
@@ -53,7 +54,7 @@ async function fetchSubAccount(
 
   const isCreditCard = group.kind === "card" && institution.type !== "debit_card";
   const accountType = isCreditCard ? "credit_card" : institution.type;
-  const statement = readPages(pages, group.statement, { today, accountType });
+  const statement = await runInSlices(readPages(pages, group.statement, { today, accountType }));
   if (historyMonths !== undefined) {
     statement.period = getCompletePeriod(statement.period, dates, since === undefined);
   }

@@ -1,4 +1,5 @@
 import { MAX_STATEMENT_BYTES } from "@tsuzuri/shared";
+import { runToCompletion, type Resumable } from "../common/resumable";
 import { assembleStatement } from "./assembly/assemble-statement";
 import { decodeText } from "./decode-text";
 import { StatementDraft } from "./draft";
@@ -12,11 +13,14 @@ const FORMAT_READERS = { csv: readCsv, html: readHtml, ofx: readOfx };
 
 /** Reads a CSV, HTML or OFX statement. Throws `StatementError` if it cannot be read in full. */
 export function readStatement(bytes: Uint8Array, options: ReadOptions): Statement {
-  return readStatementPages([bytes], options);
+  return runToCompletion(readStatementPages([bytes], options));
 }
 
 /** Reads the consecutive pages of one statement. Each page must have its own header. */
-export function readStatementPages(pages: Uint8Array[], options: ReadOptions): Statement {
+export function* readStatementPages(
+  pages: Uint8Array[],
+  options: ReadOptions,
+): Resumable<Statement> {
   const byteCount = pages.reduce((sum, page) => sum + page.length, 0);
   if (byteCount > MAX_STATEMENT_BYTES) {
     throw new StatementError(
@@ -30,7 +34,7 @@ export function readStatementPages(pages: Uint8Array[], options: ReadOptions): S
   for (const page of pages) {
     assertNotBinary(page);
     const text = decodeText(page).replace(/\r\n?/g, "\n");
-    FORMAT_READERS[identifyFormat(text)](text, draft);
+    yield* FORMAT_READERS[identifyFormat(text)](text, draft);
   }
   return assembleStatement(draft, options);
 }

@@ -1,19 +1,24 @@
 import { getEntitlements, PAID_STATUSES, type Entitlements } from "@tsuzuri/shared";
-import { desc, eq, inArray } from "drizzle-orm";
-import type { Queryable } from "../common/database";
+import { desc, eq, inArray, sql } from "drizzle-orm";
+import { definePreparedQuery, type Queryable } from "../common/database";
 import { subscriptions, type SubscriptionRecord } from "./tables";
+
+const getSubscriptionQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(subscriptions)
+    .where(eq(subscriptions.userId, sql.placeholder("userId")))
+    .orderBy(desc(inArray(subscriptions.status, PAID_STATUSES)), desc(subscriptions.expiresAt))
+    .limit(1)
+    .prepare("find_current_subscription"),
+);
 
 /** Returns the purchase that decides the plan: one that grants access, or else the last to end. */
 export async function findCurrentSubscription(
   db: Queryable,
   userId: string,
 ): Promise<SubscriptionRecord | null> {
-  const [subscription] = await db
-    .select()
-    .from(subscriptions)
-    .where(eq(subscriptions.userId, userId))
-    .orderBy(desc(inArray(subscriptions.status, PAID_STATUSES)), desc(subscriptions.expiresAt))
-    .limit(1);
+  const [subscription] = await getSubscriptionQuery(db).execute({ userId });
   return subscription ?? null;
 }
 

@@ -1,6 +1,7 @@
-/** Writes any number of rows in one statement, with one array parameter for each column. */
-import { sql, type SQL } from "drizzle-orm";
+/** Writes any number of rows in one statement. */
+import { getTableName, sql, type SQL } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
+import { copyLines, formatCopyValues } from "../common/copy";
 import type { Queryable } from "../common/database";
 import { transactions, type TransactionRecord } from "./tables";
 
@@ -19,21 +20,30 @@ function unnestRows(rows: Values[], fields: Field[]): SQL {
   return sql`unnest(${sql.join(arrays, sql`, `)}) as input(${joinColumnNames(fields)})`;
 }
 
-/** All `rows` must have the same fields. `commonValues` apply to every row. */
+/**
+ * All `rows` must have the same fields in the same order, and `commonValues` apply to every row.
+ * PostgreSQL stores the first rows while the generator computes later ones.
+ */
 export async function insertTransactions(
   tx: Queryable,
   commonValues: Values,
-  rows: Values[],
+  rows: Generator<Values, void>,
 ): Promise<void> {
-  if (!rows[0]) return;
-  const commonFields = getFields(commonValues);
-  const rowFields = getFields(rows[0]);
-  const constants = commonFields.map(
-    (field) => sql`${commonValues[field]}::${toColumnType(field)}`,
-  );
-  await tx.execute(sql`
-    insert into ${transactions} (${joinColumnNames([...commonFields, ...rowFields])})
-    select ${sql.join(constants, sql`, `)}, input.* from ${unnestRows(rows, rowFields)}`);
+  const firstRow = rows.next().value;
+  if (!firstRow) return;
+  const commonText = formatCopyValues(Object.values(commonValues));
+  const formatLine = (row: Values) => `${commonText}\t${formatCopyValues(Object.values(row))}`;
+  const firstLine = formatLine(firstRow);
+
+  function* generateLines() {
+    yield firstLine;
+    for (const row of rows) yield formatLine(row);
+  }
+  await copyLines(tx, {
+    tableName: getTableName(transactions),
+    columnNames: [...getFields(commonValues), ...getFields(firstRow)].map(toSnakeCase),
+    lines: generateLines(),
+  });
 }
 
 /** All `rows` must have the same fields. */

@@ -36,12 +36,12 @@ export function planIngest(
     const isVisible =
       incoming.contentKey !== stored.contentKey ||
       incoming.pending !== stored.pending ||
-      stored.hiddenAt !== null;
+      stored.isHidden;
     if (isVisible || hasNewId(stored, incoming)) revisions.push({ stored, incoming, isVisible });
     if (!isVisible && stored.uploadId !== null) relistedUploadRows.push(stored);
   }
   const missingPendingRows = storedRows.filter(
-    (row) => isSync && row.pending && row.hiddenAt === null && !pairs.has(row),
+    (row) => isSync && row.pending && !row.isHidden && !pairs.has(row),
   );
   return { newRows, revisions, relistedUploadRows, missingPendingRows };
 }

@@ -4,8 +4,8 @@ import { and, eq, lt } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import type { AccountRecord, SubAccountRecord } from "../accounts/tables";
 import { loadLearnedRules } from "../categories/learning";
-import { mapInSlices } from "../common/collections";
 import type { Queryable } from "../common/database";
+import { mapInSteps, runInSlices } from "../common/resumable";
 import { getAccountType } from "./account-type";
 import { hasAnyId, insertTransactions, updateTransactions } from "./bulk-writes";
 import { getIdColumns, type IngestPlan, type Revision } from "./ingest-plan";
@@ -57,7 +57,7 @@ async function applyRevisions(writer: RowWriter, revisions: Revision[]): Promise
   await updateTransactions(writer.tx, idUpdates);
 
   const visibleRevisions = revisions.filter((revision) => revision.isVisible);
-  const valueUpdates = await mapInSlices(visibleRevisions, (revision) => {
+  const valueUpdates = mapInSteps(visibleRevisions, (revision) => {
     const { stored, incoming } = revision;
     return {
       ...toBankColumns(incoming),
@@ -70,10 +70,10 @@ async function applyRevisions(writer: RowWriter, revisions: Revision[]): Promise
       updatedAt: writer.now,
     };
   });
-  await updateTransactions(writer.tx, valueUpdates);
+  await updateTransactions(writer.tx, await runInSlices(valueUpdates));
 }
 
-async function insertNewRows(writer: RowWriter, rows: (MatchableRow & { id: string })[]) {
+async function insertNewRows(writer: RowWriter, rows: MatchableRow[]) {
   const { tx, account, subAccountId, accountType, origin, now } = writer;
   const newUntil = new Date(now.getTime() + NEW_BADGE_DAYS * DAY_MS);
   const isNew = (date: string) => origin.kind === "sync" && date >= (origin.silentBeforeDate ?? "");
@@ -86,14 +86,23 @@ async function insertNewRows(writer: RowWriter, rows: (MatchableRow & { id: stri
     uploadId: origin.kind === "upload" ? origin.uploadId : null,
     updatedAt: now,
   };
-  const rowValues = await mapInSlices(rows, (row) => ({
-    id: row.id,
-    externalId: writer.allocateExternalId(row),
-    newUntil: isNew(row.date) ? newUntil : null,
-    ...toBankColumns(row),
-    ...writer.categorize(row),
-  }));
-  await insertTransactions(tx, commonValues, rowValues);
+  const addedRows: (MatchableRow & { id: string })[] = [];
+
+  function* generateValues() {
+    for (const row of rows) {
+      const id = randomUUID();
+      addedRows.push(Object.assign(row, { id }));
+      yield {
+        id,
+        externalId: writer.allocateExternalId(row),
+        newUntil: isNew(row.date) ? newUntil : null,
+        ...toBankColumns(row),
+        ...writer.categorize(row),
+      };
+    }
+  }
+  await insertTransactions(tx, commonValues, generateValues());
+  return addedRows;
 }
 
 /** Applies the plan's revisions, inserts its new rows, and returns the new rows with their ids. */
@@ -121,9 +130,7 @@ export async function writeRows(
     allocateExternalId: createExternalIdAllocator(subAccountId, takenIds),
   };
   await applyRevisions(writer, revisions);
-  const addedRows = newRows.map((row) => Object.assign(row, { id: randomUUID() }));
-  await insertNewRows(writer, addedRows);
-  return addedRows;
+  return insertNewRows(writer, newRows);
 }
 
 /** Records which stored rows the statement listed, and which pending rows a sync no longer lists. */

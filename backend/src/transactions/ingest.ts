@@ -1,6 +1,7 @@
 /** Takes statements into the ledger: match, categorise, store, decide verdicts. */
 import type { SubAccountRecord } from "../accounts/tables";
 import type { Queryable } from "../common/database";
+import { runInSlices } from "../common/resumable";
 import type { Statement } from "../statements/statement";
 import { copyUserEdits } from "./copy-edits";
 import { planIngest } from "./ingest-plan";
@@ -46,7 +47,7 @@ async function ingestStatement(
 ) {
   const options = { isSync: context.origin.kind === "sync" };
   const storedRows = await loadStoredRows(tx, subAccount, statement.rows);
-  const match = matchStatement(storedRows, statement, options);
+  const match = await runInSlices(matchStatement(storedRows, statement, options));
   const plan = planIngest(storedRows, match, options);
   const addedRows = await writeRows(tx, context, subAccount, { ...plan, storedRows });
   await writeListing(tx, context, plan);

@@ -1,5 +1,5 @@
 /** The one place that says which ledger rows a request may see. Lists and totals both use it. */
-import type { DateRange, LedgerScope } from "@tsuzuri/shared";
+import { getEntitlements, type DateRange, type LedgerScope } from "@tsuzuri/shared";
 import { and, between, eq, gte, inArray, isNull, or, type SQL } from "drizzle-orm";
 import { accounts } from "../accounts/tables";
 import type { Queryable } from "../common/database";
@@ -42,17 +42,24 @@ async function resolveAccountScope(db: Queryable, { userId, accountId }: LedgerR
   return eq(ledger.accountId, accountId);
 }
 
+/** Returns null without a query if even the free plan shows the whole range. */
+async function resolveHistoryStart(db: Queryable, { userId, now, range }: LedgerRequest) {
+  const freeStartDate = getEntitlements(null, now).historyStartDate;
+  if (range && freeStartDate && range.from >= freeStartDate) return null;
+  return (await loadEntitlements(db, userId, now)).historyStartDate;
+}
+
 /** Throws a 404 for another user's account or group, and a 402 if the whole range is hidden. */
 export async function resolveLedgerFilter(
   db: Queryable,
   request: LedgerRequest,
 ): Promise<LedgerFilter> {
-  const { userId, now, range } = request;
+  const { userId, range } = request;
   const scopeCondition = and(
     await resolveGroupScope(db, request),
     await resolveAccountScope(db, request),
   );
-  const { historyStartDate } = await loadEntitlements(db, userId, now);
+  const historyStartDate = await resolveHistoryStart(db, request);
   if (range) assertDateIsVisible(range.to, historyStartDate);
   const isPartlyHidden = historyStartDate !== null && (!range || range.from < historyStartDate);
   return {

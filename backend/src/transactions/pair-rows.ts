@@ -1,3 +1,5 @@
+import { forEachInSteps } from "../common/resumable";
+
 /** Bounds the work for one row, so that thousands of equal rows on one day stay linear. */
 const MAX_CANDIDATES_PER_DAY = 20;
 
@@ -25,17 +27,17 @@ export function listDayOffsets({ daysBefore = 0, daysAfter = 0 }): number[] {
 }
 
 /** Each bucket is in reverse order, so that removing its earliest row takes constant time. */
-function indexRows<Row extends DatedRow>(rows: Row[], getKey: (row: Row) => PairingKey | null) {
+function* indexRows<Row extends DatedRow>(rows: Row[], getKey: (row: Row) => PairingKey | null) {
   const bucketsByDay = new Map<number, Map<PairingKey | null, Row[]>>();
-  for (const row of rows.toReversed()) {
+  yield* forEachInSteps(rows.toReversed(), (row) => {
     const key = getKey(row);
-    if (key === null) continue;
+    if (key === null) return;
     const buckets = bucketsByDay.get(row.day) ?? new Map<PairingKey | null, Row[]>();
     bucketsByDay.set(row.day, buckets);
     const bucket = buckets.get(key);
     if (bucket) bucket.push(row);
     else buckets.set(key, [row]);
-  }
+  });
   return bucketsByDay;
 }
 
@@ -53,7 +55,7 @@ function takeEarliest<Row>(bucket: Row[], isAccepted: (row: Row) => boolean): Ro
  * before the next starts, so a weak match never takes a row from a strong one. Ties follow the
  * order of the input.
  */
-export function pairRows<Left extends DatedRow, Right extends DatedRow>(
+export function* pairRows<Left extends DatedRow, Right extends DatedRow>(
   leftRows: Left[],
   rightRows: Right[],
   passes: PairingPass<Left, Right>[],
@@ -65,16 +67,17 @@ export function pairRows<Left extends DatedRow, Right extends DatedRow>(
 
   for (const { getKey, dayOffsets, canPair } of passes) {
     if (unpairedLeft.length === 0 || unpairedRight.length === 0) break;
-    const bucketsByDay = indexRows(unpairedRight, getKey);
+    const bucketsByDay = yield* indexRows(unpairedRight, getKey);
+    if (bucketsByDay.size === 0) continue;
     for (const dayOffset of dayOffsets) {
-      for (const left of unpairedLeft) {
+      yield* forEachInSteps(unpairedLeft, (left) => {
         const bucket = bucketsByDay.get(left.day + dayOffset)?.get(getKey(left));
-        if (!bucket || pairs.has(left)) continue;
+        if (!bucket || pairs.has(left)) return;
         const right = takeEarliest(bucket, (candidate) => canPair?.(left, candidate) ?? true);
-        if (!right) continue;
+        if (!right) return;
         pairs.set(left, right);
         pairedRight.add(right);
-      }
+      });
     }
     unpairedLeft = unpairedLeft.filter((row) => !pairs.has(row));
     unpairedRight = unpairedRight.filter((row) => !pairedRight.has(row));

@@ -2,7 +2,7 @@ import { test as base, expect } from "@playwright/test";
 import type { TestBackend } from "../../support/backend";
 import { signUpUser, type TestUser } from "../../support/users";
 import { createBackendPool } from "./backend-pool";
-import { storeSession } from "./session";
+import { storeBackendUrls, storeSession } from "./session";
 
 interface TestFixtures {
   /** The real API, worker and stand-ins. The date is 2027-01-07 there and in the app. */
@@ -35,11 +35,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   baseURL: process.env.WEB_BUILD_URL,
 
-  context: async ({ context, backend: { apiUrl, controlUrl } }, use) => {
-    await context.addInitScript(
-      (tsuzuriDevConfig) => Object.assign(globalThis, { tsuzuriDevConfig }),
-      { apiUrl, controlUrl },
-    );
+  context: async ({ context, backend }, use) => {
+    await storeBackendUrls(context, backend);
     await use(context);
   },
 

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { AhoCorasick } from "@monyone/aho-corasick/fast";
+import { groupBy } from "../../common/collections";
 import { resolveBackendPath } from "../../common/paths";
 import type { Keyword, KeywordMatch } from "./keyword";
 import { parseKeywordFile } from "./keyword-file";
@@ -21,37 +22,26 @@ export function readKeywords(): Keyword[] {
     .flatMap((fileName) => parseKeywordFile(readFileSync(path.join(directory, fileName), "utf8")));
 }
 
-function groupKeywords(keywords: Keyword[], getKey: (keyword: Keyword) => string) {
-  const groups = new Map<string, Keyword[]>();
-  for (const keyword of keywords) {
-    const key = getKey(keyword);
-    const group = groups.get(key);
-    if (group) group.push(keyword);
-    else groups.set(key, [keyword]);
-  }
-  return groups;
-}
-
 function buildDictionary(): Dictionary {
   const keywords = readKeywords();
-  const keywordsByText = groupKeywords(keywords, ({ text }) => text);
+  const keywordsByText = groupBy(keywords, ({ text }) => text);
   return {
     keywordsByText,
-    keywordsByInitials: groupKeywords(keywords, ({ text }) => text.slice(0, INITIALS_LENGTH)),
+    keywordsByInitials: groupBy(keywords, ({ text }) => text.slice(0, INITIALS_LENGTH)),
     automaton: new AhoCorasick([...keywordsByText.keys()]),
   };
 }
 
 let cachedDictionary: Dictionary | undefined;
 
-/** Builds on first use, so that a process that never categorises does not pay for it. */
-function getDictionary(): Dictionary {
+/** Builds the dictionary on the first call. A server calls it at start, so that no user waits. */
+export function loadDictionary(): Dictionary {
   return (cachedDictionary ??= buildDictionary());
 }
 
 /** Finds every occurrence of every keyword in one pass, without applying the keywords' rules. */
 export function findOccurrences(text: string): KeywordMatch[] {
-  const { automaton, keywordsByText } = getDictionary();
+  const { automaton, keywordsByText } = loadDictionary();
   const occurrences: KeywordMatch[] = [];
   for (const { begin, end, keyword: keywordText } of automaton.matchInText(text)) {
     for (const keyword of keywordsByText.get(keywordText) ?? []) {
@@ -63,6 +53,6 @@ export function findOccurrences(text: string): KeywordMatch[] {
 
 /** Finds the keywords that continue `prefix`, which must have at least three characters. */
 export function findLongerKeywords(prefix: string): Keyword[] {
-  const keywords = getDictionary().keywordsByInitials.get(prefix.slice(0, INITIALS_LENGTH)) ?? [];
+  const keywords = loadDictionary().keywordsByInitials.get(prefix.slice(0, INITIALS_LENGTH)) ?? [];
   return keywords.filter(({ text }) => text.length > prefix.length && text.startsWith(prefix));
 }

@@ -1,4 +1,5 @@
 import Papa from "papaparse";
+import { ROWS_PER_STEP, type Resumable } from "../../common/resumable";
 import type { StatementDraft } from "../draft";
 import { detectLayout } from "../layouts/detect-layout";
 import { StatementError } from "../statement";
@@ -38,33 +39,45 @@ function assertSeparatorRecurs(text: string, separator: string): void {
   }
 }
 
-export function readCsv(source: string, draft: StatementDraft): void {
+export function* readCsv(source: string, draft: StatementDraft): Resumable {
   // The parser's offsets exclude a byte order mark, and older systems append a DOS end-of-file mark.
-  const text = source.replace(/^\uFEFF/, "").replace("\x1a", "");
+  const text = source.replaceAll("\uFEFF", "").replace("\x1a", "");
   const delimiter = findDelimiter(text);
   assertSeparatorRecurs(text, "\n");
   assertSeparatorRecurs(text, delimiter);
 
   const tableReader = new TableReader(draft);
   const lineCounter = new LineCounter(text);
-  let recordOffset = 0;
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: "\n",
-    // Fast mode splits the whole text into lines before the row limit can apply.
-    fastMode: false,
-    step: ({ data: cells, errors, meta }) => {
-      const lineNumber = lineCounter.getLineNumber(recordOffset);
-      if (errors.length > 0) {
-        throw new StatementError(
-          "statement_malformed",
-          lineNumber,
-          "A quoted cell is not closed properly. The file may be truncated.",
-        );
-      }
-      tableReader.addRecord(cells, lineNumber, text[meta.cursor - 1] !== "\n");
-      recordOffset = meta.cursor;
-    },
-  });
+
+  /** Reads up to ROWS_PER_STEP records, and returns the offset of the next. */
+  function readRecords(startOffset: number): number {
+    let recordOffset = startOffset;
+    Papa.parse<string[]>(text.slice(startOffset), {
+      delimiter,
+      newline: "\n",
+      preview: ROWS_PER_STEP,
+      // Fast mode splits the whole text into lines before `preview` can apply.
+      fastMode: false,
+      step: ({ data: cells, errors, meta }) => {
+        const lineNumber = lineCounter.getLineNumber(recordOffset);
+        if (errors.length > 0) {
+          throw new StatementError(
+            "statement_malformed",
+            lineNumber,
+            "A quoted cell is not closed properly. The file may be truncated.",
+          );
+        }
+        recordOffset = startOffset + meta.cursor;
+        tableReader.addRecord(cells, lineNumber, text[recordOffset - 1] !== "\n");
+      },
+    });
+    return recordOffset;
+  }
+
+  let offset = 0;
+  while (offset < text.length) {
+    offset = readRecords(offset);
+    yield;
+  }
   tableReader.assertHeaderFound();
 }

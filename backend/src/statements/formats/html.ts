@@ -1,3 +1,4 @@
+import type { Resumable } from "../../common/resumable";
 import { DITTO_MARK } from "../cells/wording";
 import type { StatementDraft } from "../draft";
 import { StatementError } from "../statement";
@@ -118,8 +119,8 @@ class HtmlTableHandler implements MarkupHandler {
   }
 }
 
-export function readHtml(text: string, draft: StatementDraft): void {
+export function* readHtml(text: string, draft: StatementDraft): Resumable {
   const tableReader = new TableReader(draft);
-  parseMarkup(text, new HtmlTableHandler(tableReader), { xmlMode: false });
+  yield* parseMarkup(text, new HtmlTableHandler(tableReader), { xmlMode: false });
   tableReader.assertHeaderFound();
 }

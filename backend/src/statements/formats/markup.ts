@@ -1,8 +1,10 @@
 import { Parser } from "htmlparser2";
+import type { Resumable } from "../../common/resumable";
 import { StatementError } from "../statement";
 import { LineCounter } from "./line-counter";
 
 const MAX_NESTING_DEPTH = 200;
+const CHUNK_LENGTH = 65_536;
 /** The parser keeps these on a second stack until their own end tag, so they stay counted. */
 const FOREIGN_CONTENT_ELEMENT =
   /^(svg|math|m[inos]|mtext|annotation-xml|foreignobject|desc|title)$/;
@@ -16,11 +18,11 @@ export interface MarkupHandler {
 }
 
 /** Streams HTML, SGML or XML to `handler` without building a tree or expanding custom entities. */
-export function parseMarkup(
+export function* parseMarkup(
   text: string,
   handler: MarkupHandler,
   options: { xmlMode: boolean },
-): void {
+): Resumable {
   const lineCounter = new LineCounter(text);
   let depth = 0;
   let isAtEnd = false;
@@ -46,7 +48,10 @@ export function parseMarkup(
     },
     { ...options, lowerCaseTags: true },
   );
-  parser.write(text);
+  for (let offset = 0; offset < text.length; offset += CHUNK_LENGTH) {
+    parser.write(text.slice(offset, offset + CHUNK_LENGTH));
+    yield;
+  }
   isAtEnd = true;
   parser.end();
 }

@@ -1,4 +1,5 @@
 import { MAX_STATEMENT_ROWS } from "@tsuzuri/shared";
+import type { Resumable } from "../../common/resumable";
 import { createRowLimitError } from "../draft";
 import { StatementError } from "../statement";
 import { type MarkupHandler, parseMarkup } from "./markup";
@@ -78,9 +79,9 @@ export function getField(aggregate: OfxAggregate | undefined, name: string): str
 }
 
 /** Returns the bank and card statements of an OFX 1 (SGML) or OFX 2 (XML) file: at least one. */
-export function parseOfxStatements(text: string): OfxAggregate[] {
+export function* parseOfxStatements(text: string): Resumable<OfxAggregate[]> {
   const handler = new OfxHandler();
-  parseMarkup(text, handler, { xmlMode: true });
+  yield* parseMarkup(text, handler, { xmlMode: true });
   const statements = handler.aggregates.filter(({ name }) => STATEMENT_AGGREGATES.has(name));
   if (statements.length > 0) return statements;
 

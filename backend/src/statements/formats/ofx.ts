@@ -1,4 +1,5 @@
 import { toLedgerDate } from "@tsuzuri/shared";
+import { forEachInSteps, type Resumable } from "../../common/resumable";
 import { parseAmountCell } from "../cells/amount-cell";
 import { isYen } from "../cells/currency";
 import { parseCompleteDate } from "../cells/date-cell";
@@ -82,20 +83,20 @@ function readPeriodAndBalance(statement: OfxAggregate, draft: StatementDraft): v
   }
 }
 
-export function readOfx(text: string, draft: StatementDraft): void {
-  const statements = parseOfxStatements(text);
+export function* readOfx(text: string, draft: StatementDraft): Resumable {
+  const statements = yield* parseOfxStatements(text);
   const yenStatements = statements.filter((statement) => isYen(getField(statement, "curdef")));
   assertSingleAccount(yenStatements);
   draft.hasStableIds = true;
   for (const statement of yenStatements) readPeriodAndBalance(statement, draft);
 
   for (const statement of statements) {
-    for (const child of statement.children) {
-      if (!child.name.startsWith("stmttrn")) continue;
+    yield* forEachInSteps(statement.children, (child) => {
+      if (!child.name.startsWith("stmttrn")) return;
       const currency =
         getField(findChild(child, "currency"), "cursym") || getField(statement, "curdef");
       if (isYen(currency)) draft.addRow(readTransaction(child));
       else draft.omitRow("foreign_currency");
-    }
+    });
   }
 }

@@ -1,4 +1,5 @@
 import { expect, it } from "vitest";
+import { runToCompletion } from "../../common/resumable";
 import { readStatementPages } from "../read-statement";
 import {
   BANK_HEADER,
@@ -67,12 +68,12 @@ it("orders the rows of several pages as one statement", () => {
   const pages = [toTable(LINES[0], LINES[2]), toTable(LINES[0], LINES[1])].map((page) =>
     Buffer.from(page),
   );
-  expect(readStatementPages(pages, DEFAULT_OPTIONS)).toEqual(readLines(LINES));
+  expect(runToCompletion(readStatementPages(pages, DEFAULT_OPTIONS))).toEqual(readLines(LINES));
 });
 
 it("refuses a later page that is not a statement", () => {
   const pages = [toTable(...LINES), "<p>タイムアウトしました</p>"].map((page) => Buffer.from(page));
-  expect(() => readStatementPages(pages, DEFAULT_OPTIONS)).toThrow("No header");
+  expect(() => runToCompletion(readStatementPages(pages, DEFAULT_OPTIONS))).toThrow("No header");
 });
 
 it("refuses a page that ends inside the table", () => {

@@ -1,6 +1,7 @@
 import { toEpochDay } from "@tsuzuri/shared";
 import { hash } from "node:crypto";
 import { memoize } from "../../common/collections";
+import { mapInSteps, type Resumable } from "../../common/resumable";
 import type { Statement, StatementRow } from "../../statements/statement";
 
 const DERIVED_ID_PREFIX = "derived:";
@@ -32,7 +33,7 @@ export function createRowKeyBuilder() {
   return (row: StatementRow, usableId: string | null): MatchableRow => {
     const { rawId, date, amount, description, pending } = row;
     const identityText = getIdentityText(description);
-    const contentKey = `${date}|${amount}|${identityText}`;
+    const contentKey = [date, amount, identityText].join("|");
     const day = getDay(date);
     return { rawId, date, amount, description, pending, day, usableId, identityText, contentKey };
   };
@@ -58,12 +59,12 @@ function findRepeatedIds(rows: StatementRow[]): Set<string | null> {
 }
 
 /** An id that a pending row shares only with a posted row is not treated as repeated. */
-export function prepareIncomingRows({ rows, hasStableIds }: Statement): MatchableRow[] {
+export function prepareIncomingRows({ rows, hasStableIds }: Statement): Resumable<MatchableRow[]> {
   const addKeys = createRowKeyBuilder();
-  if (!hasStableIds) return rows.map((row) => addKeys(row, null));
+  if (!hasStableIds) return mapInSteps(rows, (row) => addKeys(row, null));
   const repeatedPendingIds = findRepeatedIds(rows.filter((row) => row.pending));
   const repeatedPostedIds = findRepeatedIds(rows.filter((row) => !row.pending));
-  return rows.map((row) => {
+  return mapInSteps(rows, (row) => {
     const id = parseRawId(row.rawId);
     return addKeys(row, (row.pending ? repeatedPendingIds : repeatedPostedIds).has(id) ? null : id);
   });

@@ -1,11 +1,17 @@
 /** Decides which rows of a statement the ledger already has. Pure, and one to one. */
 import type { Statement } from "../../statements/statement";
 import { groupBy, memoize } from "../../common/collections";
+import type { Resumable } from "../../common/resumable";
 import { createMerchantComparer, type MerchantComparer } from "../merchant-comparison";
 import { pairRows, type PairingPass } from "../pair-rows";
 import { areIdsRenumbered, createIdPass } from "./id-pass";
 import { isDerivedId, prepareIncomingRows, type MatchableRow } from "./identity";
-import { createReplacementPasses, createSettlementPasses, createStalePendingPasses, type PostedForm } from "./pending-passes";
+import {
+  createReplacementPasses,
+  createSettlementPasses,
+  createStalePendingPasses,
+  type PostedForm,
+} from "./pending-passes";
 import type { StoredRow } from "./stored-rows";
 
 const SAME_DAY = [0];
@@ -74,14 +80,20 @@ function createRewordingPasses(context: MatchContext): PairingPass<StoredRow, Ma
 }
 
 /** Drops each pending row that the statement also lists as posted under the same id. */
-function dropSupersededRows(rows: MatchableRow[], comparer: MerchantComparer): MatchableRow[] {
+function* dropSupersededRows(rows: MatchableRow[], comparer: MerchantComparer) {
   const pendingRows = rows.filter((row) => row.pending);
   const postedRows = rows.filter((row) => !row.pending);
-  const { pairs } = pairRows(pendingRows, postedRows, [createIdPass(comparer, { canDateMove: true })]);
+  const { pairs } = yield* pairRows(pendingRows, postedRows, [
+    createIdPass(comparer, { canDateMove: true }),
+  ]);
   return rows.filter((row) => !pairs.has(row));
 }
 
-function listPostedForms(storedRows: StoredRow[], pairs: StatementMatch["pairs"], newRows: MatchableRow[]) {
+function listPostedForms(
+  storedRows: StoredRow[],
+  pairs: StatementMatch["pairs"],
+  newRows: MatchableRow[],
+) {
   const storedForms = storedRows.map((stored): PostedForm => {
     const incoming = pairs.get(stored);
     const pendingFormKey = stored.pending ? stored.contentKey : stored.pendingFormKey;
@@ -96,36 +108,38 @@ function listPostedForms(storedRows: StoredRow[], pairs: StatementMatch["pairs"]
   return [...storedForms, ...newForms].filter((row) => !row.pending);
 }
 
-export function matchStatement(
+export function* matchStatement(
   storedRows: StoredRow[],
   statement: Statement,
   { isSync }: { isSync: boolean },
-): StatementMatch {
+): Resumable<StatementMatch> {
   const comparer = createMerchantComparer();
-  const incomingRows = dropSupersededRows(prepareIncomingRows(statement), comparer);
+  const listedRows = yield* prepareIncomingRows(statement);
+  const incomingRows = yield* dropSupersededRows(listedRows, comparer);
   const listsAllAmounts = createDayCheck(storedRows, incomingRows);
   const { period } = statement;
   const isWholeDay = (date: string) => isSync || (date !== period?.from && date !== period?.to);
   const context = { ...comparer, isWholeDay, listsAllAmounts };
 
-  const known = pairRows(storedRows, incomingRows, [
+  const known = yield* pairRows(storedRows, incomingRows, [
     ...createContentPasses(context),
     createIdPass(comparer, { canDateMove: !areIdsRenumbered(storedRows, incomingRows) }),
     ...createRewordingPasses(context),
   ]);
-  const settled = pairRows(
+  const settled = yield* pairRows(
     known.unpairedLeft.filter((row) => row.pending),
     known.unpairedRight,
     createSettlementPasses(comparer, isSync),
   );
-  const pairs = new Map([...known.pairs, ...settled.pairs]);
+  const { pairs } = known;
+  for (const [stored, incoming] of settled.pairs) pairs.set(stored, incoming);
   const newRows = settled.unpairedRight;
 
   const newPendingRows = newRows.filter((row) => row.pending);
   const postedForms = newPendingRows.length > 0 ? listPostedForms(storedRows, pairs, newRows) : [];
-  const stale = pairRows(newPendingRows, postedForms, createStalePendingPasses(comparer));
-  const replaced = pairRows(
-    settled.unpairedLeft.filter((row) => isSync && row.hiddenAt === null),
+  const stale = yield* pairRows(newPendingRows, postedForms, createStalePendingPasses(comparer));
+  const replaced = yield* pairRows(
+    settled.unpairedLeft.filter((row) => isSync && !row.isHidden),
     storedRows.filter((row) => !row.pending && row.pendingFormKey === null),
     createReplacementPasses(comparer),
   );

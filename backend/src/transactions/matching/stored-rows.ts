@@ -1,7 +1,8 @@
 import { shiftDate } from "@tsuzuri/shared";
-import { and, between, eq, not, sql, type SQL } from "drizzle-orm";
+import { between, sql, type SQL } from "drizzle-orm";
 import type { SubAccountRecord } from "../../accounts/tables";
 import type { Queryable } from "../../common/database";
+import { mapInSteps, runInSlices } from "../../common/resumable";
 import type { StatementRow } from "../../statements/statement";
 import { transactions } from "../tables";
 import { createRowKeyBuilder, parseRawId, type MatchableRow } from "./identity";
@@ -16,9 +17,24 @@ export interface StoredRow extends MatchableRow {
   id: string;
   sequence: number;
   externalId: string;
-  hiddenAt: Date | null;
+  isHidden: boolean;
   pendingFormKey: string | null;
   uploadId: string | null;
+}
+
+/** As the driver returns it: Drizzle's own mapping would take longer than the matching. */
+type StoredRecord = Omit<StoredRow, Exclude<keyof MatchableRow, keyof StatementRow>>;
+
+function selectRecords(subAccount: SubAccountRecord, condition: SQL): SQL {
+  return sql`
+    select
+      id, sequence::float8, external_id as "externalId", raw_id as "rawId",
+      original_date as date, original_amount::float8 as amount, original_description as description,
+      pending, hidden_at is not null as "isHidden", pending_form_key as "pendingFormKey",
+      upload_id as "uploadId", hidden_at
+    from ${transactions}
+    where account_id = ${subAccount.accountId} and sub_account_id = ${subAccount.id}
+      and ${condition}`;
 }
 
 /** Loads the posted rows near `statementRows` and all pending rows, oldest first and hidden ones last. */
@@ -27,29 +43,6 @@ export async function loadStoredRows(
   subAccount: SubAccountRecord,
   statementRows: StatementRow[],
 ): Promise<StoredRow[]> {
-  const selectRows = (condition: SQL | undefined) =>
-    tx
-      .select({
-        id: transactions.id,
-        sequence: transactions.sequence,
-        externalId: sql<string>`${transactions.externalId}`,
-        rawId: transactions.rawId,
-        date: transactions.originalDate,
-        amount: transactions.originalAmount,
-        description: transactions.originalDescription,
-        pending: transactions.pending,
-        hiddenAt: transactions.hiddenAt,
-        pendingFormKey: transactions.pendingFormKey,
-        uploadId: transactions.uploadId,
-      })
-      .from(transactions)
-      .where(
-        and(
-          eq(transactions.accountId, subAccount.accountId),
-          eq(transactions.subAccountId, subAccount.id),
-          condition,
-        ),
-      );
   const [firstRow, lastRow] = [statementRows[0], statementRows.at(-1)];
   const isNearPeriod =
     firstRow && lastRow
@@ -60,12 +53,15 @@ export async function loadStoredRows(
         )
       : sql`false`;
   // A union, because each half has an index of its own.
-  const records = await selectRows(and(not(transactions.pending), isNearPeriod))
-    .unionAll(selectRows(sql`${transactions.pending}`))
-    .orderBy(sql`hidden_at desc nulls first, sequence`);
+  const { rows: records } = await tx.execute<StoredRecord>(sql`
+    ${selectRecords(subAccount, sql`not pending and ${isNearPeriod}`)}
+    union all ${selectRecords(subAccount, sql`pending`)}
+    order by hidden_at desc nulls first, sequence`);
 
   const addKeys = createRowKeyBuilder();
-  return records.map((record) => Object.assign(record, addKeys(record, parseRawId(record.rawId))));
+  const toStoredRow = (record: StoredRecord) =>
+    Object.assign(record, addKeys(record, parseRawId(record.rawId)));
+  return runInSlices(mapInSteps(records, toStoredRow));
 }
 
 /** Returns those of `externalIds` that any row of the account already has. */

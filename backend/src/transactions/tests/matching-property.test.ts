@@ -1,6 +1,7 @@
 /** Runs the matcher without a database, so that thousands of histories take seconds. */
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { runToCompletion } from "../../common/resumable";
 import { getIdColumns, planIngest } from "../ingest-plan";
 import { createExternalIdAllocator, createRowKeyBuilder, parseRawId } from "../matching/identity";
 import { matchStatement } from "../matching/match-statement";
@@ -26,7 +27,11 @@ function createStatement(rows) {
 
 /** Returns the stored rows after the writes that `statement` calls for. */
 function applyStatement(storedRows, statement, options) {
-  const plan = planIngest(storedRows, matchStatement(storedRows, statement, options), options);
+  const plan = planIngest(
+    storedRows,
+    runToCompletion(matchStatement(storedRows, statement, options)),
+    options,
+  );
   const takenIds = new Set<string>(storedRows.map((row) => row.externalId));
   const allocateId = createExternalIdAllocator("sub-account", takenIds);
   for (const revision of plan.revisions) {
@@ -35,7 +40,7 @@ function applyStatement(storedRows, statement, options) {
   const addedRows = plan.newRows.map((row) => ({
     ...row,
     externalId: allocateId(row),
-    hiddenAt: null,
+    isHidden: false,
   }));
   const addKeys = createRowKeyBuilder();
   return [...storedRows, ...addedRows].map((row) => ({

@@ -33,7 +33,7 @@ export const PAIRING_RADIUS_DAYS = Object.values(createRules())
 
 type Verdicts = Map<Candidate, { verdict: Verdict; counterpart: Candidate }>;
 
-function applyRule(rule: PairRule, rows: Candidate[], isAllowed: PairCondition) {
+function* applyRule(rule: PairRule, rows: Candidate[], isAllowed: PairCondition) {
   const counterparts = rows.filter(rule.selectCounterpart);
   if (counterparts.length === 0) return [];
   const sign = rule.verdict === "duplicate" ? 1 : -1;
@@ -46,7 +46,8 @@ function applyRule(rule: PairRule, rows: Candidate[], isAllowed: PairCondition) 
       condition(row, counterpart) &&
       isAllowed(row, counterpart),
   }));
-  return pairRows(rows.filter(rule.selectRow), counterparts, passes).pairs;
+  const { pairs } = yield* pairRows(rows.filter(rule.selectRow), counterparts, passes);
+  return pairs;
 }
 
 function recordPair(verdicts: Verdicts, verdict: Verdict, row: Candidate, counterpart: Candidate) {
@@ -71,7 +72,7 @@ function canPairAtAll({ account, amount, forceCounted }: Candidate): boolean {
   return amount !== 0 && !forceCounted && account?.kind !== "points" && account?.kind !== "loan";
 }
 
-export function decidePairs(candidates: Candidate[]) {
+export function* decidePairs(candidates: Candidate[]) {
   const rules = createRules();
   const rows = candidates.filter(canPairAtAll);
 
@@ -79,7 +80,7 @@ export function decidePairs(candidates: Candidate[]) {
   const canLeaveOneOut: PairCondition = (a, b) => !isCountedByUser(a) || !isCountedByUser(b);
   for (const rule of rules.automatic) {
     const countedRows = rows.filter((row) => !verdicts.has(row));
-    for (const [row, counterpart] of applyRule(rule, countedRows, canLeaveOneOut)) {
+    for (const [row, counterpart] of yield* applyRule(rule, countedRows, canLeaveOneOut)) {
       if (isCountedByUser(row)) recordPair(verdicts, rule.verdict, counterpart, row);
       else recordPair(verdicts, rule.verdict, row, counterpart);
     }
@@ -89,7 +90,7 @@ export function decidePairs(candidates: Candidate[]) {
   const openRows = new Set(rows.filter((row) => !verdicts.has(row) && !row.excluded));
   const isNotDismissed: PairCondition = (row, { id }) => !row.dismissedCounterpartIds?.includes(id);
   for (const rule of rules.suggested) {
-    for (const [row, counterpart] of applyRule(rule, [...openRows], isNotDismissed)) {
+    for (const [row, counterpart] of yield* applyRule(rule, [...openRows], isNotDismissed)) {
       suggestions.set(row, counterpart);
       openRows.delete(row);
       openRows.delete(counterpart);

@@ -4,6 +4,7 @@ import { and, between, eq, inArray, isNull, lt, type SQL } from "drizzle-orm";
 import { findBrandsInDescription } from "../../categories/categorizer/payment-brands";
 import { groupBy } from "../../common/collections";
 import type { Queryable } from "../../common/database";
+import { runToCompletion } from "../../common/resumable";
 import { updateTransactions } from "../bulk-writes";
 import { listDayOffsets, pairRows } from "../pair-rows";
 import { transactions } from "../tables";
@@ -84,7 +85,7 @@ export async function updateItemizedBillVerdicts(
   const bills = await loadUnpairedRows(tx, payers, contextRange, isBill);
   const charges = await loadUnpairedRows(tx, carriers, contextRange);
   const totals = carriers.flatMap((carrier) => listMonthlyTotals(carrier, charges));
-  const { pairs } = pairRows(bills, totals, [
+  const pairing = pairRows(bills, totals, [
     {
       getKey: (row) => row.amount,
       dayOffsets: listDayOffsets(CARRIER_BILL_WINDOW),
@@ -92,6 +93,7 @@ export async function updateItemizedBillVerdicts(
         findBrandsInDescription(bill.description).some((brand) => carrier.brands.includes(brand)),
     },
   ]);
+  const { pairs } = runToCompletion(pairing);
 
   const affectedBills = bills.filter(
     ({ date }) => date >= affectedRange.from && date <= affectedRange.to,

@@ -3,6 +3,7 @@
  * again the verdicts that it can affect: those of nearby rows of equal amount, and of nearby bills.
  */
 import type { Queryable } from "../../common/database";
+import { runInSlices } from "../../common/resumable";
 import { updateTransactions } from "../bulk-writes";
 import { findPairableAmounts, loadCandidates } from "./candidates";
 import { getDateRange, widenRange } from "./date-ranges";
@@ -38,7 +39,7 @@ async function updatePairVerdicts(
   if (amounts.length === 0) return [];
 
   const candidates = await loadCandidates(tx, owner, amounts, contextRange);
-  const { verdicts, suggestions } = decidePairs(candidates);
+  const { verdicts, suggestions } = await runInSlices(decidePairs(candidates));
   const changedRows = candidates.filter(
     (row) =>
       row.date >= affectedRange.from &&
