@@ -7,7 +7,7 @@ import { createAdjustableClock } from "./adjustable-clock";
 import { startControlServer } from "./control-server";
 import { startDevApi } from "./dev-api";
 import { startDevWorker } from "./dev-worker";
-import { runDueWork } from "./due-work";
+import { runDueWork, waitForRunnableJobs } from "./due-work";
 import { getStandInEndpoints, startStandIns } from "./stand-ins";
 import { createLoopbackTlsIdentity, LOOPBACK_ADDRESS } from "./stand-ins/stand-in";
 import type { StateStore } from "./state-store";
@@ -45,7 +45,10 @@ export async function startDevBackend(options: DevBackendOptions) {
 
   const controls = Router();
   controls.post("/clock", async (request, response) => {
-    await advanceClock(clockJumpSchema.parse(request.body).advanceSeconds);
+    const { advanceSeconds } = clockJumpSchema.parse(request.body);
+    // Queued jobs finish first, or the jump would expire a code or a push that is being sent.
+    await waitForRunnableJobs(core);
+    await advanceClock(advanceSeconds);
     response.json({ now: clock.now() });
   });
   const standInControls = Object.values(standIns).map((standIn) => standIn.controls);

@@ -14,6 +14,10 @@ export async function hasRunnableJobs({ db }: CoreServices): Promise<boolean> {
   return rowCount === 1;
 }
 
+export async function waitForRunnableJobs(services: CoreServices): Promise<void> {
+  while (await hasRunnableJobs(services)) await sleep(POLL_INTERVAL_MS);
+}
+
 /** Runs the sweeps and waits for their jobs, until nothing is due at the clock's time. */
 export async function runDueWork(services: CoreServices, sweeps: Sweep[]): Promise<void> {
   let idleRoundCount = 0;
@@ -23,9 +27,9 @@ export async function runDueWork(services: CoreServices, sweeps: Sweep[]): Promi
       if ((await sweep.run(services.clock.now())) > 0) idleRoundCount = 0;
     }
     await sleep(POLL_INTERVAL_MS);
-    while (await hasRunnableJobs(services)) {
+    if (await hasRunnableJobs(services)) {
       idleRoundCount = 0;
-      await sleep(POLL_INTERVAL_MS);
+      await waitForRunnableJobs(services);
     }
   }
 }
