@@ -12,7 +12,7 @@ import { push } from "./platform/push";
 import { reminders } from "./platform/reminders";
 import { photoStorage, pickPhoto } from "./platform/photos";
 import { ScreenCaptureGuard } from "./platform/ScreenCaptureGuard";
-import { shareCsvFile } from "./platform/share-sheet";
+import { removeSharedFiles, shareCsvFile } from "./platform/share-sheet";
 import { recognizeText } from "./platform/text-recognition";
 import { tokenStorage } from "./platform/token-storage";
 
@@ -29,6 +29,7 @@ const { Root } = createApp({
   recognizeText,
   photoStorage,
   shareCsvFile,
+  removeSharedFiles,
   DateTimePicker,
   ScreenCaptureGuard,
   openBrowser,

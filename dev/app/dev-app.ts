@@ -1,5 +1,6 @@
 import appConfig from "@/app.json";
 import { createApp } from "@/create-app";
+import { selectUserId } from "@/store/selectors";
 import { createBilling } from "./adapters/billing";
 import { openBrowser } from "./adapters/browser";
 import { camera } from "./adapters/camera";
@@ -11,7 +12,7 @@ import { reminders } from "./adapters/notifications/reminders";
 import { notificationCenter } from "./adapters/notifications/system";
 import { photoStorage, pickPhoto, recognizeText } from "./adapters/photos";
 import { ScreenCaptureGuard } from "./adapters/ScreenCaptureGuard";
-import { shareCsvFile } from "./adapters/share-sheet";
+import { removeSharedFiles, shareCsvFile } from "./adapters/share-sheet";
 import { tokenStorage } from "./adapters/token-storage";
 import { devConfig } from "./config";
 
@@ -29,6 +30,7 @@ export const devApp = createApp({
   recognizeText,
   photoStorage,
   shareCsvFile,
+  removeSharedFiles,
   DateTimePicker,
   ScreenCaptureGuard,
   openBrowser,
@@ -38,5 +40,5 @@ export const devApp = createApp({
 });
 
 export function getSignedInUserId(): string | undefined {
-  return devApp.runtime.store.getState().session.current?.userId;
+  return selectUserId(devApp.runtime.store.getState());
 }

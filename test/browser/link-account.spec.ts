@@ -85,7 +85,7 @@ test.describe("a duplicate login", () => {
     await expect(page).toHaveURL(`/accounts/${link.id}`);
   });
 
-  test("offers to repair a link that has failed", async ({ page, backend, user }) => {
+  test("offers to replace the login of a link that has failed", async ({ page, backend, user }) => {
     const link = await linkAccount(backend, user, { typedPassword: "wrong-password" });
     await page.goto(LINK_PATH);
 
@@ -96,7 +96,7 @@ test.describe("a duplicate login", () => {
     expect((await user.api.listAccounts()).items).toMatchObject([{ id: link.id, syncState: "ok" }]);
   });
 
-  test("is no longer repaired once the ID is changed", async ({ page, backend, user }) => {
+  test("is offered as a new account once the ID is changed", async ({ page, backend, user }) => {
     const link = await linkAccount(backend, user, { typedPassword: "wrong-password" });
     await page.goto(LINK_PATH);
     await submitBankLogin(page, link.bank.credentials);

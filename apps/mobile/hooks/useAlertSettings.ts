@@ -1,9 +1,8 @@
 import { useMutation, useMutationState, useQuery, useQueryClient } from "@tanstack/react-query";
 import type { AlertSettings } from "@tsuzuri/shared";
-import { useToast } from "@/components/ui";
 import { useApi } from "@/context/runtime";
 import { createGeneralKey } from "@/lib/query-keys";
-import { useErrorText } from "./useErrorText";
+import { useErrorToast } from "./useErrorToast";
 
 const ALERT_SETTINGS_KEY = createGeneralKey("getAlertSettings");
 
@@ -30,10 +29,9 @@ export function useAlertSettingsMutation() {
 /** For a control that saves at once. A failure is shown as a toast. */
 export function useSaveAlertSettings(): (changes: Partial<AlertSettings>) => void {
   const { mutateAsync } = useAlertSettingsMutation();
-  const showToast = useToast();
-  const getErrorText = useErrorText();
+  const showError = useErrorToast();
   return (changes) => {
-    mutateAsync(changes).catch((error: unknown) => showToast(getErrorText(error), "danger"));
+    mutateAsync(changes).catch(showError);
   };
 }
 

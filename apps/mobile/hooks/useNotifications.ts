@@ -26,10 +26,13 @@ export function useNotifications(): void {
   const foregroundCount = useForegroundCount();
 
   useEffect(() => {
-    void notificationCenter.configureChannels({
+    const channelNames = {
       transactions: t("notifications.channels.transactions"),
       "account-status": t("notifications.channels.accountStatus"),
       reminder: t("notifications.channels.reminder"),
+    };
+    notificationCenter.configureChannels(channelNames).catch(() => {
+      // Existing channels keep working, and the next launch retries.
     });
   }, [notificationCenter, t]);
 

@@ -42,6 +42,9 @@ export function useReminderSchedule(): void {
       title: t("notifications.reminder.notificationTitle"),
       body: t("notifications.reminder.notificationBody"),
     };
-    void reminders.replaceReminders(time ? listReminders({ time, hasEntryToday, text, now }) : []);
+    const newReminders = time ? listReminders({ time, hasEntryToday, text, now }) : [];
+    reminders.replaceReminders(newReminders).catch(() => {
+      // The system can refuse, as without permission. The next return to the foreground retries.
+    });
   }, [time, lastEntryAt, entryDates, foregroundCount, t, clock, reminders]);
 }

@@ -15,6 +15,8 @@ export interface PickedFile {
   byteCount: number;
   /** Call once. Separate from picking, so that an oversized file need not be loaded. */
   readBytes: () => Promise<Uint8Array>;
+  /** Deletes the app's copy without reading it. `readBytes` also deletes it. */
+  discard: () => void;
 }
 
 export interface DateTimePickerProps {
@@ -41,6 +43,8 @@ export interface AppServices extends ReceiptServices {
   pickFile: () => Promise<PickedFile | null>;
   /** Writes `text` as UTF-8 and opens the share sheet. Also resolves when the user cancels. */
   shareCsvFile: (fileName: string, text: string) => Promise<void>;
+  /** Deletes the app's copy of the last file that `shareCsvFile` wrote. */
+  removeSharedFiles: () => void;
   /** Open for as long as it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Blocks screenshots and screen recording for as long as it is mounted. */

@@ -2,6 +2,7 @@ import { onlineManager, type QueryClient } from "@tanstack/react-query";
 import { getReceiptImageDirectory, type SignedIn } from "@tsuzuri/shared";
 import { z } from "zod";
 import type { AppStore } from "@/store";
+import { selectUserId } from "@/store/selectors";
 import { sessionExpired, sessionStarted, signedOut, type Session } from "@/store/session";
 import { removePersistedCache, startCachePersistence } from "./cache-persistence";
 import { CURRENT_USER_KEY } from "./query-keys";
@@ -28,12 +29,17 @@ export interface SessionManager {
   expire: () => Promise<void>;
 }
 
+/** Runs every task, including after one throws or rejects. */
+function runAllSettled(tasks: (() => unknown)[]) {
+  return Promise.allSettled(tasks.map(async (task) => await task()));
+}
+
 export function createSessionManager(
   services: AppServices,
   store: AppStore,
   queryClient: QueryClient,
 ): SessionManager {
-  const { tokenStorage, appVersion } = services;
+  const { tokenStorage, photoStorage, appVersion } = services;
   const tokenRevoker = createTokenRevoker(services);
   let stopCachePersistence: (() => void) | undefined;
 
@@ -46,16 +52,25 @@ export function createSessionManager(
     store.dispatch(sessionStarted({ token, userId }));
   }
 
-  async function closeSession(createAction: typeof signedOut | typeof sessionExpired) {
-    const session = store.getState().session.current;
-    if (session === null) return;
-    store.dispatch(createAction({ userId: session.userId }));
+  /** A removal that fails must not prevent the others, or the revocation that follows. */
+  async function removeSessionData() {
     stopCachePersistence?.();
     queryClient.clear();
-    await Promise.all([tokenStorage.remove(), removePersistedCache()]);
-    if (createAction === signedOut) {
-      services.photoStorage.removeDirectory(getReceiptImageDirectory(session.userId));
-    }
+    await runAllSettled([tokenStorage.remove, removePersistedCache, services.removeSharedFiles]);
+  }
+
+  async function expireSession() {
+    if (store.getState().session.current === null) return;
+    store.dispatch(sessionExpired());
+    await removeSessionData();
+  }
+
+  async function endSession() {
+    const userId = selectUserId(store.getState());
+    if (userId === undefined) return;
+    store.dispatch(signedOut({ userId }));
+    const removePhotos = () => photoStorage.removeDirectory(getReceiptImageDirectory(userId));
+    await runAllSettled([removeSessionData, removePhotos]);
   }
 
   return {
@@ -65,21 +80,23 @@ export function createSessionManager(
       else await activateSession(session);
     },
     async start({ token, user }) {
-      await closeSession(sessionExpired);
+      await expireSession();
       await tokenRevoker.revokeStoredToken();
       const session = { token, userId: user.id };
       await tokenStorage.write(JSON.stringify({ version: 1, ...session }));
+      // A late response can have refilled the cache since the previous session ended.
+      queryClient.clear();
       queryClient.setQueryData(CURRENT_USER_KEY, user);
       await activateSession(session);
     },
-    end: () => closeSession(signedOut),
+    end: endSession,
     async signOut() {
       const session = store.getState().session.current;
       if (session === null) return;
-      await closeSession(signedOut);
+      await endSession();
       await tokenRevoker.storeToken(session.token);
       await tokenRevoker.revokeStoredToken();
     },
-    expire: () => closeSession(sessionExpired),
+    expire: expireSession,
   };
 }

@@ -9,9 +9,11 @@ export async function pickFile(): Promise<PickedFile | null> {
   if (asset === undefined) return null;
 
   const cachedCopy = new File(asset.uri);
+  const discard = () => cachedCopy.delete();
   return {
     name: asset.name,
     byteCount: cachedCopy.size,
-    readBytes: () => cachedCopy.bytes().finally(() => cachedCopy.delete()),
+    readBytes: () => cachedCopy.bytes().finally(discard),
+    discard,
   };
 }

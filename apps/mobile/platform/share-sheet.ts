@@ -1,10 +1,17 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-export async function shareCsvFile(fileName: string, text: string): Promise<void> {
-  // An Android app may read the file after the sheet has closed, so the next export deletes it.
-  const exportDirectory = new Directory(Paths.cache, "exports");
+const getExportDirectory = () => new Directory(Paths.cache, "exports");
+
+export function removeSharedFiles(): void {
+  const exportDirectory = getExportDirectory();
   if (exportDirectory.exists) exportDirectory.delete();
+}
+
+/** The file outlives the call, because an Android app may read it after the sheet has closed. */
+export async function shareCsvFile(fileName: string, text: string): Promise<void> {
+  removeSharedFiles();
+  const exportDirectory = getExportDirectory();
   exportDirectory.create();
 
   const file = new File(exportDirectory, fileName);

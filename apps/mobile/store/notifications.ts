@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { timestampSchema } from "@tsuzuri/shared";
 import { z } from "zod";
-import { signedOut } from "./session";
+import { sessionExpired, signedOut } from "./session";
 
 /** Each field has a fallback, so that the state stored by any release can be read. */
 export const notificationStateSchema = z.object({
@@ -26,7 +26,11 @@ export const notificationsSlice = createSlice({
       state.lastEntryAt = action.payload;
     },
   },
-  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
+  extraReducers: (builder) =>
+    builder
+      .addCase(signedOut, () => initialState)
+      // Another user may sign in next, whose reminder this entry must not skip.
+      .addCase(sessionExpired, (state) => ({ ...state, lastEntryAt: null })),
 });
 
 export const { notificationStateRestored, deviceRegistered, entryMade } =

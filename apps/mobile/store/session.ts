@@ -21,10 +21,7 @@ export const sessionSlice = createSlice({
       current: action.payload,
       hasExpired: false,
     }),
-    sessionExpired: (_state, _action: PayloadAction<{ userId: string }>) => ({
-      current: null,
-      hasExpired: true,
-    }),
+    sessionExpired: () => ({ current: null, hasExpired: true }),
     signedOut: (_state, _action: PayloadAction<{ userId: string }>) => initialState,
   },
 });

@@ -5,6 +5,8 @@ function toPickedFile(file: File): PickedFile {
     name: file.name,
     byteCount: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    // A browser makes no copy.
+    discard: () => undefined,
   };
 }
 

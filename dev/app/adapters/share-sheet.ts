@@ -7,3 +7,7 @@ export function shareCsvFile(fileName: string, text: string): Promise<void> {
   URL.revokeObjectURL(link.href);
   return Promise.resolve();
 }
+
+export function removeSharedFiles(): void {
+  // A download leaves no copy in the app's storage.
+}

@@ -25,7 +25,7 @@ export function BankSection() {
   const [description, setDescription] = useState("セブン－イレブン");
   const loginPath = `/bank/logins/${encodeURIComponent(loginId)}`;
 
-  async function postTransaction() {
+  async function appendTransaction() {
     const amount = parseTypedYen(amountText);
     if (!amount) throw new Error("Enter whole yen, negative for an outflow.");
     await sendControl("POST", `${loginPath}/transactions`, { amount, description });
@@ -78,7 +78,7 @@ export function BankSection() {
         </label>
       </div>
       <div className="row">
-        <button onClick={() => action.mutate(postTransaction)}>Post transaction</button>
+        <button onClick={() => action.mutate(appendTransaction)}>Post transaction</button>
         <button onClick={() => action.mutate(() => updateLogin({ password: CHANGED_PASSWORD }))}>
           Reject stored password
         </button>

@@ -1,12 +1,10 @@
 import { QueryClient, useMutation, useQuery } from "@tanstack/react-query";
-import { errorBodySchema } from "@tsuzuri/shared";
+import { errorBodySchema, MIN_SYNC_INTERVAL_SECONDS } from "@tsuzuri/shared";
 import { synchronizeClock } from "../adapters/clock";
 import { devConfig } from "../config";
 import { devApp } from "../dev-app";
 
 const POLL_INTERVAL_MS = 2000;
-/** A linked account can be synced by hand once in five minutes. */
-const SYNC_COOLDOWN_SECONDS = 301;
 
 /** Separate from the app's client, whose cache is persisted and cleared on sign-out. */
 export const panelQueryClient = new QueryClient({
@@ -47,7 +45,7 @@ export async function advanceClock(advanceSeconds: number): Promise<void> {
 export async function syncLinkedAccounts(): Promise<void> {
   const { api, store } = devApp.runtime;
   if (store.getState().session.current === null) return;
-  await advanceClock(SYNC_COOLDOWN_SECONDS);
+  await advanceClock(MIN_SYNC_INTERVAL_SECONDS + 1);
   const { items } = await api.listAccounts();
   // File accounts, stopped links and read-only links refuse, which is expected here.
   await Promise.allSettled(items.map(({ id }) => api.syncAccount({ params: { id } })));

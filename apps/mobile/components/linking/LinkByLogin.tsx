@@ -32,10 +32,10 @@ export function LinkByLogin({
   const [fileAccountId, setFileAccountId] = useState(fileAccounts[0]?.id ?? null);
   /** The account that already has the typed login ID. */
   const [duplicate, setDuplicate] = useState<LinkedAccount | null>(null);
-  const isRepair = duplicate !== null && findProblem(duplicate) !== null;
+  const isReplacingLogin = duplicate !== null && findProblem(duplicate) !== null;
 
   async function saveLogin(login: BankLogin) {
-    const id = isRepair ? duplicate.id : fileAccountId;
+    const id = isReplacingLogin ? duplicate.id : fileAccountId;
     try {
       const account = await (id === null
         ? api.createAccount({ body: { institutionId: institution.id, ...login } })
@@ -55,19 +55,19 @@ export function LinkByLogin({
         <Banner
           tone="warning"
           title={t("linking.duplicate.title")}
-          message={t(isRepair ? "linking.duplicate.broken" : "linking.duplicate.healthy", {
+          message={t(isReplacingLogin ? "linking.duplicate.broken" : "linking.duplicate.healthy", {
             name: duplicate.displayName,
           })}
         />
       )}
-      {duplicate && !isRepair ? (
+      {duplicate && !isReplacingLogin ? (
         <Button
           label={t("linking.duplicate.open")}
           onPress={() => exitAddAccount(`/accounts/${duplicate.id}`)}
         />
       ) : (
         <SubmitButton
-          label={t(isRepair ? "linking.duplicate.repair" : "linking.login.submit")}
+          label={t(isReplacingLogin ? "linking.duplicate.repair" : "linking.login.submit")}
           submission={form.submission}
           isDisabled={!isOnline}
         />

@@ -3,11 +3,13 @@ import { Banner } from "@/components/ui";
 import { useServices } from "@/context/runtime";
 import { useAlertSettings } from "@/hooks/useAlertSettings";
 import { useEntitlements } from "@/hooks/useEntitlements";
+import { useErrorToast } from "@/hooks/useErrorToast";
 import { useNotificationPermission } from "@/hooks/useNotificationPermission";
 
 export function PermissionDeniedBanner() {
   const { t } = useTranslation();
   const { notificationCenter } = useServices();
+  const showError = useErrorToast();
   if (useNotificationPermission().permission !== "denied") return null;
   return (
     <Banner
@@ -17,7 +19,7 @@ export function PermissionDeniedBanner() {
       message={t("notifications.denied.message")}
       action={{
         label: t("notifications.denied.action"),
-        onPress: () => void notificationCenter.openSystemSettings(),
+        onPress: () => void notificationCenter.openSystemSettings().catch(showError),
       }}
     />
   );

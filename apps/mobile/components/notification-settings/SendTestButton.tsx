@@ -2,17 +2,17 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { Button, useToast } from "@/components/ui";
 import { useApi } from "@/context/runtime";
-import { useErrorText } from "@/hooks/useErrorText";
+import { useErrorToast } from "@/hooks/useErrorToast";
 
 export function SendTestButton({ medium }: { medium: "push" | "mail" }) {
   const { t } = useTranslation();
   const api = useApi();
   const showToast = useToast();
-  const getErrorText = useErrorText();
+  const showError = useErrorToast();
   const { mutate: sendTest, isPending } = useMutation({
     mutationFn: () => api.sendTestNotice({ body: { medium } }),
     onSuccess: () => showToast(t("notifications.testSent")),
-    onError: (error) => showToast(getErrorText(error), "danger"),
+    onError: showError,
   });
   return (
     <Button

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, EmptyState, LinkBanner, QueryContent, Screen, Text } from "@/components/ui";
 import { useServices } from "@/context/runtime";
+import { useErrorToast } from "@/hooks/useErrorToast";
 import { useOffers } from "@/hooks/useOffers";
 import { useServiceInfo } from "@/hooks/useServiceInfo";
 import { OfferCard } from "./OfferCard";
@@ -39,6 +40,7 @@ function OfferDetail({ offer }: { offer: Offer }) {
 export function OfferDetailScreen() {
   const { t } = useTranslation();
   const { openBrowser } = useServices();
+  const showError = useErrorToast();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useOffers();
   const offer = query.data?.find((item) => item.id === id);
@@ -52,7 +54,7 @@ export function OfferDetailScreen() {
           <Button
             icon="open-outline"
             label={t("offers.openLink")}
-            onPress={() => void openBrowser(linkUrl)}
+            onPress={() => void openBrowser(linkUrl).catch(showError)}
           />
         )
       }

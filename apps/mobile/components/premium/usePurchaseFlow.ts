@@ -10,6 +10,7 @@ import { BillingError, type BillingErrorCode } from "@/lib/billing";
 import { goBack } from "@/lib/navigation";
 import { isTransientFailure } from "@/lib/query-client";
 import { useAppSelector } from "@/store";
+import { selectUserId } from "@/store/selectors";
 
 type PurchaseAction = "purchase" | "restore";
 
@@ -24,7 +25,7 @@ const BILLING_ERROR_TONES: Record<BillingErrorCode, Tone> = {
 export function usePurchaseFlow() {
   const { t } = useTranslation();
   const { billing, clock } = useServices();
-  const userId = useAppSelector((state) => state.session.current?.userId);
+  const userId = useAppSelector(selectUserId);
   const registerPurchase = useRegisterPurchase();
   const getErrorText = useErrorText();
   const showToast = useToast();

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Banner, Button, EmptyState, IconButton, Screen } from "@/components/ui";
 import { useServices } from "@/context/runtime";
+import { useErrorToast } from "@/hooks/useErrorToast";
 import { ReceiptDraftScreen } from "./ReceiptDraftScreen";
 import { useCameraStatus } from "./useCameraStatus";
 import { useReceiptScan } from "./useReceiptScan";
@@ -10,6 +11,7 @@ import { Viewfinder } from "./Viewfinder";
 export function ReceiptCaptureScreen() {
   const { t } = useTranslation();
   const { camera, pickPhoto } = useServices();
+  const showError = useErrorToast();
   const { status, markUnavailable } = useCameraStatus();
   const scan = useReceiptScan();
 
@@ -45,7 +47,7 @@ export function ReceiptCaptureScreen() {
         <Button
           variant="text"
           label={t("receipts.capture.openSettings")}
-          onPress={() => void camera.openPermissionSettings()}
+          onPress={() => void camera.openPermissionSettings().catch(showError)}
         />
       )}
     </Screen>

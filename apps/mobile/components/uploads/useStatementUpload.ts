@@ -1,22 +1,21 @@
 import { useMutation } from "@tanstack/react-query";
 import { RequestFailure } from "@tsuzuri/api-client";
 import { MAX_STATEMENT_BYTES } from "@tsuzuri/shared";
-import { useToast } from "@/components/ui";
 import { useApi, useServices } from "@/context/runtime";
-import { useErrorText } from "@/hooks/useErrorText";
+import { useErrorToast } from "@/hooks/useErrorToast";
 import { useRefreshLedger } from "@/hooks/useRefreshLedger";
 import type { PickedFile } from "@/lib/services";
 
 export function useStatementUpload(accountId: string, subAccountId: string | undefined) {
   const api = useApi();
   const { pickFile } = useServices();
-  const showToast = useToast();
-  const getErrorText = useErrorText();
+  const showError = useErrorToast();
   const refreshLedger = useRefreshLedger();
 
   const upload = useMutation({
     mutationFn: async (file: PickedFile) => {
       if (file.byteCount > MAX_STATEMENT_BYTES) {
+        file.discard();
         const message = `byteCount ${file.byteCount} exceeds ${MAX_STATEMENT_BYTES}.`;
         throw new RequestFailure(null, { code: "statement_too_large", message });
       }
@@ -33,7 +32,7 @@ export function useStatementUpload(accountId: string, subAccountId: string | und
       const file = await pickFile();
       if (file) upload.mutate(file);
     } catch (error) {
-      showToast(getErrorText(error), "danger");
+      showError(error);
     }
   }
 
