@@ -1,9 +1,8 @@
 import type { PurchaseInput, StoreFailure } from "@tsuzuri/dev-backend/stand-ins/stores/purchases";
 import type { StoreName } from "@tsuzuri/shared";
+import { millisecondsInDay } from "date-fns/constants";
 import type { TestBackend } from "./backend";
 import type { TestUser } from "./users";
-
-const DAY_MS = 86_400_000;
 
 type StoreBackend = Pick<TestBackend, "clock" | "standIns">;
 type PurchaseOptions = Partial<PurchaseInput> & {
@@ -19,7 +18,7 @@ export function setStorePurchase(
   options: PurchaseOptions = {},
 ): string {
   const { purchaseId = `purchase-${user.id}`, remainingDays = 30, ...values } = options;
-  const expiresAt = backend.clock.now().getTime() + remainingDays * DAY_MS;
+  const expiresAt = backend.clock.now().getTime() + remainingDays * millisecondsInDay;
   backend.standIns.stores.purchases.setPurchase(purchaseId, {
     userId: user.id,
     status: "active",

@@ -55,7 +55,7 @@ async function isAccepted(request: Promise<unknown>): Promise<boolean> {
 
 const hasOldDate = (items: { date: string }[]) => items.some(({ date }) => date < "2026-01-07");
 
-/** Each probe resolves to whether the household can do the thing. */
+/** Each probe resolves to whether the household can use the feature. */
 const PROBES: Record<string, (household: Household) => Promise<boolean>> = {
   "be shown as premium": async ({ user }) => (await getPlan(user)) === "premium",
   "add a file account": ({ user }) => isAccepted(createFileAccount(user)),

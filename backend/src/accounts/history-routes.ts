@@ -1,5 +1,6 @@
 import { routes } from "@tsuzuri/shared";
 import { desc, eq } from "drizzle-orm";
+import { toPage } from "../common/pagination";
 import { implementRoute, type RouteImplementation } from "../common/routing";
 import type { CoreServices } from "../common/services";
 import { loadEntitlements } from "../subscriptions/entitlements";
@@ -8,14 +9,6 @@ import { loadBalanceHistory } from "./balances";
 import { loginUses, uploads } from "./tables";
 
 const PAGE_SIZE = 50;
-
-/** `rows` holds one more than `PAGE_SIZE` if another page follows. */
-function toPage<Row>(rows: Row[], offset: number) {
-  return {
-    items: rows.slice(0, PAGE_SIZE),
-    nextCursor: rows.length > PAGE_SIZE ? String(offset + PAGE_SIZE) : null,
-  };
-}
 
 export function createHistoryRoutes({ db, clock }: CoreServices): RouteImplementation[] {
   return [
@@ -42,7 +35,7 @@ export function createHistoryRoutes({ db, clock }: CoreServices): RouteImplement
         ...use,
         usedAt: usedAt.toISOString(),
       }));
-      return { status: 200, body: toPage(items, offset) };
+      return { status: 200, body: toPage(items, PAGE_SIZE, () => String(offset + PAGE_SIZE)) };
     }),
 
     implementRoute(routes.listUploads, async (request) => {
@@ -59,7 +52,7 @@ export function createHistoryRoutes({ db, clock }: CoreServices): RouteImplement
         ...upload,
         createdAt: createdAt.toISOString(),
       }));
-      return { status: 200, body: toPage(items, offset) };
+      return { status: 200, body: toPage(items, PAGE_SIZE, () => String(offset + PAGE_SIZE)) };
     }),
   ];
 }

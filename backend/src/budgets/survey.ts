@@ -1,4 +1,5 @@
 /** The Statistics Bureau of Japan's Family Income and Expenditure Survey (家計調査). */
+import { sumAmounts } from "@tsuzuri/shared";
 import { z } from "zod";
 import { readDataTable } from "../common/data-table";
 
@@ -38,5 +39,5 @@ export function getSurveyAverage(segment: SurveySegment, item: string): number {
   if (rows.length !== segment.bands.length) {
     throw new Error(`Expected one row of item ${item} per band of ${JSON.stringify(segment)}.`);
   }
-  return rows.reduce((sum, row) => sum + row.yenPerMonth, 0) / rows.length;
+  return sumAmounts(rows.map((row) => row.yenPerMonth)) / rows.length;
 }

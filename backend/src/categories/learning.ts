@@ -28,9 +28,9 @@ function toRuleKey(scope: "description" | "merchant", text: string): string {
 export async function learnCategory(
   tx: Queryable,
   userId: string,
-  lesson: DescribedAmount & { choice: CategoryChoice; includesMerchant: boolean },
+  edit: DescribedAmount & { choice: CategoryChoice; includesMerchant: boolean },
 ): Promise<void> {
-  const { description, amount, choice, includesMerchant } = lesson;
+  const { description, amount, choice, includesMerchant } = edit;
   const foldedDescription = foldText(description);
   if (foldedDescription === "") return;
   const keys = [toRuleKey("description", foldedDescription)];

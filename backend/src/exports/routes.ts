@@ -1,7 +1,7 @@
 import { getMonthRange, routes, type Language } from "@tsuzuri/shared";
 import { Readable } from "node:stream";
 import { loadUser } from "../auth/users";
-import { loadCategories } from "../categories/routes";
+import { loadCategories } from "../categories/user-categories";
 import { HttpError } from "../common/http-error";
 import { createRateLimiter } from "../common/rate-limit";
 import { implementRoute } from "../common/routing";

@@ -8,7 +8,7 @@ const PAGE_SIZE = 50;
 export function createInstitutionRoutes({ catalog }: { catalog: InstitutionCatalog }) {
   return [
     implementRoute(routes.listInstitutions, ({ query }) => {
-      const matches = catalog.searchInstitutions({ q: query.q, type: query.type || undefined });
+      const matches = catalog.searchInstitutions(query);
       const startIndex = Number(query.cursor ?? 0);
       const endIndex = startIndex + PAGE_SIZE;
       return {

@@ -1,11 +1,11 @@
 import type { Notice } from "@tsuzuri/shared";
-import { and, count, desc, eq, gte, inArray, isNull, lt, lte, not, or } from "drizzle-orm";
+import { and, count, desc, eq, gte, isNull, lt, lte, not, or } from "drizzle-orm";
 import { accounts, type AccountRecord } from "../accounts/tables";
 import type { Queryable } from "../common/database";
 import { NotFoundError } from "../common/http-error";
+import { toPage } from "../common/pagination";
 import { loadEntitlements } from "../subscriptions/entitlements";
-import type { LedgerCaller } from "../transactions/queries";
-import { serializeTransaction } from "../transactions/serialize";
+import { loadTransactionsById, type LedgerCaller } from "../transactions/queries";
 import { ledger, transactions } from "../transactions/tables";
 import { notices, type NoticeRecord } from "./tables";
 
@@ -29,11 +29,6 @@ async function matchListedNotices(db: Queryable, { userId, now }: LedgerCaller) 
   return and(eq(notices.userId, userId), or(eq(notices.kind, "link_stopped"), hasVisibleRow));
 }
 
-async function loadTransactionsById(db: Queryable, ids: string[], now: Date) {
-  const rows = await db.select().from(ledger).where(inArray(ledger.id, ids));
-  return new Map(rows.map((row) => [row.id, serializeTransaction(row, now)]));
-}
-
 export async function listNotices(db: Queryable, caller: LedgerCaller, cursor?: string) {
   const isListed = await matchListedNotices(db, caller);
   const rows = await db
@@ -47,11 +42,12 @@ export async function listNotices(db: Queryable, caller: LedgerCaller, cursor?: 
     .where(and(isListed, cursor ? lt(notices.sequence, Number(cursor)) : undefined))
     .orderBy(desc(notices.sequence))
     .limit(PAGE_SIZE + 1);
-  const page = rows.slice(0, PAGE_SIZE);
-  const transactionIds = page.flatMap(({ notice }) => notice.transactionId ?? []);
-  const transactionsById = await loadTransactionsById(db, transactionIds, caller.now);
+  const page = toPage(rows, PAGE_SIZE, ({ notice }) => String(notice.sequence));
+  const transactionIds = page.items.flatMap(({ notice }) => notice.transactionId ?? []);
+  const isOwnRow = eq(ledger.userId, caller.userId);
+  const transactionsById = await loadTransactionsById(db, isOwnRow, transactionIds, caller.now);
 
-  const items = page.flatMap(({ notice, account }): Notice | [] => {
+  const items = page.items.flatMap(({ notice, account }): Notice | [] => {
     const fields = {
       id: notice.id,
       isRead: notice.isRead,
@@ -69,8 +65,7 @@ export async function listNotices(db: Queryable, caller: LedgerCaller, cursor?: 
       isResolved: hasSyncedSince(account, notice),
     };
   });
-  const lastRow = rows.length > PAGE_SIZE ? page.at(-1) : undefined;
-  return { items, nextCursor: lastRow ? String(lastRow.notice.sequence) : null };
+  return { items, nextCursor: page.nextCursor };
 }
 
 export async function countUnreadNotices(db: Queryable, caller: LedgerCaller): Promise<number> {

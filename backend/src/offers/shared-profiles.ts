@@ -1,6 +1,7 @@
 /** The only source of user data for the partner bank, offer targeting and the data-sharing screen. */
 import {
   findBuiltInCategory,
+  listMonths,
   SHARED_MONTH_COUNT,
   shiftMonth,
   toLedgerDate,
@@ -10,6 +11,7 @@ import {
 import { and, eq, gt, gte, inArray, lt, type SQL } from "drizzle-orm";
 import { users } from "../auth/tables";
 import type { Queryable } from "../common/database";
+import { toPage } from "../common/pagination";
 import { loadCategoryTotals, summarizeMonth } from "../insights/spending";
 import { ledger } from "../transactions/tables";
 
@@ -32,9 +34,7 @@ async function loadSharedProfiles(
 
   // The current month is excluded: polling its totals would reveal individual transactions.
   const currentMonth = toMonth(toLedgerDate(now));
-  const sharedMonths = Array.from({ length: SHARED_MONTH_COUNT }, (_, index) =>
-    shiftMonth(currentMonth, -1 - index),
-  );
+  const sharedMonths = listMonths(shiftMonth(currentMonth, -1), SHARED_MONTH_COUNT).toReversed();
   const userIds = consentingUsers.map(({ userId }) => userId);
   const totals = await loadCategoryTotals(db, {
     condition: and(
@@ -69,6 +69,5 @@ export async function listSharedProfiles(
 ) {
   const userCondition = cursor ? gt(users.pseudonymousId, cursor) : undefined;
   const profiles = await loadSharedProfiles(db, { userCondition, limit: limit + 1, now });
-  const lastProfile = profiles.length > limit ? profiles[limit - 1] : undefined;
-  return { items: profiles.slice(0, limit), nextCursor: lastProfile?.pseudonymousId ?? null };
+  return toPage(profiles, limit, (profile) => profile.pseudonymousId);
 }

@@ -4,9 +4,10 @@ import {
   PREMIUM_PRODUCT_ID,
   type PurchaseReference,
 } from "@tsuzuri/shared";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { z } from "zod";
 import { users } from "../auth/tables";
+import { acquireAdvisoryLock } from "../common/advisory-lock";
 import type { Database, DatabaseTransaction } from "../common/database";
 import { enqueueJobs } from "../common/jobs";
 import { computeNextCheckTime } from "./check-schedule";
@@ -76,7 +77,7 @@ export function savePurchase(
   return db.transaction(async (tx) => {
     // An advisory lock, because the row may not exist yet.
     const lockKey = `${store}:${originalTransactionId}`;
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`);
+    await acquireAdvisoryLock(tx, lockKey);
     const [stored] = await tx.select().from(subscriptions).where(matchPurchase(purchase));
     const userId = await resolveOwnerId(tx, report, stored);
     if (userId === undefined) return undefined;

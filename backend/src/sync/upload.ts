@@ -1,4 +1,4 @@
-import { toLedgerDate, type UploadResult } from "@tsuzuri/shared";
+import { sumAmounts, toLedgerDate, type UploadResult } from "@tsuzuri/shared";
 import { and, eq, not } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { updateAccount } from "../accounts/account-access";
@@ -24,10 +24,6 @@ interface UploadInput {
   now: Date;
 }
 
-function sumAmounts(rows: { amount: number }[]): number {
-  return rows.reduce((sum, row) => sum + row.amount, 0);
-}
-
 /** Sums the sub-account's posted rows of one day that `statement` does not list. */
 async function sumUnlistedRows(
   tx: DatabaseTransaction,
@@ -46,7 +42,8 @@ async function sumUnlistedRows(
       ),
     );
   const listedRows = statement.rows.filter((row) => row.date === date && !row.pending);
-  return sumAmounts(storedRows) - sumAmounts(listedRows);
+  const storedTotal = sumAmounts(storedRows.map((row) => row.amount));
+  return storedTotal - sumAmounts(listedRows.map((row) => row.amount));
 }
 
 /**

@@ -1,9 +1,9 @@
-/** The one place that says which ledger rows a request may see. Lists and totals both use it. */
+/** Decides which ledger rows a request may see. Lists and totals both use it. */
 import { getEntitlements, type DateRange, type LedgerScope } from "@tsuzuri/shared";
 import { and, between, eq, gte, inArray, isNull, or, type SQL } from "drizzle-orm";
-import { accounts } from "../accounts/tables";
+import { loadOwnedAccount } from "../accounts/account-access";
 import type { Queryable } from "../common/database";
-import { HttpError, NotFoundError } from "../common/http-error";
+import { HttpError } from "../common/http-error";
 import { loadOwnedGroup } from "../groups/queries";
 import { loadEntitlements } from "../subscriptions/entitlements";
 import { ledger } from "./tables";
@@ -37,8 +37,7 @@ async function resolveGroupScope(db: Queryable, { userId, groupId }: LedgerReque
 
 async function resolveAccountScope(db: Queryable, { userId, accountId }: LedgerRequest) {
   if (!accountId) return undefined;
-  const isOwnAccount = and(eq(accounts.id, accountId), eq(accounts.userId, userId));
-  if ((await db.$count(accounts, isOwnAccount)) === 0) throw new NotFoundError("Account");
+  await loadOwnedAccount(db, { userId, params: { id: accountId } });
   return eq(ledger.accountId, accountId);
 }
 

@@ -5,12 +5,13 @@ import {
   parseTypedYen,
   type TransactionQuery,
 } from "@tsuzuri/shared";
-import { and, desc, eq, or, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, inArray, or, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import { accounts, subAccounts } from "../accounts/tables";
 import { findCategory } from "../categories/category-choice";
 import type { Queryable } from "../common/database";
 import { HttpError, NotFoundError } from "../common/http-error";
+import { toPage } from "../common/pagination";
 import { loadEntitlements } from "../subscriptions/entitlements";
 import { assertDateIsVisible, resolveLedgerFilter } from "./ledger-filter";
 import { serializeTransaction } from "./serialize";
@@ -86,12 +87,23 @@ export async function listTransactions(
     .limit(limit + 1);
   if (rows.length === 0) await assertOwnFilterIds(db, caller.userId, { subAccountId, categoryId });
 
-  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: rows.slice(0, limit).map((row) => serializeTransaction(row, caller.now)),
-    nextCursor: lastRow ? lastRow.date + CURSOR_SEPARATOR + lastRow.sequence : null,
-    hiddenBefore,
-  };
+  const page = toPage(rows, limit, (row) => row.date + CURSOR_SEPARATOR + row.sequence);
+  const items = page.items.map((row) => serializeTransaction(row, caller.now));
+  return { items, nextCursor: page.nextCursor, hiddenBefore };
+}
+
+/** Returns those of `ids` that meet `condition`. */
+export async function loadTransactionsById(
+  db: Queryable,
+  condition: SQL | undefined,
+  ids: string[],
+  now: Date,
+) {
+  const rows = await db
+    .select()
+    .from(ledger)
+    .where(and(condition, inArray(ledger.id, ids)));
+  return new Map(rows.map((row) => [row.id, serializeTransaction(row, now)]));
 }
 
 /** Ignores the plan. Throws a 404 unless the row is the user's. */

@@ -1,12 +1,11 @@
 /** What the ledger asks the user: uncategorised merchants and doubtful pairs. */
 import type { ReviewItem, SuggestedPair } from "@tsuzuri/shared";
-import { and, count, desc, eq, inArray, isNotNull, isNull, sql } from "drizzle-orm";
+import { and, count, desc, eq, isNotNull, isNull, sql } from "drizzle-orm";
 import type { Queryable } from "../common/database";
 import { HttpError } from "../common/http-error";
 import { copyUserEdits } from "./copy-edits";
-import { resolveLedgerFilter, type LedgerFilter } from "./ledger-filter";
-import { loadOwnRow, loadVisibleRow, type LedgerCaller } from "./queries";
-import { serializeTransaction } from "./serialize";
+import { resolveLedgerFilter } from "./ledger-filter";
+import { loadOwnRow, loadTransactionsById, loadVisibleRow, type LedgerCaller } from "./queries";
 import { ledger, transactions } from "./tables";
 import { updateVerdicts } from "./verdicts/update-verdicts";
 
@@ -16,14 +15,6 @@ const MAX_ITEMS = 50;
 const MAX_GROUPED_ROWS = 2000;
 
 const totalCount = sql`count(*) over ()`.mapWith(Number);
-
-async function loadTransactionsById(db: Queryable, filter: LedgerFilter, ids: string[], now: Date) {
-  const rows = await db
-    .select()
-    .from(ledger)
-    .where(and(filter.condition, inArray(ledger.id, ids)));
-  return new Map(rows.map((row) => [row.id, serializeTransaction(row, now)]));
-}
 
 export async function listReviewItems(db: Queryable, caller: LedgerCaller) {
   const filter = await resolveLedgerFilter(db, caller);
@@ -52,7 +43,7 @@ export async function listReviewItems(db: Queryable, caller: LedgerCaller) {
     .limit(MAX_ITEMS);
 
   const latestIds = groups.map((group) => group.latestId);
-  const transactionsById = await loadTransactionsById(db, filter, latestIds, caller.now);
+  const transactionsById = await loadTransactionsById(db, filter.condition, latestIds, caller.now);
   const items = groups.flatMap((group): ReviewItem[] => {
     const latest = transactionsById.get(group.latestId);
     return latest ? [{ latest, count: group.count, total: group.total }] : [];
@@ -74,7 +65,7 @@ export async function listSuggestedPairs(db: Queryable, caller: LedgerCaller) {
     .limit(MAX_ITEMS);
 
   const ids = pairs.flatMap((pair) => [pair.transactionId, pair.counterpartId]);
-  const transactionsById = await loadTransactionsById(db, filter, ids, caller.now);
+  const transactionsById = await loadTransactionsById(db, filter.condition, ids, caller.now);
   const items = pairs.flatMap((pair): SuggestedPair[] => {
     const transaction = transactionsById.get(pair.transactionId);
     const counterpart = transactionsById.get(pair.counterpartId);

@@ -6,6 +6,7 @@ import {
   getMonthRange,
   shiftDate,
   shiftMonth,
+  sumAmounts,
   toEpochDay,
   toMonth,
   type DateRange,
@@ -41,10 +42,9 @@ function listDates({ from, to }: DateRange): string[] {
   return Array.from({ length: dayCount }, (_, index) => shiftDate(from, index));
 }
 
-function sumAmounts(movements: Movement[], accountName: DemoAccount["name"]): number {
-  return movements
-    .filter((movement) => movement.accountName === accountName)
-    .reduce((total, movement) => total + movement.amount, 0);
+function sumMovements(movements: Movement[], accountName: DemoAccount["name"]): number {
+  const ownMovements = movements.filter((movement) => movement.accountName === accountName);
+  return sumAmounts(ownMovements.map(({ amount }) => amount));
 }
 
 function isPatternDue(pattern: MovementPattern, date: string, randomFraction: number): boolean {
@@ -75,7 +75,7 @@ function generateTopUp(history: History, date: string): Movement[] {
   const upcomingMovements = listDates({ from: date, to: shiftDate(date, 13) }).flatMap((day) =>
     generatePatternMovements(history, day),
   );
-  const amount = Math.max(1, Math.round(-sumAmounts(upcomingMovements, "suica") / 1000)) * 1000;
+  const amount = Math.max(1, Math.round(-sumMovements(upcomingMovements, "suica") / 1000)) * 1000;
   return [
     {
       accountName: "smbc-card",
@@ -96,7 +96,7 @@ function generateCardBills(history: History, date: string): Movement[] {
   const billedPeriod = getMonthRange(shiftMonth(toMonth(date), -1));
   if (!bill || billedPeriod.from < history.startDate) return [];
   const purchases = listDates(billedPeriod).flatMap((day) => generatePurchases(history, day));
-  const amount = sumAmounts(purchases, bill.accountName);
+  const amount = sumMovements(purchases, bill.accountName);
   return [
     { accountName: "bank", date, amount, description: bill.description },
     { accountName: bill.accountName, date, amount: -amount, description: "前回分口座振替金額" },

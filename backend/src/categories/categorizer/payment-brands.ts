@@ -1,7 +1,6 @@
-import { readFileSync } from "node:fs";
-import type { InstitutionType } from "@tsuzuri/shared";
-import { parse } from "csv-parse/sync";
-import { resolveBackendPath } from "../../common/paths";
+import { institutionTypeSchema, type InstitutionType } from "@tsuzuri/shared";
+import { z } from "zod";
+import { readDataTable } from "../../common/data-table";
 import { isPrefix, scanDescription } from "./description-scan";
 import type { Keyword } from "./keyword";
 import { foldKeyword } from "./keyword-file";
@@ -10,16 +9,19 @@ import { isInsideLongerMatch } from "./word-boundaries";
 
 /** Says under which brands an institution is billed when its name contains `namePart`. */
 interface BillingRule {
-  type: string;
+  type: InstitutionType;
   namePart: string;
   brands: string[];
 }
 
+const billingRowSchema = z.object({
+  type: institutionTypeSchema,
+  nameParts: z.string(),
+  billedAs: z.string(),
+});
+
 export function readBillingRules(): BillingRule[] {
-  const rows = parse<{ type: string; nameParts: string; billedAs: string }>(
-    readFileSync(resolveBackendPath("data/billing-brands.tsv")),
-    { columns: true, delimiter: "\t" },
-  );
+  const rows = readDataTable("billing-brands.tsv", billingRowSchema);
   return rows.flatMap(({ type, nameParts, billedAs }) =>
     nameParts.split("|").map((namePart) => ({
       type,

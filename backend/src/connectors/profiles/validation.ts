@@ -107,17 +107,15 @@ function* findSubAccountProblems({ subAccounts, accountList }: SiteProfile) {
   }
 }
 
-class SiteProfileError extends Error {}
-
 /** Validates a profile's shape and then the rules that span fields. The error lists each problem. */
 export function parseSiteProfile(input: unknown): SiteProfile {
   const result = siteProfileShapeSchema.safeParse(input);
-  if (!result.success) throw new SiteProfileError(z.prettifyError(result.error));
+  if (!result.success) throw new Error(z.prettifyError(result.error));
   const problems = [
     ...findLoginProblems(result.data),
     ...findOriginProblems(result.data),
     ...findSubAccountProblems(result.data),
   ];
-  if (problems.length > 0) throw new SiteProfileError(problems.join("\n"));
+  if (problems.length > 0) throw new Error(problems.join("\n"));
   return result.data;
 }

@@ -1,4 +1,5 @@
 import { toEpochDay } from "@tsuzuri/shared";
+import { groupBy } from "../../common/collections";
 import { countBalanceLinks, type Entry } from "./entry";
 
 const HALF_YEAR_DAYS = 183;
@@ -37,19 +38,8 @@ export function orientOldestFirst(entries: Entry[], isNewestFirst: boolean): Ent
 
 /** Returns the entries of each date in their current order, oldest date first. */
 function groupByDate(entries: Entry[]): Entry[][] {
-  const entriesByDate = groupEntries(entries, (entry) => entry.date);
+  const entriesByDate = groupBy(entries, (entry) => entry.date);
   return [...entriesByDate.keys()].sort().map((date) => entriesByDate.get(date) ?? []);
-}
-
-function groupEntries<Key>(entries: Entry[], getKey: (entry: Entry) => Key): Map<Key, Entry[]> {
-  const groups = new Map<Key, Entry[]>();
-  for (const entry of entries) {
-    const key = getKey(entry);
-    const group = groups.get(key);
-    if (group) group.push(entry);
-    else groups.set(key, [entry]);
-  }
-  return groups;
 }
 
 function getOpeningBalance({ balance, amount }: Entry): number | null {
@@ -64,8 +54,8 @@ function isChained(entries: Entry[], openingBalance: number | null): boolean {
 
 /** Returns the balance that more entries start from than end at, if the day's net is not zero. */
 function findUnmatchedOpening(entries: Entry[]): number | null {
-  const entriesByClosing = groupEntries(entries, (entry) => entry.balance);
-  for (const [opening, group] of groupEntries(entries, getOpeningBalance)) {
+  const entriesByClosing = groupBy(entries, (entry) => entry.balance);
+  for (const [opening, group] of groupBy(entries, getOpeningBalance)) {
     if (group.length > (entriesByClosing.get(opening)?.length ?? 0)) return opening;
   }
   return null;
@@ -73,7 +63,7 @@ function findUnmatchedOpening(entries: Entry[]): number | null {
 
 /** Finds an Eulerian path (Hierholzer's algorithm), with balances as nodes and entries as edges. */
 function findBalancePath(entries: Entry[], openingBalance: number): Entry[] {
-  const unusedEntries = groupEntries(entries.toReversed(), getOpeningBalance);
+  const unusedEntries = groupBy(entries.toReversed(), getOpeningBalance);
   const stack: Entry[] = [];
   const reversedPath: Entry[] = [];
   for (;;) {

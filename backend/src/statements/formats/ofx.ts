@@ -1,4 +1,5 @@
 import { toLedgerDate } from "@tsuzuri/shared";
+import { addMinutes } from "date-fns/addMinutes";
 import { forEachInSteps, type Resumable } from "../../common/resumable";
 import { parseAmountCell } from "../cells/amount-cell";
 import { isYen } from "../cells/currency";
@@ -10,7 +11,6 @@ import { getField, type OfxAggregate, parseOfxStatements } from "./ofx-document"
 
 /** `20260109112345.000[+9:JST]`, where everything after the date is optional. */
 const TIMESTAMP = /^(\d{8})(?:(\d\d)(\d\d)[\d.]*)?\s*(?:\[([+-]?\d\d?(?:\.\d+)?)?(?::\w*)?\])?$/;
-const MINUTE_MS = 60_000;
 
 /** Japanese institutions omit the zone from local times, although OFX defaults to GMT. */
 function parseTimestamp(text: string): string | undefined {
@@ -18,7 +18,7 @@ function parseTimestamp(text: string): string | undefined {
   const date = parseCompleteDate(digits);
   if (!date || !hour || !offsetHours) return date;
   const utcMinutes = (Number(hour) - Number(offsetHours)) * 60 + Number(minute);
-  return parseCompleteDate(toLedgerDate(new Date(Date.parse(date) + utcMinutes * MINUTE_MS)));
+  return parseCompleteDate(toLedgerDate(addMinutes(Date.parse(date), utcMinutes)));
 }
 
 function readAmount(aggregate: OfxAggregate, fieldName: string): number {

@@ -2,8 +2,9 @@
  * Turns due links into sync jobs. A job exists only with a lease, and an institution has a limited
  * number of leases, so a slow institution's backlog waits in `accounts` and takes no job slots.
  */
-import { and, eq, lte, notExists, sql } from "drizzle-orm";
+import { and, eq, lte, notExists } from "drizzle-orm";
 import { accounts } from "../../accounts/tables";
+import { acquireAdvisoryLock } from "../../common/advisory-lock";
 import { enqueueJobs } from "../../common/jobs";
 import { syncLeases } from "../tables";
 import type { SyncServices } from "./services";
@@ -16,7 +17,7 @@ export function dispatchSyncs(
   institutionId: string,
 ): Promise<number> {
   return db.transaction(async (tx) => {
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${institutionId}, 0))`);
+    await acquireAdvisoryLock(tx, institutionId);
     const leaseCount = await tx.$count(syncLeases, eq(syncLeases.institutionId, institutionId));
     const freeCount = connector.getSessionLimit(institutionId) - leaseCount;
     if (freeCount <= 0) return 0;

@@ -1,8 +1,9 @@
 /** Keeps Tsuzuri from locking a login, and from being used to guess someone else's password. */
 import { subHours } from "date-fns/subHours";
-import { and, eq, gt, lte, notInArray, sql } from "drizzle-orm";
+import { and, eq, gt, lte, notInArray } from "drizzle-orm";
 import { setTimeout as sleep } from "node:timers/promises";
 import { loginUses, storedLogins } from "../../accounts/tables";
+import { acquireAdvisoryLock } from "../../common/advisory-lock";
 import type { Queryable } from "../../common/database";
 import type { CoreServices } from "../../common/services";
 import { loginAttempts, syncLeases } from "../tables";
@@ -43,7 +44,7 @@ async function isSyncCurrent(db: Queryable, syncId: string): Promise<boolean> {
 function tryRecordAttempt({ db, clock }: CoreServices, attempt: LoginAttempt): Promise<boolean> {
   const { syncId, loginFingerprint } = attempt;
   return db.transaction(async (tx) => {
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${loginFingerprint}, 0))`);
+    await acquireAdvisoryLock(tx, loginFingerprint);
     if (!(await isSyncCurrent(tx, syncId))) throw new AttemptRefusedError("sync_canceled");
     const now = clock.now();
     const earlierAttempts = await tx

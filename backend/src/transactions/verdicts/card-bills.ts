@@ -1,5 +1,5 @@
 /** Decides which card bills are covered by the card's own purchases. */
-import { shiftDate, shiftDateByMonths, toMonth, type DateRange } from "@tsuzuri/shared";
+import { shiftDate, shiftDateByMonths, sumAmounts, toMonth, type DateRange } from "@tsuzuri/shared";
 import { findBrandsInDescription } from "../../categories/categorizer/payment-brands";
 import { groupBy, memoize } from "../../common/collections";
 import type { LinkedAccount } from "./linked-accounts";
@@ -36,7 +36,7 @@ function selectDays(days: CardDay[], { from, to }: DateRange): CardDay[] {
   return days.filter(({ date }) => date >= from && date <= to);
 }
 
-const sumAmounts = (days: CardDay[]) => days.reduce((sum, day) => sum + day.netAmount, 0);
+const sumDays = (days: CardDay[]) => sumAmounts(days.map((day) => day.netAmount));
 
 /** Returns null if the card has no purchases that a bill of `billDate` could pay for. */
 function estimateBill(days: CardDay[], billDate: string) {
@@ -50,9 +50,9 @@ function estimateBill(days: CardDay[], billDate: string) {
   for (let age = CLOSING_AGE_DAYS.min; age <= CLOSING_AGE_DAYS.max; age++) {
     const to = shiftDate(billDate, -age);
     const from = shiftDate(shiftDateByMonths(to, -1), 1);
-    cycleTotals.push(sumAmounts(selectDays(days, { from, to })));
+    cycleTotals.push(sumDays(selectDays(days, { from, to })));
   }
-  return { amount: sumAmounts(billedDays), cycleTotals };
+  return { amount: sumDays(billedDays), cycleTotals };
 }
 
 /** Lists the bills that `card` could cover, each with its distance from the card's purchases. */

@@ -1,5 +1,5 @@
 /** Leaves out a carrier's bill that the carrier's own statement lists as several charges. */
-import { toEpochDay, toMonth, type DateRange } from "@tsuzuri/shared";
+import { sumAmounts, toEpochDay, toMonth, type DateRange } from "@tsuzuri/shared";
 import { and, between, eq, inArray, isNull, lt, type SQL } from "drizzle-orm";
 import { findBrandsInDescription } from "../../categories/categorizer/payment-brands";
 import { groupBy } from "../../common/collections";
@@ -60,7 +60,7 @@ function listMonthlyTotals(carrier: LinkedAccount, charges: UnpairedRow[]) {
     .map((rows) => ({
       carrier,
       day: rows.reduce((lastDay, row) => Math.max(lastDay, row.day), 0),
-      amount: rows.reduce((sum, row) => sum + row.amount, 0),
+      amount: sumAmounts(rows.map((row) => row.amount)),
     }));
 }
 

@@ -1,5 +1,5 @@
 /** Finds the amounts in a row, with every value that each could be. */
-import { DATE, PHONE, repairDigits, TIME } from "./patterns";
+import { DATE, PHONE, replaceMisreadDigits, TIME } from "./patterns";
 
 export interface PrintedAmount {
   /** Absolute values. The literal reading is first. */
@@ -49,7 +49,7 @@ function listReadings(digits: string, hasYenSign: boolean): number[] {
 export function findAmounts(row: string): PrintedAmount[] {
   const maskedRow = NOT_MONEY.reduce(
     (text, pattern) => text.replace(pattern, (match) => MASK_CHARACTER.repeat(match.length)),
-    repairDigits(row),
+    replaceMisreadDigits(row),
   );
   return [...maskedRow.matchAll(AMOUNT)]
     .map((match) => {

@@ -1,5 +1,5 @@
 import { ledgerDateSchema } from "../dates";
-import { PHONE, removeSpaces, repairDigits, TIME } from "./patterns";
+import { PHONE, removeSpaces, replaceMisreadDigits, TIME } from "./patterns";
 import { findMaximum } from "./statistics";
 
 const REIWA_OFFSET = 2018;
@@ -49,7 +49,7 @@ export function findDate(
   printedRows: string[],
   latestDate?: string,
 ): { value: string; confidence: number } | null {
-  const rows = printedRows.map(repairDigits);
+  const rows = printedRows.map(replaceMisreadDigits);
   const candidates = rows.flatMap((row, index) => {
     const previousRow = rows[index - 1] ?? "";
     const isLabelAbove = /(?:期限|期間|予約|予定|[行上収用算]日|日時)\W*$/.test(previousRow);

@@ -36,7 +36,7 @@ export function isMetadataRow(text: string): boolean {
 }
 
 /** Replaces letters that were read in place of digits: `1,OOO` and `2O26/l2/05`. */
-export function repairDigits(text: string): string {
+export function replaceMisreadDigits(text: string): string {
   return text.replace(
     /(?<![A-XZa-z])[\dOoIl|ロ〇](?:[,. ]{0,2}[\dOoIl|ロ〇])*(?![A-Za-zァ-ヶー])/g,
     (run, offset: number) => {

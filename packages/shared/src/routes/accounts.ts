@@ -17,6 +17,7 @@ import {
   defineRoute,
   idParamsSchema,
   noContent,
+  offsetCursorQuerySchema,
   uploadBodySchema,
 } from "./definition";
 import { institutionIdSchema } from "./institutions";
@@ -28,13 +29,6 @@ const newAccountSchema = bankLoginSchema
     ({ loginId, password }) => (loginId === undefined) === (password === undefined),
     "Expected both loginId and password, or neither",
   );
-
-const offsetCursorQuerySchema = z.object({
-  cursor: z
-    .string()
-    .regex(/^\d{0,6}$/)
-    .optional(),
-});
 
 export const accountRoutes = {
   listAccounts: defineRoute({

@@ -46,6 +46,14 @@ export const noContent = { 204: z.undefined() };
 
 export const idParamsSchema = z.object({ id: z.guid() });
 
+/** For a list whose `nextCursor` is the offset of its next page. */
+export const offsetCursorQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{0,6}$/)
+    .optional(),
+});
+
 /** The `body` of a route that sets `maxUploadBytes`. */
 export const uploadBodySchema = z.custom<Uint8Array>(
   (value) => value instanceof Uint8Array,

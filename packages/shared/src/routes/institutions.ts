@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { institutionTypeSchema } from "../institution-types";
 import { createTextSchema } from "../text";
-import { createListSchema, defineRoute } from "./definition";
+import { createListSchema, defineRoute, offsetCursorQuerySchema } from "./definition";
 
 export const MAX_INSTITUTION_QUERY_LENGTH = 100;
 
@@ -48,13 +48,9 @@ export const institutionRoutes = {
     path: "/institutions",
     summary: "Search the institution catalogue, best match first",
     access: "user",
-    query: z.object({
+    query: offsetCursorQuerySchema.extend({
       q: createTextSchema(MAX_INSTITUTION_QUERY_LENGTH).optional(),
-      type: institutionTypeSchema.or(z.literal("")).optional(),
-      cursor: z
-        .string()
-        .regex(/^\d{0,6}$/)
-        .optional(),
+      type: institutionTypeSchema.optional(),
     }),
     responses: { 200: createListSchema(institutionSchema).extend({ total: z.int() }) },
   }),
