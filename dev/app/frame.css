@@ -9,6 +9,8 @@
 
 body {
   background: light-dark(#f3f4f6, #0d1117);
+  /* No line starts with a small kana or a long-vowel mark. */
+  line-break: strict;
 }
 
 .phone {

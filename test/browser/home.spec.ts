@@ -8,7 +8,7 @@ test("a new user is led to link an account", async ({ page, user: _user }) => {
   await page.goto("/");
   await expect(page.getByText("Link your first account")).toBeVisible();
 
-  await page.getByRole("button", { name: "Link an account" }).click();
+  await page.getByRole("button", { name: "Add account" }).click();
 
   await expect(page).toHaveURL(/accounts\/new/);
 });

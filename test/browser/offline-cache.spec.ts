@@ -35,7 +35,7 @@ test("offline, a tab that was never opened shows cached rows with their age", as
 test("offline, Add Account is disabled", async ({ page, context }) => {
   await context.setOffline(true);
 
-  await expect(page.getByRole("button", { name: "Link an account" })).toBeDisabled();
+  await expect(page.getByRole("button", { name: "Add account" })).toBeDisabled();
 });
 
 test("after a restart, a 5xx leaves cached rows on screen with their age", async ({

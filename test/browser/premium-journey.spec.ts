@@ -84,10 +84,10 @@ test("alerts follow the subscription from purchase through grace and lapse to re
   });
 });
 
-test("buying from the locked e-mail turns that alert on, and not push", async ({ page, user }) => {
+test("buying from the locked email turns that alert on, and not push", async ({ page, user }) => {
   await page.goto("/settings/notifications");
-  await getButton(page, "Unlock e-mail alerts").click();
-  await expectPaywall(page, "E-mail for large movements");
+  await getButton(page, "Unlock email alerts").click();
+  await expectPaywall(page, "Email for large movements");
 
   await getButton(page, "Subscribe").click();
 

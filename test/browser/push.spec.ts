@@ -106,6 +106,6 @@ test("a link that stops gives a free user a notice that opens the account", asyn
   await getButton(page, "Sync all").click();
 
   await getButton(page, "Notices, 1 unread").click();
-  await getVisibleText(page, /stopped updating$/).click();
+  await getVisibleText(page, /stopped syncing$/).click();
   await expect(page).toHaveURL(`/accounts/${link.id}`);
 });

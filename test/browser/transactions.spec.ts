@@ -89,7 +89,7 @@ test("keeps its scroll position while a row is edited", async ({ page, backend, 
 test("an empty ledger leads to linking an account", async ({ page, user: _user }) => {
   await page.goto("/transactions");
   await expect(page.getByText("Nothing recorded yet")).toBeVisible();
-  await page.getByRole("button", { name: "Link an account" }).click();
+  await page.getByRole("button", { name: "Add account" }).click();
   await expect(page).toHaveURL("/accounts/new");
 });
 

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { EmptyState, Screen } from "@/components/ui";
 import { useAppSelector } from "@/store";
 
@@ -8,14 +9,18 @@ export default function NotFoundScreen() {
   const isSignedIn = useAppSelector((state) => state.session.current !== null);
   return (
     <Screen>
-      <EmptyState
-        icon="compass-outline"
-        title={t("common.notFound.title")}
-        action={{
-          label: t("common.notFound.action"),
-          onPress: () => router.replace(isSignedIn ? "/" : "/welcome"),
-        }}
-      />
+      <View style={styles.content}>
+        <EmptyState
+          icon="compass-outline"
+          title={t("common.notFound.title")}
+          action={{
+            label: t("common.notFound.action"),
+            onPress: () => router.replace(isSignedIn ? "/" : "/welcome"),
+          }}
+        />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: "center" } });

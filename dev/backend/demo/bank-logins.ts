@@ -20,7 +20,7 @@ interface DemoLogin extends Pick<LoginBehavior, "state"> {
 
 /** Logins of one further household, which no user has linked. The dev panel lists them. */
 export const TRIAL_LOGINS: (DemoLogin & { note: string })[] = [
-  { loginId: "try-bank", accountName: "bank", note: "Works at any real bank, and at みなも銀行" },
+  { loginId: "try-bank", accountName: "bank", note: "みなも銀行 or any major bank" },
   { loginId: "try-rakuten", accountName: "rakuten-card", note: "楽天カード, billed to try-bank" },
   { loginId: "try-vpass", accountName: "smbc-card", note: "三井住友カード, billed to try-bank" },
   { loginId: "try-suica", accountName: "suica", note: "Suica, topped up from try-vpass" },

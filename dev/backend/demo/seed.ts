@@ -42,6 +42,7 @@ async function createHousehold(backend: DevBackend, household: DemoHousehold): P
   }
   await backend.advanceClock(0);
   await seedUserData(api, toLedgerDate(backend.clock.now()));
+  await api.signOut();
   return user.id;
 }
 

@@ -1,13 +1,13 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
-import * as translations from "../../../apps/mobile/locales/ja";
 
 /** The app's container, which excludes the dev panel. */
 const APP_SELECTOR = ".phone";
 const CONTROL_ROLES = ["button", "link", "tab", "checkbox", "radio", "switch", "textbox", "slider"];
 /** In an ARIA snapshot, a role is followed by its quoted accessible name. */
 const UNNAMED_CONTROL = new RegExp(`^ *- (${CONTROL_ROLES.join("|")})\\b(?! ").*`, "gm");
-const TRANSLATION_KEY = new RegExp(`\\b(${Object.keys(translations).join("|")})(\\.\\w+)+`, "g");
+/** A dotted identifier such as `home.latest.title`, unless it is the domain of an address. */
+const TRANSLATION_KEY = /(?<![\w@.])[a-z]\w+(\.\w+)+/g;
 const UNFILLED_PLACEHOLDER = /\{\{\w+\}\}/g;
 
 async function findSeriousViolations(page: Page): Promise<string[]> {

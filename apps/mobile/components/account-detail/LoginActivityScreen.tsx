@@ -3,8 +3,16 @@ import type { LinkedAccount, LoginUse } from "@tsuzuri/shared";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AccountLoader } from "@/components/accounts/AccountLoader";
-import { ShowMoreButton } from "@/components/accounts/ShowMoreButton";
-import { Badge, EmptyState, ListCard, ListRow, QueryContent, Screen, Text } from "@/components/ui";
+import {
+  Badge,
+  EmptyState,
+  ListCard,
+  ListRow,
+  QueryContent,
+  Screen,
+  ShowMoreButton,
+  Text,
+} from "@/components/ui";
 import type { Tone } from "@/constants/theme";
 import { useApi } from "@/context/runtime";
 import { useDateFormatter } from "@/hooks/useDateFormatter";

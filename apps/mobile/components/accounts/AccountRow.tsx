@@ -23,7 +23,7 @@ export function AccountRow({ account }: { account: LinkedAccount }) {
         onPress={() => router.push(`/accounts/${account.id}`)}
       >
         {isSyncing(account) && <Badge tone="info" icon="sync" label={t("accounts.syncing")} />}
-        {account.readOnly && <Badge icon="lock-closed" label={t("accounts.readOnly")} />}
+        {account.readOnly && <Badge icon="lock-closed" label={t("common.readOnly")} />}
       </ListRow>
       {findProblem(account) !== null && (
         <View style={styles.problem}>

@@ -1,38 +1,23 @@
 import type { AccountTotals } from "@tsuzuri/shared";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Amount, Card, Text } from "@/components/ui";
-import { spacing } from "@/constants/theme";
+import { Amount, Card, FigureRow } from "@/components/ui";
+import { UnknownBalanceNote } from "./UnknownBalanceNote";
 
 export function AccountTotalsCard({
   totals,
   children,
 }: PropsWithChildren<{ totals: AccountTotals }>) {
   const { t } = useTranslation();
+  const figures = (["assets", "debt"] as const).map((name) => ({
+    label: t(`accounts.totals.${name}`),
+    amount: <Amount value={totals[name]} variant="heading" />,
+  }));
   return (
     <Card>
-      <View style={styles.figures}>
-        {(["assets", "debt"] as const).map((name) => (
-          <View key={name} style={styles.figure}>
-            <Text variant="caption" color="textMuted">
-              {t(`accounts.${name}`)}
-            </Text>
-            <Amount value={totals[name]} variant="heading" />
-          </View>
-        ))}
-      </View>
-      {totals.unknownBalanceCount > 0 && (
-        <Text variant="small" color="textMuted">
-          {t("accounts.omittedBalances", { count: totals.unknownBalanceCount })}
-        </Text>
-      )}
+      <FigureRow figures={figures} />
+      <UnknownBalanceNote count={totals.unknownBalanceCount} />
       {children}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  figure: { flexGrow: 1, minWidth: "45%" },
-});

@@ -12,22 +12,16 @@ export function AccountTransactionsSection({ accountId }: { accountId: string })
   const transactionsQuery = useLatestTransactions({ accountId, limit: ROW_COUNT });
   const newest = transactionsQuery.data?.items[0];
   const seeAllAction = newest && {
-    label: t("accountDetail.transactions.seeAll"),
+    label: t("common.seeAll"),
     onPress: () => openTransactions({ accountId, month: toMonth(newest.date) }),
   };
 
   return (
-    <Section title={t("accountDetail.transactions.title")} action={seeAllAction}>
+    <Section title={t("ledger.latest")} action={seeAllAction}>
       <QueryContent
         query={transactionsQuery}
         isEmpty={({ items }) => items.length === 0}
-        empty={
-          <EmptyState
-            icon="receipt-outline"
-            tone="neutral"
-            title={t("accountDetail.transactions.empty")}
-          />
-        }
+        empty={<EmptyState icon="receipt-outline" tone="neutral" title={t("ledger.empty.title")} />}
       >
         {({ items }) => (
           <ListCard>

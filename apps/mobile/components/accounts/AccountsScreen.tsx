@@ -2,12 +2,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { TabScreen } from "@/components/navigation/TabScreen";
 import { ReadOnlyAccountsBanner } from "@/components/premium/ReadOnlyAccountsBanner";
-import { Button, EmptyState, QueryContent, Text } from "@/components/ui";
+import { Button, QueryContent, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useAccounts } from "@/hooks/useAccounts";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { AccountTotalsCard } from "./AccountTotalsCard";
 import { AccountTypeSection } from "./AccountTypeSection";
+import { FirstAccountPrompt } from "./FirstAccountPrompt";
 import { INSTITUTION_TYPES } from "./institution-types";
 import { useAddAccount } from "./useAddAccount";
 import { useSyncAccounts } from "./useSyncAccounts";
@@ -26,14 +27,7 @@ export function AccountsScreen() {
       <QueryContent
         query={accountsQuery}
         isEmpty={({ items }) => items.length === 0}
-        empty={
-          <EmptyState
-            icon="link-outline"
-            title={t("accounts.empty.title")}
-            message={t(isOnline ? "accounts.empty.message" : "common.connection.required")}
-            action={addAction}
-          />
-        }
+        empty={<FirstAccountPrompt />}
       >
         {({ items, totals }) => (
           <>

@@ -1,17 +1,19 @@
 import type { InstitutionType } from "@tsuzuri/shared";
-import { IconCircle, type IconName } from "@/components/ui";
+import { TintedIcon, type IconName } from "@/components/ui";
+import { useAssetColor } from "@/hooks/useAssetColor";
 
 const ICONS: Record<InstitutionType, IconName> = {
-  bank: "business-outline",
-  credit_card: "card-outline",
-  debit_card: "card-outline",
-  emoney: "wallet-outline",
-  securities: "trending-up-outline",
-  points: "star-outline",
-  mobile: "phone-portrait-outline",
-  other: "layers-outline",
+  bank: "business",
+  credit_card: "card",
+  debit_card: "card",
+  emoney: "wallet",
+  securities: "trending-up",
+  points: "star",
+  mobile: "phone-portrait",
+  other: "layers",
 };
 
 export function InstitutionIcon({ type }: { type: InstitutionType }) {
-  return <IconCircle name={ICONS[type]} />;
+  const getAssetColor = useAssetColor();
+  return <TintedIcon name={ICONS[type]} tint={getAssetColor(type)} />;
 }

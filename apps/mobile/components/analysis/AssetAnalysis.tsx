@@ -78,8 +78,11 @@ export function AssetAnalysis({ groupId }: { groupId: string | undefined }) {
         {point && (
           <FigureRow
             figures={[
-              { label: t("home.assets.debt"), amount: <Amount value={point.debt} /> },
-              { label: t("home.assets.net"), amount: <Amount value={point.assets + point.debt} /> },
+              { label: t("accounts.totals.debt"), amount: <Amount value={point.debt} /> },
+              {
+                label: t("accounts.totals.net"),
+                amount: <Amount value={point.assets + point.debt} />,
+              },
             ]}
           />
         )}

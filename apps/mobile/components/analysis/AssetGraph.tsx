@@ -1,6 +1,7 @@
 import type { AssetHistory, AssetPoint } from "@tsuzuri/shared";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { UnknownBalanceNote } from "@/components/accounts/UnknownBalanceNote";
 import { AreaChart } from "@/components/charts/AreaChart";
 import { Amount, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
@@ -30,7 +31,7 @@ export function AssetGraph({ history, point, onSelectDate }: AssetGraphProps) {
       <View testID="asset-readout">
         <View style={styles.line}>
           <Text variant="label" color="textMuted" style={styles.title}>
-            {t("home.assets.title")}
+            {t("accounts.totals.assets")}
           </Text>
           <Text variant="caption" color="textMuted">
             {formatDate(point.date)}
@@ -45,11 +46,7 @@ export function AssetGraph({ history, point, onSelectDate }: AssetGraphProps) {
             </Text>
           </View>
         )}
-        {unknownBalanceCount > 0 && (
-          <Text variant="small" color="warning">
-            {t("home.assets.omitted", { count: unknownBalanceCount })}
-          </Text>
-        )}
+        <UnknownBalanceNote count={unknownBalanceCount} />
       </View>
       {hasChart ? (
         <AreaChart

@@ -12,6 +12,9 @@ import { getCategoryAppearance } from "@/lib/category-appearance";
 import { formatShare } from "./format-share";
 import type { MonthScope } from "./month-scope";
 
+/** A longer total does not fit inside the donut at the title size. */
+const MAX_TITLE_SIZE_TOTAL = 999_999;
+
 export function CategorySection({ scope, spending }: { scope: MonthScope; spending: Spending }) {
   const { t } = useTranslation();
   const { getCategoryName } = useCategories();
@@ -20,8 +23,8 @@ export function CategorySection({ scope, spending }: { scope: MonthScope; spendi
     return (
       <EmptyState
         icon="pie-chart-outline"
-        title={t("analysis.empty.title")}
-        message={t("analysis.empty.message")}
+        title={t("ledger.empty.title")}
+        message={t("analysis.emptyMessage")}
       />
     );
   }
@@ -37,11 +40,12 @@ export function CategorySection({ scope, spending }: { scope: MonthScope; spendi
     }));
   const sliceTotal = sumAmounts(slices.map(({ value }) => value));
   const openCategory = (categoryId: string) => openTransactions({ ...scope, categoryId });
+  const totalVariant = Math.abs(spending.total) > MAX_TITLE_SIZE_TOTAL ? "heading" : "title";
 
   return (
     <Section
       title={t("analysis.categories.title")}
-      action={{ label: t("analysis.categories.seeRows"), onPress: () => openTransactions(scope) }}
+      action={{ label: t("ledger.seeRows"), onPress: () => openTransactions(scope) }}
     >
       <ListCard>
         {slices.length > 0 && (
@@ -54,7 +58,7 @@ export function CategorySection({ scope, spending }: { scope: MonthScope; spendi
               <Text variant="small" color="textMuted" align="center">
                 {t("analysis.categories.total")}
               </Text>
-              <Amount value={spending.total} variant="title" color="text" align="center" />
+              <Amount value={spending.total} variant={totalVariant} color="text" align="center" />
             </DonutChart>
           </View>
         )}

@@ -44,7 +44,8 @@ export function MonthlyBars({ scope, onSelectMonth }: MonthlyBarsProps) {
   }
 
   const isEmpty = totalsQuery.data?.items.every(({ total }) => total === 0) ?? false;
-  if (isEmpty || isHistoryLocked(totalsQuery.error)) return null;
+  const isUnavailableOffline = totalsQuery.isPending && totalsQuery.isPaused;
+  if (isEmpty || isUnavailableOffline || isHistoryLocked(totalsQuery.error)) return null;
   return (
     <View style={styles.frame}>
       <Text role="heading" variant="label" color="textMuted">

@@ -84,7 +84,7 @@ export function CategoryBudgetSheet({ categoryId, comparison, onClose }: Categor
         }))}
       />
       <Button
-        label={t("budget.seeRows")}
+        label={t("ledger.seeRows")}
         icon="receipt-outline"
         variant="secondary"
         onPress={openRows}

@@ -25,7 +25,7 @@ function CategorySection({ title, categories }: { title: string; categories: Cat
             <Text variant="small" color="textMuted" numberOfLines={1}>
               {listSubcategories(id)
                 .map((subcategory) => getCategoryName(subcategory.id))
-                .join(t("ledger.listSeparator")) || t("categories.noSubcategories")}
+                .join(t("common.listSeparator")) || t("categories.noSubcategories")}
             </Text>
           </ListRow>
         ))}

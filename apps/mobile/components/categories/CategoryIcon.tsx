@@ -1,6 +1,4 @@
-import { StyleSheet, View } from "react-native";
-import { Icon } from "@/components/ui";
-import { radius } from "@/constants/theme";
+import { TintedIcon } from "@/components/ui";
 import { useCategoryColor } from "@/hooks/useCategoryColor";
 import { getCategoryAppearance } from "@/lib/category-appearance";
 
@@ -10,18 +8,8 @@ interface CategoryIconProps {
   size?: number;
 }
 
-export function CategoryIcon({ categoryId, size = 36 }: CategoryIconProps) {
+export function CategoryIcon({ categoryId, size }: CategoryIconProps) {
   const getCategoryColor = useCategoryColor();
-  const color = getCategoryColor(categoryId);
-  return (
-    <View style={[styles.frame, { width: size, height: size }]}>
-      <View style={[StyleSheet.absoluteFill, styles.tint, { backgroundColor: color }]} />
-      <Icon name={getCategoryAppearance(categoryId).icon} size={size / 2} tint={color} />
-    </View>
-  );
+  const { icon } = getCategoryAppearance(categoryId);
+  return <TintedIcon name={icon} tint={getCategoryColor(categoryId)} size={size} />;
 }
-
-const styles = StyleSheet.create({
-  frame: { alignItems: "center", justifyContent: "center" },
-  tint: { borderRadius: radius.pill, opacity: 0.14 },
-});

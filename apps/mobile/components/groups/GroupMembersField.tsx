@@ -2,6 +2,7 @@ import type { GroupFields } from "@tsuzuri/shared";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { AccountCheckboxes } from "@/components/accounts/AccountCheckboxes";
 import { Card, Checkbox, Field, QueryContent } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useAccounts } from "@/hooks/useAccounts";
@@ -21,26 +22,17 @@ export function GroupMembersField({ control, isDisabled }: GroupMembersFieldProp
     rules: { deps: "accountIds" },
   });
 
-  function setMembership(accountId: string, isMember: boolean) {
-    const otherIds = accountIds.value.filter((id) => id !== accountId);
-    accountIds.onChange(isMember ? [...otherIds, accountId] : otherIds);
-  }
-
   return (
     <Field label={t("groups.members")} error={fieldState.error && t("groups.membersRequired")}>
       <QueryContent query={accountsQuery}>
         {({ items }) => (
           <Card style={styles.card}>
-            {items.map(({ id, displayName, institutionName }) => (
-              <Checkbox
-                key={id}
-                label={displayName}
-                description={displayName === institutionName ? undefined : institutionName}
-                isChecked={accountIds.value.includes(id)}
-                isDisabled={isDisabled}
-                onChange={(isChecked) => setMembership(id, isChecked)}
-              />
-            ))}
+            <AccountCheckboxes
+              accounts={items}
+              selectedIds={accountIds.value}
+              isDisabled={isDisabled}
+              onChange={accountIds.onChange}
+            />
             <Checkbox
               label={t("groups.cash")}
               description={t("groups.cashHint")}

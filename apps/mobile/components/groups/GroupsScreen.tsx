@@ -26,10 +26,10 @@ function GroupRow({ group }: { group: Group }) {
     <ListRow
       leading={<IconCircle name="albums-outline" tone={group.readOnly ? "neutral" : "info"} />}
       title={group.name}
-      subtitle={memberNames.join(t("ledger.listSeparator")) || t("groups.noMembers")}
+      subtitle={memberNames.join(t("common.listSeparator")) || t("groups.noMembers")}
       onPress={() => router.navigate(`/groups/${group.id}`)}
     >
-      {group.readOnly && <Badge label={t("groups.readOnly")} icon="lock-closed" />}
+      {group.readOnly && <Badge label={t("common.readOnly")} icon="lock-closed" />}
     </ListRow>
   );
 }

@@ -12,7 +12,7 @@ export function ReadOnlyGroupBanner({ groupId }: { groupId: string }) {
       <Banner
         tone="warning"
         icon="lock-closed"
-        title={t("groups.readOnly")}
+        title={t("common.readOnly")}
         message={t("groups.readOnlyMessage")}
         action={{
           label: t("groups.makeEditable"),

@@ -6,7 +6,9 @@ import { OfferCarousel } from "@/components/offers/OfferCarousel";
 import { GraceNotice } from "@/components/premium/GraceNotice";
 import { ReadOnlyAccountsBanner } from "@/components/premium/ReadOnlyAccountsBanner";
 import { ConfirmEmailPrompt } from "@/components/security/ConfirmEmailPrompt";
+import { QueryContent } from "@/components/ui";
 import { useAccounts } from "@/hooks/useAccounts";
+import { useRefreshLedger } from "@/hooks/useRefreshLedger";
 import { AssetsCard } from "./AssetsCard";
 import { LatestTransactions } from "./LatestTransactions";
 import { MonthSpendingCard } from "./MonthSpendingCard";
@@ -14,18 +16,28 @@ import { StoppedAccountsBanner } from "./StoppedAccountsBanner";
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const accounts = useAccounts().data?.items ?? [];
+  const { data, error, isPaused } = useAccounts();
+  const refreshLedger = useRefreshLedger();
   const { syncAccounts } = useSyncAccounts();
+  // One failure message with one retry, instead of one for each card.
+  const isUnavailable = data === undefined && (error !== null || isPaused);
+
   return (
-    <TabScreen title={t("common.tabs.home")} onRefresh={() => syncAccounts(accounts)}>
+    <TabScreen title={t("common.tabs.home")} onRefresh={() => syncAccounts(data?.items ?? [])}>
       <ConfirmEmailPrompt />
       <GraceNotice />
       <StoppedAccountsBanner />
       <PermissionRequestBanner />
       <ReadOnlyAccountsBanner />
-      <AssetsCard />
-      <MonthSpendingCard />
-      <LatestTransactions />
+      {isUnavailable ? (
+        <QueryContent query={{ data, error, refetch: refreshLedger }}>{() => null}</QueryContent>
+      ) : (
+        <>
+          <AssetsCard />
+          <MonthSpendingCard />
+          <LatestTransactions />
+        </>
+      )}
       <OfferCarousel />
     </TabScreen>
   );

@@ -22,8 +22,8 @@ export function LatestTransactions() {
 
   return (
     <Section
-      title={t("home.latest.title")}
-      action={{ label: t("home.latest.seeAll"), onPress: () => openTransactions({}) }}
+      title={t("ledger.latest")}
+      action={{ label: t("common.seeAll"), onPress: () => openTransactions({}) }}
     >
       {rows.length > 0 ? (
         <ListCard>{rows.slice(0, ROW_COUNT)}</ListCard>
@@ -33,8 +33,8 @@ export function LatestTransactions() {
             <EmptyState
               icon="receipt-outline"
               tone="neutral"
-              title={t("home.latest.empty")}
-              message={t("home.latest.emptyMessage")}
+              title={t("ledger.empty.title")}
+              message={t("ledger.empty.noRows")}
             />
           )}
         </QueryContent>

@@ -17,12 +17,12 @@ export function MonthSpendingCard() {
     <QueryContent query={spendingQuery} skeleton={<SummaryCardSkeleton />}>
       {({ total, income }) => (
         <SummaryCard
-          title={t("home.spending.title")}
+          title={t("home.spendingTitle")}
           amount={total}
           details={[
-            { label: t("home.spending.income"), amount: <Amount value={income} kind="movement" /> },
+            { label: t("ledger.income"), amount: <Amount value={income} kind="movement" /> },
             {
-              label: t("home.spending.balance"),
+              label: t("ledger.net"),
               amount: <Amount value={income - total} kind="movement" />,
             },
           ]}

@@ -3,7 +3,14 @@ import { router, useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Button, Divider, EmptyState, IconButton, QueryContent, Screen } from "@/components/ui";
+import {
+  Divider,
+  EmptyState,
+  IconButton,
+  QueryContent,
+  Screen,
+  ShowMoreButton,
+} from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useMarkNoticesRead, useNoticePages } from "@/hooks/useNotices";
 import { NoticeRow } from "./NoticeRow";
@@ -69,16 +76,7 @@ export function NoticesScreen() {
             onRefresh={refreshList}
             onEndReached={loadNextPage}
             ItemSeparatorComponent={Divider}
-            ListFooterComponent={
-              hasNextPage ? (
-                <Button
-                  label={t("ledger.loadMore")}
-                  variant="text"
-                  isLoading={isFetching}
-                  onPress={loadNextPage}
-                />
-              ) : null
-            }
+            ListFooterComponent={<ShowMoreButton query={query} />}
           />
         )}
       </QueryContent>

@@ -52,7 +52,7 @@ export function AlertSection({
   return (
     <Section
       {...section}
-      trailing={<Badge tone="info" icon="lock-closed" label={t("notifications.premiumBadge")} />}
+      trailing={<Badge tone="info" icon="lock-closed" label={t("premium.plans.premium")} />}
     >
       <ListCard>
         {/* Screen readers get the disabled switch and the button. A touch anywhere also unlocks. */}

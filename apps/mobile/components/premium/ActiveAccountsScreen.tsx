@@ -2,16 +2,8 @@ import { FREE_LINK_LIMIT as limit } from "@tsuzuri/shared";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import {
-  Button,
-  Card,
-  Checkbox,
-  ErrorBanner,
-  QueryContent,
-  Screen,
-  Text,
-  useToast,
-} from "@/components/ui";
+import { AccountCheckboxes } from "@/components/accounts/AccountCheckboxes";
+import { Button, Card, ErrorBanner, QueryContent, Screen, Text, useToast } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useAccounts } from "@/hooks/useAccounts";
 import { useLedgerMutation } from "@/hooks/useLedgerMutation";
@@ -31,11 +23,6 @@ export function ActiveAccountsScreen() {
 
   const activeAccounts = accountsQuery.data?.items.filter(({ readOnly }) => !readOnly) ?? [];
   const selectedIds = editedIds ?? activeAccounts.map(({ id }) => id);
-
-  function setSelected(accountId: string, isSelected: boolean) {
-    const otherIds = selectedIds.filter((id) => id !== accountId);
-    setEditedIds(isSelected ? [...otherIds, accountId] : otherIds);
-  }
 
   function handleSaved() {
     showToast(t("premium.activeAccounts.saved"));
@@ -70,15 +57,7 @@ export function ActiveAccountsScreen() {
       <QueryContent query={accountsQuery}>
         {({ items }) => (
           <Card style={styles.list}>
-            {items.map(({ id, displayName, institutionName }) => (
-              <Checkbox
-                key={id}
-                label={displayName}
-                description={institutionName === displayName ? undefined : institutionName}
-                isChecked={selectedIds.includes(id)}
-                onChange={(isChecked) => setSelected(id, isChecked)}
-              />
-            ))}
+            <AccountCheckboxes accounts={items} selectedIds={selectedIds} onChange={setEditedIds} />
           </Card>
         )}
       </QueryContent>

@@ -11,7 +11,7 @@ function isStopped({ syncState }: LinkedAccount): boolean {
 export function AlertingAccounts() {
   const { t } = useTranslation();
   const joinNames = (accounts: LinkedAccount[]) =>
-    accounts.map(({ displayName }) => displayName).join(t("premium.alerting.separator"));
+    accounts.map(({ displayName }) => displayName).join(t("common.listSeparator"));
 
   function renderBanners(accounts: LinkedAccount[]) {
     const loginAccounts = accounts.filter(({ linkMethod }) => linkMethod === "login");

@@ -1,4 +1,5 @@
 import type { ReviewItem } from "@tsuzuri/shared";
+import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -6,7 +7,7 @@ import { CategoryGrid } from "@/components/categories/CategoryGrid";
 import { EmptyState, ErrorBanner, QueryContent, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useLedgerMutation } from "@/hooks/useLedgerMutation";
-import { useReviewItems } from "@/hooks/useReview";
+import { useReviewItems, useSuggestedPairs } from "@/hooks/useReview";
 import { goBack } from "@/lib/navigation";
 import { LastChoiceBar, type MerchantChoice } from "./LastChoiceBar";
 import { MerchantCard } from "./MerchantCard";
@@ -15,6 +16,7 @@ import { MerchantCard } from "./MerchantCard";
 export function MerchantReview() {
   const { t } = useTranslation();
   const query = useReviewItems();
+  const pairCount = useSuggestedPairs().data?.total ?? 0;
   const [skippedIds, setSkippedIds] = useState<string[]>([]);
   const [lastChoice, setLastChoice] = useState<MerchantChoice | null>(null);
   const categorization = useLedgerMutation(
@@ -25,6 +27,10 @@ export function MerchantReview() {
       }),
     (_transaction, choice) => setLastChoice(choice),
   );
+  const nextAction =
+    pairCount > 0
+      ? { label: t("review.merchants.next"), onPress: () => router.setParams({ list: "pairs" }) }
+      : { label: t("common.done"), onPress: goBack };
 
   function renderEnd(skippedCount: number) {
     if (skippedCount > 0) {
@@ -42,7 +48,7 @@ export function MerchantReview() {
         tone="success"
         title={t("review.merchants.doneTitle")}
         message={t("review.merchants.doneMessage")}
-        action={{ label: t("common.done"), onPress: goBack }}
+        action={nextAction}
       />
     );
   }

@@ -20,11 +20,13 @@ export function CountingNotice({ transaction }: { transaction: Transaction }) {
 
   function renderReason({ reason, counterpartAccountName }: NonNullable<typeof notCounted>) {
     const account = counterpartAccountName ?? t("transactionEdit.counting.otherRecord");
+    // Both legs of a card bill have this reason. The inflow is the one on the card.
+    const reasonKey = reason === "card_bill" && transaction.amount > 0 ? "card_repayment" : reason;
     const edit = reason === "excluded" ? { excluded: false } : { forceCounted: true };
     return (
       <Banner
         title={t("transactionEdit.counting.title")}
-        message={t(`transactionEdit.counting.reasons.${reason}`, { account })}
+        message={t(`transactionEdit.counting.reasons.${reasonKey}`, { account })}
         action={
           reason === "points" ? undefined : createAction(t("transactionEdit.counting.count"), edit)
         }

@@ -27,9 +27,7 @@ export function TransactionSummary({ transaction }: { transaction: Transaction }
         <Text variant="caption" color="textMuted">
           {`${formatWeekdayDate(transaction.date)} · ${sourceName}`}
         </Text>
-        <View style={styles.badges}>
-          <LedgerBadges transaction={transaction} />
-        </View>
+        <LedgerBadges transaction={transaction} />
       </View>
       {transaction.pending && (
         <Text variant="small" color="textMuted">
@@ -43,5 +41,4 @@ export function TransactionSummary({ transaction }: { transaction: Transaction }
 const styles = StyleSheet.create({
   card: { gap: spacing.xxs },
   details: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, rowGap: spacing.xs },
-  badges: { flexDirection: "row", gap: spacing.xs },
 });

@@ -43,9 +43,7 @@ export function EmptyLedger({ filters, onChange }: EmptyLedgerProps) {
       icon="receipt-outline"
       title={t("ledger.empty.title")}
       message={t(hasNoAccounts ? "ledger.empty.noAccounts" : "ledger.empty.noRows")}
-      action={
-        hasNoAccounts ? { label: t("ledger.empty.linkAccount"), ...addAccount } : latestMonthAction
-      }
+      action={hasNoAccounts ? { label: t("accounts.add"), ...addAccount } : latestMonthAction}
     />
   );
 }

@@ -1,12 +1,11 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
 import { useScrollToTop } from "expo-router";
 import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSyncAccounts } from "@/components/accounts/useSyncAccounts";
 import { UnsentEntryList } from "@/components/entry/UnsentEntryList";
 import { useUnsentEntries } from "@/components/entry/useUnsentEntries";
-import { Button, Divider, QueryContent } from "@/components/ui";
+import { Divider, QueryContent, ShowMoreButton } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import { useAccounts } from "@/hooks/useAccounts";
 import { useTransactionPages } from "@/hooks/useTransactions";
@@ -38,7 +37,6 @@ const getItemKey = (item: LedgerListItem) =>
 const getItemType = (item: LedgerListItem) => item.type;
 
 export function LedgerList({ query, header, empty }: LedgerListProps) {
-  const { t } = useTranslation();
   const listRef = useRef<FlashListRef<LedgerListItem>>(null);
   const accounts = useAccounts().data?.items ?? [];
   const { syncAccounts } = useSyncAccounts();
@@ -113,14 +111,7 @@ export function LedgerList({ query, header, empty }: LedgerListProps) {
       }
       ListFooterComponent={
         <>
-          {hasNextPage && !isLocked && (
-            <Button
-              label={t("ledger.loadMore")}
-              variant="text"
-              isLoading={isFetching}
-              onPress={loadNextPage}
-            />
-          )}
+          {!isLocked && <ShowMoreButton query={pagesQuery} />}
           {!hasNextPage && query.month === undefined && historyBanner}
         </>
       }

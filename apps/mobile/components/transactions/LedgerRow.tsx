@@ -8,7 +8,6 @@ import { spacing } from "@/constants/theme";
 import { useCategories } from "@/hooks/useCategories";
 import { useColors } from "@/hooks/useColors";
 import { useDateFormatter } from "@/hooks/useDateFormatter";
-import { listLedgerBadges } from "@/lib/ledger-badges";
 import { LedgerBadges } from "./LedgerBadges";
 
 interface LedgerRowProps {
@@ -27,7 +26,6 @@ function LedgerRowContent({ transaction, hasDate = false, hasAccountName = true 
   const categoryPath = subcategoryId
     ? `${categoryName} › ${getCategoryName(subcategoryId)}`
     : categoryName;
-  const hasBadges = listLedgerBadges(transaction).length > 0;
 
   return (
     <View style={styles.row}>
@@ -44,23 +42,23 @@ function LedgerRowContent({ transaction, hasDate = false, hasAccountName = true 
             style={styles.amount}
           />
         </View>
-        <View style={styles.line}>
-          <Text variant="small" color="textMuted" numberOfLines={1} style={styles.fill}>
-            {hasDate ? `${formatShortDate(transaction.date)} · ${categoryName}` : categoryPath}
-          </Text>
+        <View style={styles.details}>
+          <View style={styles.categoryAndBadges}>
+            <Text variant="small" color="textMuted" numberOfLines={1}>
+              {hasDate ? `${formatShortDate(transaction.date)} · ${categoryName}` : categoryPath}
+            </Text>
+            <LedgerBadges transaction={transaction} />
+          </View>
           {hasAccountName && (
             <Text variant="small" color="textMuted" numberOfLines={1} style={styles.accountName}>
               {transaction.accountName ?? t(`ledger.sources.${transaction.source}`)}
             </Text>
           )}
         </View>
-        {(hasBadges || memo !== "") && (
-          <View style={styles.annotations}>
-            <LedgerBadges transaction={transaction} />
-            <Text variant="small" color="textMuted" numberOfLines={1} style={styles.fill}>
-              {memo}
-            </Text>
-          </View>
+        {memo !== "" && (
+          <Text variant="small" color="textMuted" numberOfLines={1}>
+            {memo}
+          </Text>
         )}
       </View>
     </View>
@@ -94,7 +92,15 @@ const styles = StyleSheet.create({
   },
   lines: { flex: 1, gap: spacing.xxs },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  annotations: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.xs },
+  details: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
+  categoryAndBadges: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.xs,
+    rowGap: spacing.xxs,
+  },
   fill: { flex: 1 },
   amount: { maxWidth: "65%" },
   accountName: { maxWidth: "45%" },

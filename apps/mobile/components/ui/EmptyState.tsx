@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     borderStyle: "dashed",
     borderRadius: radius.card,
   },
-  action: { maxWidth: "100%", marginTop: spacing.sm },
+  action: { minWidth: "50%", maxWidth: "100%", marginTop: spacing.sm },
 });

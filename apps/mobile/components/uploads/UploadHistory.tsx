@@ -2,7 +2,6 @@ import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
 import { groupDigits, type Upload } from "@tsuzuri/shared";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ShowMoreButton } from "@/components/accounts/ShowMoreButton";
 import {
   Button,
   ConfirmDialog,
@@ -10,6 +9,7 @@ import {
   ListRow,
   QueryContent,
   Section,
+  ShowMoreButton,
   useToast,
 } from "@/components/ui";
 import { useApi } from "@/context/runtime";

@@ -11,7 +11,6 @@ export const accountDetail: Translation<typeof source> = {
     tooShort: "The chart appears once there are two days of balances.",
     hidden: "The free plan shows the last 12 months.",
   },
-  transactions: { title: "Latest transactions", seeAll: "See all", empty: "Nothing recorded yet" },
   manage: "Manage",
   login: {
     title: "Login",
@@ -57,7 +56,7 @@ export const accountDetail: Translation<typeof source> = {
       ok: "Succeeded",
       auth_failed: "Rejected",
       institution_down: "Unavailable",
-      needs_action: "Needed you",
+      needs_action: "Action needed",
       interrupted: "Interrupted",
     },
   },

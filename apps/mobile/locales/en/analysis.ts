@@ -6,15 +6,11 @@ export const analysis: Translation<typeof source> = {
   views: { spending: "Spending", assets: "Assets" },
   monthlySpending: "Spending by month",
   lockedMonth: "Shown with Premium",
-  empty: {
-    title: "Nothing recorded yet",
-    message: "Once this month has some spending, it is charted here by category.",
-  },
+  emptyMessage: "Once this month has some spending, it is charted here by category.",
   categories: {
     title: "By category",
     chart: "Chart of spending by category, {{total}} in all",
     total: "Total spent",
-    seeRows: "See transactions",
     refunded: "Refund",
   },
   cash: {
@@ -36,6 +32,6 @@ export const analysis: Translation<typeof source> = {
   breakdown: {
     title: "By type",
     lockedTitle: "See your assets by type",
-    lockedMessage: "Premium splits this graph into banks, securities, e-money and points.",
+    lockedMessage: "Premium splits this graph into deposits, securities and more.",
   },
 };

@@ -4,9 +4,9 @@ import type { Translation } from "../translation";
 export const auth: Translation<typeof source> = {
   genericOperatorName: "its operator",
   genericPartnerBankName: "the partner bank",
-  operatorNotice: "Tsuzuri is run by {{operatorName}}, not by {{partnerBankName}}.",
+  operatorNotice: "Tsuzuri is run by {{operatorName}},\nnot by {{partnerBankName}}.",
   noMergeNotice:
-    "Accounts on the operator’s general ledger service cannot be viewed, migrated or merged here. Please register anew.",
+    "Accounts on the operator’s general ledger service cannot be viewed, migrated or merged here. Please create a new account.",
   welcome: {
     tagline: "The household ledger\nfor customers of {{partnerBankName}}",
     signUp: "Sign up",

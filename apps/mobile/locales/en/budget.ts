@@ -6,7 +6,6 @@ export const budget: Translation<typeof source> = {
   byCategory: "By category",
   editAll: "Edit all",
   unbudgeted: "Spending without a budget",
-  seeRows: "See transactions",
   saved: "Budget saved",
   used: "Budget used",
   spentOfBudget: "{{spent}} of {{budget}}",

@@ -27,7 +27,6 @@ export const groups: Translation<typeof source> = {
   limitTitle: "The free plan has one group",
   limitMessage: "With Premium you can create as many as you need.",
   downgradeMessage: "The others are read-only. Open one to make it your editable group instead.",
-  readOnly: "Read-only",
   readOnlyMessage:
     "The free plan has one editable group. If you choose this one, the current one becomes read-only.",
   makeEditable: "Choose this group",

@@ -3,11 +3,11 @@ import type { Translation } from "../translation";
 
 export const ledger: Translation<typeof source> = {
   title: "Ledger",
-  listSeparator: ", ",
   income: "Income",
   spending: "Spending",
   net: "Net",
-  loadMore: "Show more",
+  latest: "Latest transactions",
+  seeRows: "See transactions",
   sources: { synced: "Linked account", manual: "Manual entry", receipt: "Receipt" },
   badges: {
     new: "New",
@@ -32,7 +32,6 @@ export const ledger: Translation<typeof source> = {
   empty: {
     title: "Nothing recorded yet",
     noAccounts: "Link a bank or card and your ledger fills itself in.",
-    linkAccount: "Link an account",
     noRows: "Money in and out will appear here.",
     showMonth: "Go to {{month}}",
     noMatchTitle: "No matching transactions",

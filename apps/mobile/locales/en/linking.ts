@@ -4,7 +4,7 @@ import type { Translation } from "../translation";
 export const linking: Translation<typeof source> = {
   search: {
     label: "Search institutions",
-    placeholder: "Search by name or reading",
+    placeholder: "Bank, card or service name",
     allTypes: "All",
     resultCount: "{{total}} institutions",
     resultCount_one: "1 institution",

@@ -7,13 +7,13 @@ export const notices: Translation<typeof source> = {
   unread: "Unread",
   settings: "Notification settings",
   stopped: {
-    title: "{{accountName}} stopped updating",
+    title: "{{accountName}} stopped syncing",
     open: "We can’t see new transactions until you fix this",
-    resolved: "Updating again",
+    resolved: "Syncing again",
   },
   empty: {
     title: "No notices yet",
-    message: "Transactions we tell you about, and accounts that stop updating, are listed here.",
+    message: "Transactions we tell you about, and accounts that stop syncing, are listed here.",
     action: "Choose your alerts",
   },
 };

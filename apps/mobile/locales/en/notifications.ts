@@ -3,7 +3,6 @@ import type { Translation } from "../translation";
 
 export const notifications: Translation<typeof source> = {
   title: "Notifications",
-  premiumBadge: "Premium",
   testSent: "The test is on its way",
   channels: {
     transactions: "Transactions",
@@ -48,7 +47,7 @@ export const notifications: Translation<typeof source> = {
     count: "{{enabledCount}} of {{totalCount}}",
     none: "No account is linked by login yet. Uploaded files aren’t announced.",
     footnote:
-      "If you turn an account off, you still get its large-movement e-mails and a push if it stops updating.",
+      "If you turn an account off, you still get its large-movement emails and a push if it stops syncing.",
   },
   quietHours: {
     title: "Quiet hours",
@@ -57,21 +56,21 @@ export const notifications: Translation<typeof source> = {
     end: "Until",
   },
   mail: {
-    section: "E-mail",
+    section: "Email",
     title: "Large movements",
-    subtitle: "An e-mail when a deposit or withdrawal reaches your amount",
-    footnote: "E-mail goes only to a confirmed address.",
-    recipient: "E-mail goes to your confirmed address, {{email}}.",
-    unconfirmed: "No e-mail is sent until you confirm {{email}}.",
+    subtitle: "An email when a deposit or withdrawal reaches your amount",
+    footnote: "Email goes only to a confirmed address.",
+    recipient: "Email goes to your confirmed address, {{email}}.",
+    unconfirmed: "No email is sent until you confirm {{email}}.",
     confirm: "Confirm address",
-    unlock: "Unlock e-mail alerts",
-    sendTest: "Send a test e-mail",
+    unlock: "Unlock email alerts",
+    sendTest: "Send a test email",
   },
   threshold: {
     title: "Threshold",
     value: "{{amount}} or more",
     label: "Amount in yen",
-    hint: "We e-mail you when one deposit or withdrawal is this much or more.",
+    hint: "We email you when one deposit or withdrawal is this much or more.",
     invalid: "Enter whole yen, from ¥1 to {{maximum}}",
   },
   reminder: {
@@ -86,7 +85,7 @@ export const notifications: Translation<typeof source> = {
   errors: {
     alerts_locked: "This alert needs Premium.",
     no_device: "No phone can receive pushes yet. Allow notifications and try again.",
-    email_unconfirmed: "Confirm your e-mail address first.",
+    email_unconfirmed: "Confirm your email address first.",
     quiet_hours_empty: "Choose different times for the start and the end.",
   },
 };

@@ -12,7 +12,7 @@ export const premium: Translation<typeof source> = {
         "A notification for each new deposit and withdrawal. Accounts are checked about every 6 hours.",
     },
     mail: {
-      title: "E-mail for large movements",
+      title: "Email for large movements",
       description: "Sent to your confirmed address when one movement reaches the amount you set.",
     },
     history: {
@@ -71,7 +71,6 @@ export const premium: Translation<typeof source> = {
     noneMessage:
       "Alerts come only from accounts that sync with a login, not from statement files or your own entries.",
     stoppedTitle: "No alerts from these until you fix the login",
-    separator: ", ",
   },
   grace: {
     title: "Your payment didn’t go through",
@@ -96,10 +95,10 @@ export const premium: Translation<typeof source> = {
   },
   activeAccounts: {
     title: "Choose accounts to keep",
-    prompt: "{{count}} accounts are read-only. Choose which {{limit}} to keep updating",
-    prompt_one: "1 account is read-only. Choose which {{limit}} to keep updating",
+    prompt: "{{count}} accounts are read-only. Choose which {{limit}} to keep syncing",
+    prompt_one: "1 account is read-only. Choose which {{limit}} to keep syncing",
     explanation:
-      "The free plan updates {{limit}} accounts. The others stop syncing and become read-only. Nothing is deleted, and you can choose again at any time.",
+      "The free plan syncs {{limit}} accounts. The others stop syncing and become read-only. Nothing is deleted, and you can choose again at any time.",
     selection: "{{selectedCount}} of {{limit}} chosen",
     keepAll: "Keep them all with Premium",
     saved: "Your choice is saved",

@@ -17,6 +17,7 @@ export const review: Translation<typeof source> = {
     change: "Change",
     skipped: "You skipped {{count}} merchants",
     skipped_one: "You skipped 1 merchant",
+    next: "Go on to Pairs",
     restart: "Look again",
     doneTitle: "No merchants left to categorise",
     doneMessage: "Your choices are used for future transactions too.",

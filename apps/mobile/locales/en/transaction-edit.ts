@@ -32,6 +32,7 @@ export const transactionEdit: Translation<typeof source> = {
     reasons: {
       card_bill:
         "Your {{account}} purchases are counted one by one, so this bill would count them twice.",
+      card_repayment: "This is your card bill being paid from {{account}}, so it isn’t income.",
       top_up: "This is a top-up between this account and {{account}}. It counts when you spend it.",
       transfer: "This is your own money moving between this account and {{account}}.",
       duplicate: "The same payment is counted in {{account}}.",

@@ -8,7 +8,6 @@ export const accountDetail = {
     tooShort: "残高の記録が2日分たまると、グラフを表示します。",
     hidden: "無料プランでは、直近12か月分を表示します。",
   },
-  transactions: { title: "最新の入出金", seeAll: "すべて見る", empty: "まだ記録がありません" },
   manage: "口座の管理",
   login: {
     title: "ログイン情報",
@@ -43,9 +42,9 @@ export const accountDetail = {
       "つづりが「{{name}}」のログイン情報を使った記録です。金融機関から届くログイン通知と照らし合わせられます。",
     empty: "まだ使われていません",
     triggers: {
-      link: "連携したとき",
+      link: "初回の連携",
       new_credentials: "ログイン情報の入力",
-      manual: "あなたの操作による更新",
+      manual: "手動更新",
       schedule: "定期更新",
       retry: "再試行",
     },
@@ -53,7 +52,7 @@ export const accountDetail = {
       syncing: "実行中",
       ok: "成功",
       auth_failed: "ログイン失敗",
-      institution_down: "取得できず",
+      institution_down: "取得失敗",
       needs_action: "要対応",
       interrupted: "中断",
     },

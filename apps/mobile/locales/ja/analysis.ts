@@ -3,15 +3,11 @@ export const analysis = {
   views: { spending: "支出", assets: "資産" },
   monthlySpending: "月ごとの支出",
   lockedMonth: "プレミアムで表示できます",
-  empty: {
-    title: "まだ記録がありません",
-    message: "この月の支出があると、カテゴリ別のグラフを表示します。",
-  },
+  emptyMessage: "支出を記録すると、カテゴリ別のグラフが表示されます。",
   categories: {
     title: "カテゴリ別の支出",
     chart: "カテゴリ別の支出のグラフ。合計{{total}}",
     total: "支出合計",
-    seeRows: "明細を見る",
     refunded: "返金",
   },
   cash: {

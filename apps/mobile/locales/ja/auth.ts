@@ -33,16 +33,16 @@ export const auth = {
   },
   consents: {
     allRequired: "登録には3つすべての同意が必要です。",
-    terms: { label: "利用規約に同意する", required: "利用規約への同意が必要です" },
+    terms: { label: "利用規約に同意", required: "利用規約への同意が必要です" },
     privacy: {
-      label: "プライバシーポリシーに同意する",
+      label: "プライバシーポリシーに同意",
       required: "プライバシーポリシーへの同意が必要です",
     },
     bankSharing: {
-      label: "{{partnerBankName}}へのデータ提供に同意する",
+      label: "{{partnerBankName}}へのデータ提供に同意",
       description:
         "ご案内をお届けするため、年代・地域・年収帯とカテゴリ別の月間合計を提供します。ログイン情報や個々の明細は提供しません。",
-      required: "銀行へのデータ提供への同意が必要です",
+      required: "データ提供への同意が必要です",
     },
   },
   signUp: { title: "新規登録", submit: "アカウントを作成" },

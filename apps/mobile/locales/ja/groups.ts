@@ -25,7 +25,6 @@ export const groups = {
   limitMessage: "プレミアムなら、いくつでも作成できます。",
   downgradeMessage:
     "ほかのグループは閲覧のみになります。編集できるグループを替えるには、そのグループを開いてください。",
-  readOnly: "閲覧のみ",
   readOnlyMessage:
     "無料プランで編集できるグループは1つです。このグループを選ぶと、今のグループが閲覧のみになります。",
   makeEditable: "このグループを選ぶ",

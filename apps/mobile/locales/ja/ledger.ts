@@ -1,10 +1,10 @@
 export const ledger = {
   title: "家計簿",
-  listSeparator: "、",
   income: "収入",
   spending: "支出",
   net: "収支",
-  loadMore: "さらに表示",
+  latest: "最近の入出金",
+  seeRows: "明細を見る",
   sources: { synced: "連携口座", manual: "手入力", receipt: "レシート" },
   badges: {
     new: "新着",
@@ -29,7 +29,6 @@ export const ledger = {
   empty: {
     title: "まだ記録がありません",
     noAccounts: "口座やカードを連携すると、明細が自動で記録されます。",
-    linkAccount: "口座を連携する",
     noRows: "入出金があると、ここに表示されます。",
     showMonth: "{{month}}を見る",
     noMatchTitle: "該当する明細がありません",

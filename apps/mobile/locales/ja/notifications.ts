@@ -1,6 +1,5 @@
 export const notifications = {
   title: "通知",
-  premiumBadge: "プレミアム",
   testSent: "テストを送りました。まもなく届きます",
   channels: {
     transactions: "入出金",
@@ -20,7 +19,7 @@ export const notifications = {
     action: "端末の設定を開く",
   },
   request: {
-    message: "通知はオンですが、この端末ではまだ許可されていません。",
+    message: "通知を受け取るには、端末での許可が必要です。",
     action: "通知を許可する",
   },
   lapse: {
@@ -31,9 +30,8 @@ export const notifications = {
   push: {
     section: "プッシュ通知",
     title: "新しい入出金",
-    subtitle: "入金や出金があるたびにお知らせします",
-    footnote:
-      "口座は6時間ごとと、手動で更新したときに確認します。支払いの直後に届くとは限りません。",
+    subtitle: "入出金のたびにお知らせします",
+    footnote: "口座の確認は6時間ごと、または手動更新のときです。支払いの直後に届くとは限りません。",
     unlock: "プッシュ通知を使う",
     sendTest: "テスト通知を送る",
   },

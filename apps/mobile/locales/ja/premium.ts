@@ -9,7 +9,7 @@ export const premium = {
     },
     mail: {
       title: "大きな入出金をメールで",
-      description: "設定した金額以上の入出金を、確認済みのメールアドレスにお知らせします。",
+      description: "設定した金額以上の入出金を、確認済みのアドレスにお知らせします。",
     },
     history: {
       title: "すべての履歴を表示",
@@ -65,7 +65,6 @@ export const premium = {
     noneMessage:
       "通知が届くのは、ログインで連携して自動更新している口座だけです。明細ファイルや手入力は対象外です。",
     stoppedTitle: "ログインの問題を解決すると通知が届く口座",
-    separator: "、",
   },
   grace: {
     title: "お支払いを確認できませんでした",

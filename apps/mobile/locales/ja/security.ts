@@ -18,7 +18,7 @@ export const security = {
   },
   password: {
     title: "パスワードの変更",
-    instruction: "変更すると、ほかの端末はすべてログアウトされます。",
+    instruction: "パスワードを変更すると、ほかの端末ではもう一度ログインが必要になります。",
     current: "現在のパスワード",
     changed: "パスワードを変更しました",
   },
@@ -38,7 +38,7 @@ export const security = {
     billingMessage:
       "プレミアムをご利用中の場合は、先に App Store または Google Play で解約してください。解約するまで請求が続きます。",
     scopeTitle: "削除されるもの",
-    scopeNote: "削除は取り消せません。金融機関の口座そのものには影響しません。",
+    scopeNote: "元には戻せません。金融機関の口座には影響しません。",
     logins: "口座連携と保存したログイン情報",
     ledger: "入出金・残高・予算の記録",
     profile: "プロフィールと設定",

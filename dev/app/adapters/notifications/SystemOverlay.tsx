@@ -1,14 +1,25 @@
 import { dismissBanner, setPermission, tapNotification, useSystemState } from "./system";
 import "./system-overlay.css";
 
-const DIALOG_TITLES = {
-  prompt: "“Tsuzuri” would like to send you notifications",
-  settings: "System settings: Tsuzuri’s notifications",
+const DIALOG_TEXTS = {
+  ja: {
+    prompt: "“つづり”は通知を送信します。よろしいですか？",
+    settings: "端末の設定：つづりの通知",
+    deny: "許可しない",
+    allow: "許可",
+  },
+  en: {
+    prompt: "“Tsuzuri” would like to send you notifications",
+    settings: "System settings: Tsuzuri’s notifications",
+    deny: "Don’t allow",
+    allow: "Allow",
+  },
 };
 
 /** What a phone's operating system draws over the app. */
 export function SystemOverlay() {
   const { banners, dialog } = useSystemState();
+  const texts = DIALOG_TEXTS[navigator.language.startsWith("ja") ? "ja" : "en"];
   return (
     <>
       <div className="system-banners">
@@ -27,10 +38,10 @@ export function SystemOverlay() {
       </div>
       {dialog && (
         <div className="system-backdrop">
-          <div role="alertdialog" aria-label={DIALOG_TITLES[dialog]} className="system-dialog">
-            <strong>{DIALOG_TITLES[dialog]}</strong>
-            <button onClick={() => setPermission("denied")}>Don’t allow</button>
-            <button onClick={() => setPermission("granted")}>Allow</button>
+          <div role="alertdialog" aria-label={texts[dialog]} className="system-dialog">
+            <strong>{texts[dialog]}</strong>
+            <button onClick={() => setPermission("denied")}>{texts.deny}</button>
+            <button onClick={() => setPermission("granted")}>{texts.allow}</button>
           </div>
         </div>
       )}

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/ui";
+import { Button } from "./Button";
 
 interface ShowMoreButtonProps {
   /** The result of `useInfiniteQuery`. */
-  query: { hasNextPage: boolean; isFetchingNextPage: boolean; fetchNextPage: () => unknown };
+  query: { hasNextPage: boolean; isFetching: boolean; fetchNextPage: () => unknown };
 }
 
 export function ShowMoreButton({ query }: ShowMoreButtonProps) {
@@ -11,9 +11,9 @@ export function ShowMoreButton({ query }: ShowMoreButtonProps) {
   if (!query.hasNextPage) return null;
   return (
     <Button
-      label={t("accounts.showMore")}
+      label={t("common.showMore")}
       variant="text"
-      isLoading={query.isFetchingNextPage}
+      isLoading={query.isFetching}
       onPress={query.fetchNextPage}
     />
   );
