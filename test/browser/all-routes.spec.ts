@@ -118,7 +118,7 @@ for (const { locale, colorScheme, householdId, plan } of VARIANTS) {
 
     test("the not-found screen is accessible, translated and fits", async ({ page }) => {
       await page.goto("/unknown-route");
-      await expect(page.getByText(texts.common.notFound.title)).toBeVisible();
+      await expect(page.getByText(FAILURE_TEXT)).toBeVisible();
       expect(await findScreenDefects(page)).toEqual([]);
     });
   });

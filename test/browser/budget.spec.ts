@@ -103,7 +103,7 @@ test("Home, Analysis and Budget agree after a refund", async ({ page, user }) =>
   ).toBeVisible();
   await page.getByRole("tab", { name: "Analysis" }).click();
   await expect(page.getByRole("img", { name: "¥3,000 in all" })).toBeVisible();
-  await expect(page.getByRole("button", { name: "January 2027: ¥3,000" })).toBeVisible();
+  await expect(page.getByRole("radio", { name: "January 2027: ¥3,000" })).toBeVisible();
   await page.getByRole("tab", { name: "Budget" }).click();
   await expect(getBudgetRow(page, "Food")).toContainText("¥3,000 of ¥30,000");
 });

@@ -18,7 +18,7 @@ test("choosing a month shows its shared totals", async ({ page, user }) => {
   await page.goto("/settings/data-sharing");
   await expect(page.getByText("No spending is shared for this month")).toBeVisible();
 
-  await page.getByRole("button", { name: "November 2026" }).click();
+  await page.getByRole("radio", { name: "November 2026" }).click();
 
   await expect(page.getByText("¥4,600")).toBeVisible();
 });

@@ -48,7 +48,7 @@ test("a slice of the donut opens its rows", async ({ page }) => {
 test("a bar selects its month", async ({ page }) => {
   await page.goto("/analysis");
 
-  await page.getByRole("button", { name: "December 2026: ¥700" }).click();
+  await page.getByRole("radio", { name: "December 2026: ¥700" }).click();
 
   await expect(getCategoryRows(page)).toHaveText([/Food100%¥700/]);
 });
@@ -56,7 +56,7 @@ test("a bar selects its month", async ({ page }) => {
 test("the selected bar opens its month's rows", async ({ page }) => {
   await page.goto("/analysis?month=2026-12");
 
-  await page.getByRole("button", { name: "December 2026: ¥700" }).click();
+  await page.getByRole("radio", { name: "December 2026: ¥700" }).click();
 
   await expect(getLedgerRows(page)).toHaveText([/¥700/]);
 });
@@ -74,7 +74,7 @@ test("a group filters the charts and the rows that they open", async ({ page, us
   await page.goto("/analysis");
 
   await chooseOption(page, "Group", "Wallet");
-  await expect(page.getByRole("button", { name: "January 2027: ¥1,200" })).toBeVisible();
+  await expect(page.getByRole("radio", { name: "January 2027: ¥1,200" })).toBeVisible();
   await getCategoryRows(page).filter({ hasText: "Food100%¥1,200" }).click();
 
   await expect(getLedgerRows(page)).toHaveText([/¥1,200/]);
@@ -100,7 +100,7 @@ test("a month that the free plan hides is marked as locked", async ({ page, user
   await page.goto("/analysis?month=2026-01");
 
   await expect(
-    page.getByRole("button", { name: "December 2025: Shown with Premium" }),
+    page.getByRole("radio", { name: "December 2025: Shown with Premium" }),
   ).toBeVisible();
 });
 

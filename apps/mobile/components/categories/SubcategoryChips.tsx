@@ -22,6 +22,7 @@ export function SubcategoryChips({ categoryId, value, onChange }: SubcategoryChi
       {listSubcategories(categoryId).map(({ id }) => (
         <Chip
           key={id}
+          role="radio"
           label={getCategoryName(id)}
           isSelected={id === value}
           onPress={() => onChange(id === value ? null : id)}

@@ -75,9 +75,9 @@ export function BarChart({ label, bars }: { label: string; bars: BarItem[] }) {
         {bars.map((bar) => (
           <Pressable
             key={bar.label}
-            role="button"
+            role="radio"
             aria-label={bar.accessibilityLabel}
-            aria-selected={bar.isSelected}
+            aria-checked={bar.isSelected}
             onPress={bar.onPress}
             style={({ pressed }) => [
               styles.column,

@@ -22,6 +22,7 @@ function SharedTotals({ months }: Pick<SharedProfile, "months">) {
         {months.map(({ month }, index) => (
           <Chip
             key={month}
+            role="radio"
             label={formatMonth(month)}
             isSelected={index === selectedIndex}
             onPress={() => setSelectedIndex(index)}

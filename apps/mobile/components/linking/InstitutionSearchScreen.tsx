@@ -54,6 +54,7 @@ export function InstitutionSearchScreen() {
             {[undefined, ...INSTITUTION_TYPES].map((type) => (
               <Chip
                 key={type ?? "all"}
+                role="radio"
                 label={type ? t(`accounts.types.${type}`) : t("linking.search.allTypes")}
                 isSelected={type === selectedType}
                 onPress={() => setSelectedType(type)}

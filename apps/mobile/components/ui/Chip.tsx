@@ -8,6 +8,8 @@ import { Text } from "./Text";
 interface ChipProps {
   label: string;
   accessibilityLabel?: string;
+  /** A radio is one of several choices. A button opens a sheet, and its label states its value. */
+  role?: "button" | "radio";
   onPress: () => void;
   isSelected?: boolean;
   icon?: IconName;
@@ -17,6 +19,7 @@ interface ChipProps {
 export function Chip({
   label,
   accessibilityLabel = label,
+  role = "button",
   onPress,
   isSelected = false,
   icon,
@@ -28,9 +31,9 @@ export function Chip({
     : { foreground: colors.text, background: colors.surface };
   return (
     <Pressable
-      role="button"
+      role={role}
       aria-label={accessibilityLabel}
-      aria-selected={isSelected}
+      aria-checked={role === "radio" ? isSelected : undefined}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.touchTarget, pressed && { opacity: opacities.pressed }]}
     >

@@ -12,7 +12,7 @@ export const review = {
     next: "振替・重複の確認へ進む",
     restart: "もう一度見る",
     doneTitle: "未分類の明細はありません",
-    doneMessage: "選んだカテゴリは今後の明細にも使われます。",
+    doneMessage: "選んだカテゴリは、今後の同じお店の明細にも自動で使われます。",
   },
   pairs: {
     title: "振替・重複",

@@ -38,8 +38,8 @@ export const security = {
     billingMessage:
       "プレミアムをご利用中の場合は、先に App Store または Google Play で解約してください。解約するまで請求が続きます。",
     scopeTitle: "削除されるもの",
-    scopeNote: "元には戻せません。金融機関の口座には影響しません。",
-    logins: "口座連携と保存したログイン情報",
+    scopeNote: "削除したデータは元に戻せません。金融機関の口座そのものには影響しません。",
+    logins: "連携口座とログイン情報",
     ledger: "入出金・残高・予算の記録",
     profile: "プロフィールと設定",
     passwordHint: "ご本人確認のため、つづりのパスワードを入力してください。",
