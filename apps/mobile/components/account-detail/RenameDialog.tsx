@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useAccountUpdate } from "@/components/accounts/useAccountUpdate";
 import { ConfirmDialog, FormTextField } from "@/components/ui";
 import { useApi } from "@/context/runtime";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
 
 export function RenameDialog({
   account,
@@ -15,7 +16,7 @@ export function RenameDialog({
 }) {
   const { t } = useTranslation();
   const api = useApi();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(routes.renameAccount.body),
     defaultValues: { displayName: account.displayName },
   });
@@ -25,27 +26,27 @@ export function RenameDialog({
     successMessage: t("accountDetail.rename.done"),
     onSuccess: onClose,
   });
-  const saveName = handleSubmit(({ displayName }) => rename.mutate(displayName));
+  const submission = useFormSubmit(form, ({ displayName }) => rename.mutateAsync(displayName));
 
   return (
     <ConfirmDialog
       isVisible
       title={t("accountDetail.rename.title")}
       confirmLabel={t("common.save")}
-      isLoading={rename.isPending}
-      error={rename.error}
-      onConfirm={() => void saveName()}
+      isLoading={submission.isSubmitting}
+      error={submission.error}
+      onConfirm={submission.submitForm}
       onCancel={onClose}
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="displayName"
         label={t("accountDetail.rename.label")}
         invalidMessage={t("accountDetail.rename.invalid", { maxLength: MAX_ACCOUNT_NAME_LENGTH })}
         autoFocus
         selectTextOnFocus
         returnKeyType="done"
-        onSubmitEditing={() => void saveName()}
+        onSubmitEditing={submission.submitForm}
       />
     </ConfirmDialog>
   );

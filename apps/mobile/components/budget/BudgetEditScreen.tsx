@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
+import { FallbackScreen } from "@/components/navigation/FallbackScreen";
 import { useBudgetComparison } from "@/hooks/useBudgets";
 import { useCategoriesQuery } from "@/hooks/useCategories";
 import { findBudgetAmount } from "@/lib/budget-comparison";
 import { BudgetForm } from "./BudgetForm";
 import { useBudgetMonth } from "./navigation";
-import { PendingScreen } from "./PendingScreen";
 
 export function BudgetEditScreen() {
   const { t } = useTranslation();
@@ -13,8 +13,8 @@ export function BudgetEditScreen() {
   const comparisonQuery = useBudgetComparison(month);
   const title = t("budget.form.title");
   const comparison = comparisonQuery.data;
-  if (!comparison) return <PendingScreen title={title} query={comparisonQuery} />;
-  if (!categoriesQuery.data) return <PendingScreen title={title} query={categoriesQuery} />;
+  if (!comparison) return <FallbackScreen title={title} query={comparisonQuery} />;
+  if (!categoriesQuery.data) return <FallbackScreen title={title} query={categoriesQuery} />;
 
   const fields = categoriesQuery.data.items
     .filter(({ kind, parentId }) => kind === "expense" && parentId === null)

@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { SuggestionQuery } from "@tsuzuri/shared";
 import { Redirect } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { FallbackScreen } from "@/components/navigation/FallbackScreen";
 import { useApi } from "@/context/runtime";
 import { useBudgetComparison } from "@/hooks/useBudgets";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
@@ -10,7 +11,6 @@ import { createGeneralKey } from "@/lib/query-keys";
 import { BudgetForm } from "./BudgetForm";
 import { useBudgetMonth } from "./navigation";
 import { PeerGroupCard } from "./PeerGroupCard";
-import { PendingScreen } from "./PendingScreen";
 
 function SuggestionForm({ month, answers }: { month: string; answers: SuggestionQuery }) {
   const { t } = useTranslation();
@@ -22,8 +22,8 @@ function SuggestionForm({ month, answers }: { month: string; answers: Suggestion
   });
   const title = t("budget.suggestion.title");
   const comparison = comparisonQuery.data;
-  if (!comparison) return <PendingScreen title={title} query={comparisonQuery} />;
-  if (!suggestionQuery.data) return <PendingScreen title={title} query={suggestionQuery} />;
+  if (!comparison) return <FallbackScreen title={title} query={comparisonQuery} />;
+  if (!suggestionQuery.data) return <FallbackScreen title={title} query={suggestionQuery} />;
 
   const { items, peerGroup } = suggestionQuery.data;
   const fields = items.map((item) => ({
@@ -48,7 +48,7 @@ export function SuggestionScreen() {
   const month = useBudgetMonth();
   const userQuery = useCurrentUser();
   if (!userQuery.data)
-    return <PendingScreen title={t("budget.suggestion.title")} query={userQuery} />;
+    return <FallbackScreen title={t("budget.suggestion.title")} query={userQuery} />;
 
   const { householdSize, ageBand, incomeBand, region } = userQuery.data;
   if (householdSize === null || ageBand === null) {

@@ -1,17 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Button,
-  EmptyState,
-  ListCard,
-  ListRow,
-  QueryContent,
-  Screen,
-  Section,
-} from "@/components/ui";
+import { FallbackScreen } from "@/components/navigation/FallbackScreen";
+import { Button, EmptyState, ListCard, ListRow, Screen, Section } from "@/components/ui";
 import { useCategories, useCategoriesQuery } from "@/hooks/useCategories";
-import { goBack } from "@/lib/navigation";
+import { useLeaveScreen } from "@/hooks/useLeaveScreen";
 import { CategoryActions } from "./CategoryActions";
 import { CategoryIcon } from "./CategoryIcon";
 import { NewCategorySheet } from "./NewCategorySheet";
@@ -20,20 +13,13 @@ export function CategoryScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useCategoriesQuery();
+  const leaveScreen = useLeaveScreen();
   const { findCategory, listSubcategories, getCategoryName } = useCategories();
   const [isAdding, setIsAdding] = useState(false);
   const category = findCategory(id);
   const subcategories = listSubcategories(id);
 
-  if (!category) {
-    return (
-      <Screen title={t("categories.category")}>
-        <QueryContent query={query}>
-          {() => <EmptyState icon="help" tone="neutral" title={t("common.errors.not_found")} />}
-        </QueryContent>
-      </Screen>
-    );
-  }
+  if (!category) return <FallbackScreen title={t("categories.category")} query={query} />;
   return (
     <Screen
       title={t("categories.category")}
@@ -50,7 +36,7 @@ export function CategoryScreen() {
           leading={<CategoryIcon categoryId={id} />}
           title={getCategoryName(id)}
           subtitle={t(`categories.kinds.${category.kind}`)}
-          trailing={<CategoryActions category={category} onDeleted={goBack} />}
+          trailing={<CategoryActions category={category} onDeleted={leaveScreen} />}
         />
       </ListCard>
       <Section title={t("categories.subcategories")}>

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { EmptyState, QueryContent, Screen } from "@/components/ui";
+import { FallbackScreen } from "@/components/navigation/FallbackScreen";
 import { useGroups } from "@/hooks/useGroups";
 import { GroupForm } from "./GroupForm";
 
@@ -11,11 +11,5 @@ export function GroupEditScreen() {
   const group = query.data?.items.find((item) => item.id === id);
 
   if (group) return <GroupForm key={id} group={group} />;
-  return (
-    <Screen title={t("groups.edit")}>
-      <QueryContent query={query}>
-        {() => <EmptyState icon="help" tone="neutral" title={t("common.errors.not_found")} />}
-      </QueryContent>
-    </Screen>
-  );
+  return <FallbackScreen title={t("groups.edit")} query={query} />;
 }

@@ -8,6 +8,7 @@ import { UploadInstructions } from "@/components/uploads/UploadInstructions";
 import { useApi } from "@/context/runtime";
 import { useCacheAccounts } from "@/hooks/useAccounts";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { useLeaveScreen } from "@/hooks/useLeaveScreen";
 import { exitAddAccount } from "./navigation";
 
 interface LinkByFileProps {
@@ -24,13 +25,14 @@ function openUpload(account: LinkedAccount): void {
 export function LinkByFile({ institution, fileAccounts, methodSelector }: LinkByFileProps) {
   const { t } = useTranslation();
   const api = useApi();
+  const leaveScreen = useLeaveScreen();
   const isOnline = useIsOnline();
   const cacheAccounts = useCacheAccounts();
   const creation = useMutation({
     mutationFn: () => api.createAccount({ body: { institutionId: institution.id } }),
     onSuccess: (account) => {
       cacheAccounts([account]);
-      openUpload(account);
+      leaveScreen(() => openUpload(account));
     },
   });
 

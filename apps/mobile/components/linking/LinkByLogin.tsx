@@ -7,6 +7,7 @@ import { Banner, Button, Screen, SelectField, SubmitButton } from "@/components/
 import { useApi } from "@/context/runtime";
 import { useCacheAccounts } from "@/hooks/useAccounts";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { useLeaveScreen } from "@/hooks/useLeaveScreen";
 import { BankLoginFields } from "./BankLoginFields";
 import { exitAddAccount } from "./navigation";
 import { useBankLoginForm } from "./useBankLoginForm";
@@ -27,6 +28,7 @@ export function LinkByLogin({
 }: LinkByLoginProps) {
   const { t } = useTranslation();
   const api = useApi();
+  const leaveScreen = useLeaveScreen();
   const isOnline = useIsOnline();
   const cacheAccounts = useCacheAccounts();
   const [fileAccountId, setFileAccountId] = useState(fileAccounts[0]?.id ?? null);
@@ -41,7 +43,7 @@ export function LinkByLogin({
         ? api.createAccount({ body: { institutionId: institution.id, ...login } })
         : api.setCredentials({ params: { id }, body: login }));
       cacheAccounts([account]);
-      exitAddAccount(`/accounts/${account.id}/progress`);
+      leaveScreen(() => exitAddAccount(`/accounts/${account.id}/progress`));
     } catch (error) {
       if (!(error instanceof RequestFailure && error.code === "login_already_linked")) throw error;
       setDuplicate(await api.getAccount({ params: { id: String(error.details.accountId) } }));

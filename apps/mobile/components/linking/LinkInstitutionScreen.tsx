@@ -2,7 +2,8 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useInstitution } from "@/components/accounts/useInstitution";
-import { Banner, QueryContent, Screen, SegmentedControl } from "@/components/ui";
+import { FallbackScreen } from "@/components/navigation/FallbackScreen";
+import { Banner, SegmentedControl } from "@/components/ui";
 import { useAccounts } from "@/hooks/useAccounts";
 import { LinkByFile } from "./LinkByFile";
 import { LinkByLogin } from "./LinkByLogin";
@@ -16,13 +17,8 @@ export function LinkInstitutionScreen() {
 
   const institution = institutionQuery.data;
   if (!institution || !accountsQuery.data) {
-    return (
-      <Screen title={t("accounts.add")}>
-        <QueryContent<unknown> query={institution ? accountsQuery : institutionQuery}>
-          {() => null}
-        </QueryContent>
-      </Screen>
-    );
+    const pendingQuery = institution ? accountsQuery : institutionQuery;
+    return <FallbackScreen title={t("accounts.add")} query={pendingQuery} />;
   }
 
   const { loginIdField, linkMethods } = institution;

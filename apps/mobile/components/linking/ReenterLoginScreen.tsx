@@ -11,6 +11,7 @@ import { Banner, QueryContent, Screen, SubmitButton } from "@/components/ui";
 import { useApi } from "@/context/runtime";
 import { useCacheAccounts } from "@/hooks/useAccounts";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { useLeaveScreen } from "@/hooks/useLeaveScreen";
 import { BankLoginFields } from "./BankLoginFields";
 import { useBankLoginForm } from "./useBankLoginForm";
 
@@ -50,12 +51,13 @@ interface ReenterLoginFormProps {
 function ReenterLoginForm({ account, loginIdField }: ReenterLoginFormProps) {
   const { t } = useTranslation();
   const api = useApi();
+  const leaveScreen = useLeaveScreen();
   const isOnline = useIsOnline();
   const cacheAccounts = useCacheAccounts();
   const { id, rejectionCount } = account;
   const form = useBankLoginForm(loginIdField, async (login) => {
     cacheAccounts([await api.setCredentials({ params: { id }, body: login })]);
-    router.replace(`/accounts/${id}/progress`);
+    leaveScreen(() => router.replace(`/accounts/${id}/progress`));
   });
   const hasLogin = account.linkMethod === "login";
 

@@ -9,8 +9,9 @@ import {
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { BottomSheet, Button, ErrorBanner, FormTextField } from "@/components/ui";
+import { BottomSheet, FormTextField, SubmitButton } from "@/components/ui";
 import { useAlertSettingsMutation } from "@/hooks/useAlertSettings";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
 
 const thresholdFormSchema = z.object({
   largeMoveThreshold: z.string().transform(parseTypedYen).pipe(largeMoveThresholdSchema),
@@ -23,31 +24,25 @@ interface ThresholdSheetProps {
 
 export function ThresholdSheet({ threshold, onClose }: ThresholdSheetProps) {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useAlertSettingsMutation();
-  const { control, handleSubmit } = useForm({
+  const { mutateAsync: saveSettings } = useAlertSettingsMutation();
+  const form = useForm({
     resolver: zodResolver(thresholdFormSchema),
     defaultValues: { largeMoveThreshold: groupDigits(threshold) },
   });
-  const saveThreshold = handleSubmit((changes) => mutate(changes, { onSuccess: onClose }));
+  const submission = useFormSubmit(form, async (changes) => {
+    await saveSettings(changes);
+    onClose();
+  });
 
   return (
     <BottomSheet
       isVisible
       title={t("notifications.threshold.title")}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorBanner error={error} />
-          <Button
-            label={t("common.save")}
-            isLoading={isPending}
-            onPress={() => void saveThreshold()}
-          />
-        </>
-      }
+      footer={<SubmitButton label={t("common.save")} submission={submission} />}
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="largeMoveThreshold"
         label={t("notifications.threshold.label")}
         hint={t("notifications.threshold.hint")}
@@ -57,7 +52,7 @@ export function ThresholdSheet({ threshold, onClose }: ThresholdSheetProps) {
         inputMode="numeric"
         autoFocus
         selectTextOnFocus
-        onSubmitEditing={() => void saveThreshold()}
+        onSubmitEditing={submission.submitForm}
       />
     </BottomSheet>
   );

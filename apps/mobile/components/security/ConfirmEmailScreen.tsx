@@ -4,11 +4,12 @@ import { CodeEntryScreen } from "@/components/auth/CodeEntryScreen";
 import { Banner, Button, QueryContent, Screen, useToast } from "@/components/ui";
 import { useApi } from "@/context/runtime";
 import { useCacheUser, useCurrentUser } from "@/hooks/useCurrentUser";
-import { goBack } from "@/lib/navigation";
+import { useLeaveScreen } from "@/hooks/useLeaveScreen";
 
 export function ConfirmEmailScreen() {
   const { t } = useTranslation();
   const api = useApi();
+  const leaveScreen = useLeaveScreen();
   const showToast = useToast();
   const cacheUser = useCacheUser();
   const userQuery = useCurrentUser();
@@ -17,7 +18,7 @@ export function ConfirmEmailScreen() {
   async function confirmEmail(code: string) {
     cacheUser(await api.confirmEmail({ body: { code } }));
     showToast(t("security.confirmEmail.confirmed"));
-    goBack();
+    leaveScreen();
   }
 
   if (user === undefined || user.emailConfirmed) {

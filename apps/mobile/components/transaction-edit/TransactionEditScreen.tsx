@@ -1,7 +1,9 @@
+import { RequestFailure } from "@tsuzuri/api-client";
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { FallbackScreen } from "@/components/navigation/FallbackScreen";
 import { isHistoryLocked, LockedMonthNotice } from "@/components/transactions/HistoryLimit";
-import { QueryContent, Screen } from "@/components/ui";
+import { Screen } from "@/components/ui";
 import { useTransaction } from "@/hooks/useTransaction";
 import { TransactionForm } from "./TransactionForm";
 
@@ -9,12 +11,17 @@ export function TransactionEditScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useTransaction(id);
-  const isLocked = isHistoryLocked(query.error);
+  const title = t("transactionEdit.title");
+  // The cache can still hold a transaction that has been deleted.
+  const isDeleted = query.error instanceof RequestFailure && query.error.code === "not_found";
 
-  if (query.data && !isLocked) return <TransactionForm key={id} transaction={query.data} />;
-  return (
-    <Screen title={t("transactionEdit.title")}>
-      {isLocked ? <LockedMonthNotice /> : <QueryContent query={query}>{() => null}</QueryContent>}
-    </Screen>
-  );
+  if (isHistoryLocked(query.error)) {
+    return (
+      <Screen title={title}>
+        <LockedMonthNotice />
+      </Screen>
+    );
+  }
+  if (!query.data || isDeleted) return <FallbackScreen title={title} query={query} />;
+  return <TransactionForm key={id} transaction={query.data} />;
 }

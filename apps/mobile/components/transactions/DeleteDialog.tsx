@@ -5,10 +5,11 @@ import { useApi } from "@/context/runtime";
 import { refreshLedgerAfterDelete } from "@/lib/query-keys";
 
 export interface DeleteDialogProps {
-  operationName: "deleteTransaction" | "deleteCategory" | "deleteGroup";
+  operationName: "deleteAccount" | "deleteTransaction" | "deleteCategory" | "deleteGroup";
   id: string;
   title: string;
   message: string;
+  confirmLabel?: string;
   onDeleted: () => void;
   /** Also called before `onDeleted`. */
   onClose: () => void;
@@ -17,6 +18,7 @@ export interface DeleteDialogProps {
 export function DeleteDialog({
   operationName,
   id,
+  confirmLabel,
   onDeleted,
   onClose,
   ...texts
@@ -37,7 +39,7 @@ export function DeleteDialog({
       {...texts}
       isVisible
       isDestructive
-      confirmLabel={t("common.delete")}
+      confirmLabel={confirmLabel ?? t("common.delete")}
       isLoading={deletion.isPending}
       error={deletion.error}
       onConfirm={deletion.mutate}

@@ -34,9 +34,9 @@ export function TransactionsScreen() {
   const [searchText, setSearchText] = useState("");
   const searchQuery = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS) || undefined;
 
-  function closeSearch() {
+  function setMode(mode: "search" | undefined) {
     setSearchText("");
-    router.setParams({ mode: undefined });
+    router.setParams({ mode });
   }
 
   const header = (
@@ -78,13 +78,17 @@ export function TransactionsScreen() {
           <IconButton
             icon="search-outline"
             label={t("ledger.search.open")}
-            onPress={() => router.setParams({ mode: "search" })}
+            onPress={() => setMode("search")}
           />
         )
       }
     >
       {isSearching && (
-        <LedgerSearchBar text={searchText} onChangeText={setSearchText} onClose={closeSearch} />
+        <LedgerSearchBar
+          text={searchText}
+          onChangeText={setSearchText}
+          onClose={() => setMode(undefined)}
+        />
       )}
       <LedgerList
         query={isSearching ? { ...filters, q: searchQuery } : { ...filters, month }}

@@ -10,6 +10,8 @@ interface LinkBannerProps {
   icon?: IconName;
   message: string;
   onPress: () => void;
+  /** For a strip between edge-to-edge rows. */
+  isEdgeToEdge?: boolean;
 }
 
 /** A compact banner that is pressable as a whole, for a prompt above a screen's main content. */
@@ -18,6 +20,7 @@ export function LinkBanner({
   icon = TONE_ICONS[tone],
   message,
   onPress,
+  isEdgeToEdge = false,
 }: LinkBannerProps) {
   const { foreground, background } = useColors().tones[tone];
   return (
@@ -26,6 +29,7 @@ export function LinkBanner({
       onPress={onPress}
       style={({ pressed }) => [
         styles.banner,
+        isEdgeToEdge && styles.edgeToEdge,
         { backgroundColor: background },
         pressed && { opacity: opacities.pressed },
       ]}
@@ -48,5 +52,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radius.card,
   },
+  edgeToEdge: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, borderRadius: 0 },
   message: { flex: 1 },
 });

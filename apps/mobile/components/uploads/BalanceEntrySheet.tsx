@@ -10,8 +10,9 @@ import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { useAccountUpdate } from "@/components/accounts/useAccountUpdate";
-import { BottomSheet, Button, ErrorBanner, FormTextField, SegmentedControl } from "@/components/ui";
+import { BottomSheet, FormTextField, SegmentedControl, SubmitButton } from "@/components/ui";
 import { useApi } from "@/context/runtime";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { SubAccountField } from "./SubAccountField";
 
 /** The sign is a separate control because a digit keypad has no minus key. */
@@ -43,19 +44,22 @@ export function BalanceEntrySheet({
   const { t } = useTranslation();
   const api = useApi();
   const [subAccountId, setSubAccountId] = useState(initialSubAccount?.id);
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(balanceFormSchema),
     defaultValues: { kind: guessBalanceKind(account, subAccountId), amount: "" },
   });
-  const { value: kind, onChange: setKind } = useController({ control, name: "kind" }).field;
+  const { value: kind, onChange: setKind } = useController({
+    control: form.control,
+    name: "kind",
+  }).field;
   const update = useAccountUpdate({
     sendUpdate: (balance: number) =>
       api.setBalance({ params: { id: account.id }, body: { balance, subAccountId } }),
     successMessage: t("uploads.balance.saved"),
     onSuccess: onClose,
   });
-  const saveBalance = handleSubmit(({ amount }) =>
-    update.mutate(kind === "debt" ? -Math.abs(amount) : amount),
+  const submission = useFormSubmit(form, ({ amount }) =>
+    update.mutateAsync(kind === "debt" ? -Math.abs(amount) : amount),
   );
 
   return (
@@ -63,16 +67,7 @@ export function BalanceEntrySheet({
       isVisible
       title={t("uploads.balance.title")}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorBanner error={update.error} />
-          <Button
-            label={t("uploads.balance.save")}
-            isLoading={update.isPending}
-            onPress={() => void saveBalance()}
-          />
-        </>
-      }
+      footer={<SubmitButton label={t("uploads.balance.save")} submission={submission} />}
     >
       <SubAccountField
         account={account}
@@ -92,13 +87,13 @@ export function BalanceEntrySheet({
         onChange={setKind}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="amount"
         label={t(`uploads.balance.${kind}Label`)}
         invalidMessage={t("uploads.balance.invalid")}
         inputMode="numeric"
         autoFocus
-        onSubmitEditing={() => void saveBalance()}
+        onSubmitEditing={submission.submitForm}
       />
     </BottomSheet>
   );
