@@ -9,8 +9,9 @@ export default defineConfig({
   },
   test: {
     include: ["{apps,backend,dev,packages,test}/**/*.test.ts"],
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    // Sized for a loaded two-core machine. A passing test never waits this long.
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
     // The heaviest test files open about 30 connections each, and a stock PostgreSQL allows 100.
     maxWorkers: 3,
   },

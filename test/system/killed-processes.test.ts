@@ -9,7 +9,7 @@ const ROWS_WITH_BALANCE = DISTINCT_ROWS.with(-1, { ...DISTINCT_ROWS.at(-1), bala
 
 const backend = await startSplitBackend();
 
-describe("an API killed after it has inserted an upload's rows", { timeout: 180_000 }, () => {
+describe("an API killed after it has inserted an upload's rows", () => {
   async function killApiDuringUpload() {
     const user = await signUpUser(backend);
     const account = await createFileAccount(user);
@@ -34,7 +34,7 @@ describe("an API killed after it has inserted an upload's rows", { timeout: 180_
   });
 });
 
-describe("a worker killed after it has inserted a sync's rows", { timeout: 180_000 }, () => {
+describe("a worker killed after it has inserted a sync's rows", () => {
   async function killWorkerDuringCommit() {
     const user = await signUpUser(backend);
     const link = await startLinking(backend, user, { transactions: DISTINCT_ROWS });

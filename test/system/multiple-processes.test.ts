@@ -38,7 +38,7 @@ async function listFailureStatuses(requests) {
   return results.flatMap(({ reason }) => (reason ? [reason.status] : []));
 }
 
-test("every link is synced once and ends with each row once", { timeout: 180_000 }, async () => {
+test("every link is synced once and ends with each row once", async () => {
   async function linkAndSync(apiIndex) {
     const user = await signUpUser(apis[apiIndex]);
     const link = await startLinking(backend, user, { transactions: DISTINCT_ROWS });
