@@ -8,7 +8,7 @@ import type { TestBackend } from "./backend";
 import { setSubscription } from "./premium";
 import { confirmEmail, signUpUser, type TestUser } from "./users";
 
-function createDeviceToken(): string {
+export function createDeviceToken(): string {
   return randomBytes(32).toString("hex");
 }
 
