@@ -1,6 +1,7 @@
 import { linkAccount } from "../support/accounts";
-import { BANK_TRANSACTIONS, getButton, getLedgerRows, getVisibleText } from "./support/accounts";
+import { BANK_TRANSACTIONS, getButton, getVisibleText } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
+import { getLedgerRows } from "./support/ledger";
 
 test.beforeEach(async ({ page, backend, user }) => {
   await linkAccount(backend, user, {

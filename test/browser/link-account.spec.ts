@@ -4,11 +4,11 @@ import {
   BANK_TRANSACTIONS,
   chooseInstitution,
   getButton,
-  getLedgerRows,
   getVisibleText,
   submitBankLogin,
 } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
+import { getLedgerRows } from "./support/ledger";
 
 const LINK_PATH = `/accounts/new/${TEST_INSTITUTION_ID}`;
 const EXPECTED_ROWS = [/−¥680.*Food/, /−¥7,412.*Utilities/, /\+¥284,300.*Salary/];

@@ -1,8 +1,9 @@
 import { MIN_SYNC_INTERVAL_SECONDS } from "@tsuzuri/shared";
 import { linkAccount } from "../support/accounts";
-import { getButton, getLedgerRows, getVisibleText } from "./support/accounts";
+import { getButton, getVisibleText } from "./support/accounts";
 import { signOut } from "./support/auth";
 import { expect, test } from "./support/fixtures";
+import { getLedgerRows } from "./support/ledger";
 import {
   getSystemNotifications,
   openWithPushOn,

@@ -81,6 +81,30 @@ test("reopened without a connection, the app is premium until the expiry", async
   await expect(page.getByText("This month needs Premium")).toBeVisible();
 });
 
+for (const tabPath of ["/analysis", "/budget"]) {
+  test(`offline, ${tabPath} locks a cached month at the expiry`, async ({
+    page,
+    context,
+    backend,
+    user,
+    allowConsoleError,
+  }) => {
+    allowConsoleError(/net::ERR_/);
+    await setSubscription(backend, user);
+    await addEntry(user, { date: "2025-11-05", amount: -1200, categoryId: "food" });
+    await Promise.all([
+      page.waitForResponse(`${backend.apiUrl}/subscription`),
+      page.goto(`${tabPath}?month=2025-11`),
+    ]);
+    await expect(getButton(page, /^Food.*¥1,200/)).toBeVisible();
+    await context.setOffline(true);
+
+    await resumeAppAfterDays(page, 31);
+
+    await expect(page.getByText("This month needs Premium")).toBeVisible();
+  });
+}
+
 test.describe("the warning that the plan hides a date", () => {
   const getWarning = (page) => page.getByText("you will need Premium to see or change the record");
 

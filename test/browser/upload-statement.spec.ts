@@ -5,10 +5,10 @@ import {
   chooseInstitution,
   chooseStatementFile,
   getButton,
-  getLedgerRows,
   getVisibleText,
 } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
+import { getLedgerRows } from "./support/ledger";
 
 const SAMPLE_DIRECTORY = new URL(
   "../../backend/src/statements/tests/fixtures/mufg/",

@@ -2,6 +2,7 @@ import { queryOptions, useQuery, useQueryClient } from "@tanstack/react-query";
 import type { TsuzuriClient } from "@tsuzuri/api-client";
 import type { LinkedAccount } from "@tsuzuri/shared";
 import { useApi } from "@/context/runtime";
+import { isStopped } from "@/lib/account-status";
 import { createLedgerKey, refreshLedger } from "@/lib/query-keys";
 
 function createAccountsQuery(api: TsuzuriClient) {
@@ -21,10 +22,7 @@ export function useAccounts(getPollIntervalMs?: (accounts: LinkedAccount[]) => n
 /** The number of links that wait for the user. */
 export function useStoppedAccountCount(): number {
   const accounts = useAccounts().data?.items ?? [];
-  return accounts.filter(
-    ({ syncState, readOnly }) =>
-      !readOnly && (syncState === "auth_failed" || syncState === "needs_action"),
-  ).length;
+  return accounts.filter((account) => !account.readOnly && isStopped(account)).length;
 }
 
 /** Returns a function that upserts `accounts` into the cached list and refreshes the ledger. */

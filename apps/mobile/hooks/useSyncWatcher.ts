@@ -1,6 +1,6 @@
-import type { LinkedAccount } from "@tsuzuri/shared";
 import { useEffect, useState } from "react";
 import { useServices } from "@/context/runtime";
+import { isSyncing } from "@/lib/account-status";
 import { useAccounts } from "./useAccounts";
 import { useRefreshLedger } from "./useRefreshLedger";
 
@@ -8,10 +8,6 @@ const SYNCING_POLL_INTERVAL_MS = 1_000;
 const IDLE_POLL_INTERVAL_MS = 60_000;
 /** A sync this shortly before launch may have committed between two of the first requests. */
 const LAUNCH_OVERLAP_MS = 10_000;
-
-export function isSyncing({ syncState, readOnly }: LinkedAccount): boolean {
-  return !readOnly && (syncState === "pending" || syncState === "syncing");
-}
 
 /** Polls the account list, and refreshes the ledger each time a sync completes. */
 export function useSyncWatcher(): void {

@@ -33,3 +33,7 @@ const BENEFITS_BY_ERROR_CODE: Partial<Record<string, Benefit>> = {
 export function findRequiredBenefit(error: unknown): Benefit | undefined {
   return error instanceof RequestFailure ? BENEFITS_BY_ERROR_CODE[error.code] : undefined;
 }
+
+export function isHistoryLocked(error: unknown): boolean {
+  return error instanceof RequestFailure && error.code === "history_locked";
+}

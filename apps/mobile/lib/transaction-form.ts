@@ -1,6 +1,5 @@
 import {
   categoryIdSchema,
-  entryAmountSchema,
   groupDigits,
   manualEntrySchema,
   parseTypedYen,
@@ -9,8 +8,8 @@ import {
   type TransactionEdit,
 } from "@tsuzuri/shared";
 import { z } from "zod";
+import { amountTextSchema } from "./entry-form";
 
-const unsignedAmountSchema = entryAmountSchema.positive();
 const { date, description, memo } = manualEntrySchema.shape;
 
 type StatementValues = NonNullable<Transaction["original"]>;
@@ -29,7 +28,7 @@ export function toStatementFields(values: StatementValues) {
 export function createTransactionFormSchema(transaction: Transaction) {
   const stored = toStatementFields(transaction);
   const isValidAmount = (text: string) =>
-    text === stored.amountText || unsignedAmountSchema.safeParse(parseTypedYen(text)).success;
+    text === stored.amountText || amountTextSchema.safeParse(text).success;
   return z.object({
     direction: z.enum(["outflow", "inflow"]),
     amountText: z.string().refine(isValidAmount),

@@ -1,7 +1,8 @@
 import { MIN_SYNC_INTERVAL_SECONDS } from "@tsuzuri/shared";
 import { linkAccount } from "../../support/accounts";
-import { BANK_TRANSACTIONS, getButton, getLedgerRows } from "../support/accounts";
+import { BANK_TRANSACTIONS, getButton } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
+import { getLedgerRows } from "../support/ledger";
 
 test.describe("Duplicate sync", () => {
   test("a second sync of the same transactions adds no duplicate", async ({

@@ -15,11 +15,6 @@ export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true });
 }
 
-/** The rows of the focused screen. The role excludes the screens beneath it. */
-export function getLedgerRows(page: Page) {
-  return page.getByRole("button").and(page.getByTestId("ledger-row"));
-}
-
 export async function chooseInstitution(page: Page, query: string, name: string) {
   await page.getByRole("textbox", { name: "Search institutions" }).fill(query);
   await getButton(page, name).click();

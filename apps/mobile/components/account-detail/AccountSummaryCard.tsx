@@ -2,7 +2,6 @@ import type { LinkedAccount } from "@tsuzuri/shared";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { findProblem } from "@/components/accounts/account-status";
 import { Balance } from "@/components/accounts/Balance";
 import { InstitutionIcon } from "@/components/accounts/InstitutionIcon";
 import { useLastUpdateText } from "@/components/accounts/useLastUpdateText";
@@ -11,7 +10,7 @@ import { Button, Card, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useDateFormatter } from "@/hooks/useDateFormatter";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { isSyncing } from "@/hooks/useSyncWatcher";
+import { findProblem, isSyncing } from "@/lib/account-status";
 
 function UpdateButton({ account }: { account: LinkedAccount }) {
   const { t } = useTranslation();

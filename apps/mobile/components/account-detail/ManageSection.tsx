@@ -1,17 +1,11 @@
-import { toLedgerDate, type LinkedAccount } from "@tsuzuri/shared";
+import { type LinkedAccount } from "@tsuzuri/shared";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ListCard, ListRow, Section } from "@/components/ui";
 import { BalanceEntrySheet } from "@/components/uploads/BalanceEntrySheet";
+import { needsTypedBalance } from "@/lib/account-status";
 import { RenameDialog } from "./RenameDialog";
-
-/** True unless the last sync supplied the balance of every sub-account. */
-function needsTypedBalance({ linkMethod, lastSyncedAt, subAccounts }: LinkedAccount): boolean {
-  if (linkMethod === "file" || lastSyncedAt === null) return true;
-  const syncDate = toLedgerDate(new Date(lastSyncedAt));
-  return subAccounts.some(({ balanceDate }) => balanceDate !== syncDate);
-}
 
 export function ManageSection({ account }: { account: LinkedAccount }) {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { useCacheAccounts } from "@/hooks/useAccounts";
 import { useDateFormatter } from "@/hooks/useDateFormatter";
 import { useErrorText } from "@/hooks/useErrorText";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { findProblem, RECOVERY_ACTIONS, type RecoveryAction } from "./account-status";
+import { findProblem, RECOVERY_ACTIONS, type RecoveryAction } from "@/lib/account-status";
 import { useSyncAccounts } from "./useSyncAccounts";
 
 interface AccountProblemBannerProps {

@@ -1,4 +1,4 @@
-import type { InstitutionType, LinkedAccount } from "@tsuzuri/shared";
+import { sumAmounts, type InstitutionType, type LinkedAccount } from "@tsuzuri/shared";
 import { useTranslation } from "react-i18next";
 import { Amount, ListCard, Section } from "@/components/ui";
 import { AccountRow } from "./AccountRow";
@@ -12,7 +12,7 @@ export function AccountTypeSection({ type, accounts }: AccountTypeSectionProps) 
   const { t } = useTranslation();
   if (accounts.length === 0) return null;
   const knownBalances = accounts.flatMap(({ balance }) => balance ?? []);
-  const subtotal = knownBalances.reduce((sum, balance) => sum + balance, 0);
+  const subtotal = sumAmounts(knownBalances);
 
   return (
     <Section

@@ -1,4 +1,4 @@
-import { MIN_SYNC_INTERVAL_SECONDS, type LinkedAccount } from "@tsuzuri/shared";
+import { type LinkedAccount } from "@tsuzuri/shared";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useToast } from "@/components/ui";
@@ -6,20 +6,8 @@ import { useApi, useServices } from "@/context/runtime";
 import { useCacheAccounts } from "@/hooks/useAccounts";
 import { useErrorText } from "@/hooks/useErrorText";
 import { useRefreshLedger } from "@/hooks/useRefreshLedger";
-import { isSyncing } from "@/hooks/useSyncWatcher";
+import { canSync, getCooldownSeconds, isSyncing } from "@/lib/account-status";
 import { translateErrorCode } from "@/lib/error-text";
-import { canSync } from "./account-status";
-
-/** Allows for the difference between the clocks of the device and the server. */
-const MAX_PLAUSIBLE_WAIT_SECONDS = MIN_SYNC_INTERVAL_SECONDS + 30;
-
-/** Returns 0 for an implausible wait, so that a wrong device clock leaves it to the server. */
-function getWaitSeconds({ nextSyncAllowedAt }: LinkedAccount, now: Date): number {
-  if (nextSyncAllowedAt === null) return 0;
-  const waitSeconds = (Date.parse(nextSyncAllowedAt) - now.getTime()) / 1000;
-  if (waitSeconds < 0 || waitSeconds > MAX_PLAUSIBLE_WAIT_SECONDS) return 0;
-  return Math.min(waitSeconds, MIN_SYNC_INTERVAL_SECONDS);
-}
 
 /** `syncAccounts` queues a sync of each eligible account, toasts the outcome and never rejects. */
 export function useSyncAccounts() {
@@ -34,15 +22,15 @@ export function useSyncAccounts() {
 
   function getSkipReason(accounts: LinkedAccount[], now: Date): string {
     if (accounts.some(isSyncing)) return t("accounts.syncing");
-    const waits = accounts.filter(canSync).map((account) => getWaitSeconds(account, now));
-    if (waits.length === 0) return t("accounts.nothingToSync");
-    return translateErrorCode(t, "sync_too_soon", { retryAfterSeconds: Math.min(...waits) });
+    const cooldowns = accounts.filter(canSync).map((account) => getCooldownSeconds(account, now));
+    if (cooldowns.length === 0) return t("accounts.nothingToSync");
+    return translateErrorCode(t, "sync_too_soon", { retryAfterSeconds: Math.min(...cooldowns) });
   }
 
   async function syncAccounts(accounts: LinkedAccount[]): Promise<void> {
     const now = clock.now();
     const dueAccounts = accounts.filter(
-      (account) => canSync(account) && getWaitSeconds(account, now) === 0,
+      (account) => canSync(account) && getCooldownSeconds(account, now) === 0,
     );
     if (dueAccounts.length === 0) {
       const hasLogin = accounts.some(({ linkMethod }) => linkMethod === "login");

@@ -3,13 +3,13 @@ import { formatYen, listMonths, toMonth, type MonthTotal } from "@tsuzuri/shared
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { BAR_CHART_HEIGHT, BarChart } from "@/components/charts/BarChart";
-import { isHistoryLocked } from "@/components/transactions/HistoryLimit";
 import { openTransactions } from "@/components/transactions/open-transactions";
 import { QueryContent, Skeleton, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useApi } from "@/context/runtime";
 import { useDateFormatter } from "@/hooks/useDateFormatter";
 import { useToday } from "@/hooks/useToday";
+import { isHistoryLocked } from "@/lib/paywall";
 import { createLedgerKey } from "@/lib/query-keys";
 import { BAR_MONTH_COUNT, getLastBarMonth, type MonthScope } from "./month-scope";
 

@@ -1,12 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import {
-  HiddenHistoryBanner,
-  isHistoryLocked,
-  LockedMonthNotice,
-} from "@/components/transactions/HistoryLimit";
+import { HiddenHistoryBanner, LockedMonthNotice } from "@/components/transactions/HistoryLimit";
 import { MonthTotals } from "@/components/transactions/MonthTotals";
 import { Card, MonthSelector, QueryContent } from "@/components/ui";
 import { spacing } from "@/constants/theme";
+import { useIsMonthLocked } from "@/hooks/useIsMonthLocked";
 import { useSpending } from "@/hooks/useSpending";
 import { CashSection } from "./CashSection";
 import { CategorySection } from "./CategorySection";
@@ -20,7 +17,7 @@ interface SpendingAnalysisProps {
 
 export function SpendingAnalysis({ scope, onSelectMonth }: SpendingAnalysisProps) {
   const spendingQuery = useSpending(scope);
-  const isLocked = isHistoryLocked(spendingQuery.error);
+  const isLocked = useIsMonthLocked(scope.month, spendingQuery.error);
   const isUnavailable = !isLocked && !spendingQuery.data && !spendingQuery.isFetching;
   return (
     <>

@@ -3,10 +3,11 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { TabScreen } from "@/components/navigation/TabScreen";
-import { isHistoryLocked, LockedMonthNotice } from "@/components/transactions/HistoryLimit";
+import { LockedMonthNotice } from "@/components/transactions/HistoryLimit";
 import { MonthSelector, QueryContent } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useBudgetComparison } from "@/hooks/useBudgets";
+import { useIsMonthLocked } from "@/hooks/useIsMonthLocked";
 import { useRefreshLedger } from "@/hooks/useRefreshLedger";
 import { useToday } from "@/hooks/useToday";
 import { BudgetOverview } from "./BudgetOverview";
@@ -18,6 +19,7 @@ export function BudgetScreen() {
   const nextMonth = shiftMonth(toMonth(useToday()), 1);
   const month = useBudgetMonth();
   const comparisonQuery = useBudgetComparison(month);
+  const isLocked = useIsMonthLocked(month, comparisonQuery.error);
 
   return (
     <TabScreen title={t("common.tabs.budget")} onRefresh={refreshLedger}>
@@ -28,7 +30,7 @@ export function BudgetScreen() {
           onChange={(selectedMonth) => router.setParams({ month: selectedMonth })}
         />
       </View>
-      {isHistoryLocked(comparisonQuery.error) ? (
+      {isLocked ? (
         <LockedMonthNotice />
       ) : (
         <QueryContent query={comparisonQuery}>

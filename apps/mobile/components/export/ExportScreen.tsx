@@ -1,4 +1,4 @@
-import { FREE_HISTORY_MONTHS, shiftMonth, toMonth } from "@tsuzuri/shared";
+import { FREE_HISTORY_MONTHS, listMonths, toMonth } from "@tsuzuri/shared";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -35,10 +35,9 @@ function LedgerExportSection() {
   const wholePeriodLabel = historyStartDate
     ? t("dataExport.ledger.since", { date: formatDate(historyStartDate) })
     : t("dataExport.ledger.allTime");
-  const monthOptions = Array.from({ length: FREE_HISTORY_MONTHS }, (_, index) => {
-    const value = shiftMonth(toMonth(today), -index);
-    return { value, label: formatMonth(value) };
-  });
+  const monthOptions = listMonths(toMonth(today), FREE_HISTORY_MONTHS)
+    .reverse()
+    .map((value) => ({ value, label: formatMonth(value) }));
 
   return (
     <Section title={t("dataExport.ledger.title")}>

@@ -4,7 +4,7 @@ import { FirstAccountPrompt } from "@/components/accounts/FirstAccountPrompt";
 import { UnknownBalanceNote } from "@/components/accounts/UnknownBalanceNote";
 import { Amount, Badge, QueryContent } from "@/components/ui";
 import { useAccounts } from "@/hooks/useAccounts";
-import { isSyncing } from "@/hooks/useSyncWatcher";
+import { isSyncing } from "@/lib/account-status";
 import { SummaryCard, SummaryCardSkeleton } from "./SummaryCard";
 
 export function AssetsCard() {

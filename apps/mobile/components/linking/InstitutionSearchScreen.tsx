@@ -20,6 +20,7 @@ import {
   Text,
 } from "@/components/ui";
 import { spacing } from "@/constants/theme";
+import { loadNextPage } from "@/lib/pagination";
 import { InstitutionRow } from "./InstitutionRow";
 import { useInstitutionSearch } from "./useInstitutionSearch";
 
@@ -34,10 +35,6 @@ export function InstitutionSearchScreen() {
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searchText, selectedType]);
-
-  function loadNextPage() {
-    if (searchQuery.hasNextPage && !searchQuery.isFetching) void searchQuery.fetchNextPage();
-  }
 
   return (
     <Screen title={t("accounts.add")} isScrollable={false}>
@@ -97,7 +94,7 @@ export function InstitutionSearchScreen() {
             }
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
-            onEndReached={loadNextPage}
+            onEndReached={() => loadNextPage(searchQuery)}
           />
         )}
       </QueryContent>

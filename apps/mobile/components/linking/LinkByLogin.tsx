@@ -2,12 +2,12 @@ import { RequestFailure } from "@tsuzuri/api-client";
 import type { BankLogin, Institution, LinkedAccount, LoginIdField } from "@tsuzuri/shared";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { findProblem } from "@/components/accounts/account-status";
 import { Banner, Button, Screen, SelectField, SubmitButton } from "@/components/ui";
 import { useApi } from "@/context/runtime";
 import { useCacheAccounts } from "@/hooks/useAccounts";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useLeaveScreen } from "@/hooks/useLeaveScreen";
+import { findProblem } from "@/lib/account-status";
 import { BankLoginFields } from "./BankLoginFields";
 import { exitAddAccount } from "./navigation";
 import { useBankLoginForm } from "./useBankLoginForm";
@@ -69,7 +69,7 @@ export function LinkByLogin({
         />
       ) : (
         <SubmitButton
-          label={t(isReplacingLogin ? "linking.duplicate.repair" : "linking.login.submit")}
+          label={t(isReplacingLogin ? "linking.duplicate.replaceLogin" : "linking.login.submit")}
           submission={form.submission}
           isDisabled={!isOnline}
         />

@@ -9,7 +9,7 @@ import { useAddAccount } from "@/components/accounts/useAddAccount";
 import { Button, IconCircle, Screen, Text } from "@/components/ui";
 import { OmissionBanners } from "@/components/uploads/OmissionBanners";
 import { spacing } from "@/constants/theme";
-import { isSyncing } from "@/hooks/useSyncWatcher";
+import { isSyncing } from "@/lib/account-status";
 import { goBack } from "@/lib/navigation";
 import { LinkSteps } from "./LinkSteps";
 

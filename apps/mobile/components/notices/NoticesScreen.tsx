@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { router, useIsFocused } from "expo-router";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import {
@@ -13,6 +13,8 @@ import {
 } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useMarkNoticesRead, useNoticePages } from "@/hooks/useNotices";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { loadNextPage } from "@/lib/pagination";
 import { NoticeRow } from "./NoticeRow";
 
 const openNotificationSettings = () => router.navigate("/settings/notifications");
@@ -21,24 +23,14 @@ export function NoticesScreen() {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const markNoticesRead = useMarkNoticesRead();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const query = useNoticePages();
-  const { hasNextPage, isFetching } = query;
+  const refreshProps = usePullToRefresh(query.refetch);
   const notices = query.data?.pages.flatMap((page) => page.items) ?? [];
   const newestUnreadId = notices.find((notice) => !notice.isRead)?.id;
 
   useEffect(() => {
     if (isFocused && newestUnreadId) markNoticesRead(newestUnreadId);
   }, [isFocused, newestUnreadId, markNoticesRead]);
-
-  function loadNextPage() {
-    if (hasNextPage && !isFetching) void query.fetchNextPage();
-  }
-
-  function refreshList() {
-    setIsRefreshing(true);
-    void query.refetch().finally(() => setIsRefreshing(false));
-  }
 
   return (
     <Screen
@@ -72,9 +64,8 @@ export function NoticesScreen() {
             keyExtractor={(notice) => notice.id}
             getItemType={(notice) => notice.kind}
             maintainVisibleContentPosition={{ disabled: true }}
-            refreshing={isRefreshing && isFetching}
-            onRefresh={refreshList}
-            onEndReached={loadNextPage}
+            {...refreshProps}
+            onEndReached={() => loadNextPage(query)}
             ItemSeparatorComponent={Divider}
             ListFooterComponent={<ShowMoreButton query={query} />}
           />

@@ -2,10 +2,7 @@ import type { LinkedAccount } from "@tsuzuri/shared";
 import { useTranslation } from "react-i18next";
 import { Banner, QueryContent, SkeletonList } from "@/components/ui";
 import { useAccounts } from "@/hooks/useAccounts";
-
-function isStopped({ syncState }: LinkedAccount): boolean {
-  return syncState === "auth_failed" || syncState === "needs_action";
-}
+import { isStopped } from "@/lib/account-status";
 
 /** Names the accounts that can alert, so that nobody pays for alerts that will never come. */
 export function AlertingAccounts() {

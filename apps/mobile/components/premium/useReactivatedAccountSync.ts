@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from "react";
-import { canSync } from "@/components/accounts/account-status";
 import { useSyncAccounts } from "@/components/accounts/useSyncAccounts";
 import { useAccounts } from "@/hooks/useAccounts";
+import { canSync } from "@/lib/account-status";
 
 /** Syncs a link as soon as a purchase or a new choice ends its read-only state. */
 export function useReactivatedAccountSync(): void {

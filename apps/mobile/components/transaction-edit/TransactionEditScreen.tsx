@@ -2,9 +2,10 @@ import { RequestFailure } from "@tsuzuri/api-client";
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { FallbackScreen } from "@/components/navigation/FallbackScreen";
-import { isHistoryLocked, LockedMonthNotice } from "@/components/transactions/HistoryLimit";
+import { LockedMonthNotice } from "@/components/transactions/HistoryLimit";
 import { Screen } from "@/components/ui";
 import { useTransaction } from "@/hooks/useTransaction";
+import { isHistoryLocked } from "@/lib/paywall";
 import { TransactionForm } from "./TransactionForm";
 
 export function TransactionEditScreen() {

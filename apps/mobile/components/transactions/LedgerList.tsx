@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
 import { useScrollToTop } from "expo-router";
-import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
+import { useEffect, useMemo, useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSyncAccounts } from "@/components/accounts/useSyncAccounts";
 import { UnsentEntryList } from "@/components/entry/UnsentEntryList";
@@ -8,16 +8,14 @@ import { useUnsentEntries } from "@/components/entry/useUnsentEntries";
 import { Divider, QueryContent, ShowMoreButton } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import { useAccounts } from "@/hooks/useAccounts";
+import { useIsMonthLocked } from "@/hooks/useIsMonthLocked";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { useTransactionPages } from "@/hooks/useTransactions";
 import type { LedgerFilters } from "@/lib/ledger-filters";
 import { buildLedgerList, type LedgerListItem } from "@/lib/ledger-list";
+import { loadNextPage } from "@/lib/pagination";
 import { DayHeading } from "./DayHeading";
-import {
-  HiddenHistoryBanner,
-  isHistoryLocked,
-  LockedMonthNotice,
-  useIsMonthLocked,
-} from "./HistoryLimit";
+import { HiddenHistoryBanner, LockedMonthNotice } from "./HistoryLimit";
 import { LedgerRow } from "./LedgerRow";
 
 interface LedgerListProps {
@@ -40,11 +38,10 @@ export function LedgerList({ query, header, empty }: LedgerListProps) {
   const listRef = useRef<FlashListRef<LedgerListItem>>(null);
   const accounts = useAccounts().data?.items ?? [];
   const { syncAccounts } = useSyncAccounts();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(() => syncAccounts(accounts));
   const pagesQuery = useTransactionPages(query);
-  const { hasNextPage, isFetching, fetchNextPage } = pagesQuery;
-  // After a downgrade, the cache can still hold a month that the server now refuses.
-  const isLocked = useIsMonthLocked(query.month) || isHistoryLocked(pagesQuery.error);
+  const { hasNextPage } = pagesQuery;
+  const isLocked = useIsMonthLocked(query.month, pagesQuery.error);
   const pages = isLocked ? undefined : pagesQuery.data?.pages;
   const hiddenBefore = pages?.[0]?.hiddenBefore;
   const transactions = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
@@ -57,15 +54,6 @@ export function LedgerList({ query, header, empty }: LedgerListProps) {
   const queryHash = JSON.stringify(query);
   useEffect(() => listRef.current?.scrollToTop(), [queryHash]);
   useScrollToTop(listRef);
-
-  function loadNextPage() {
-    if (hasNextPage && !isFetching) void fetchNextPage();
-  }
-
-  function refreshList() {
-    setIsRefreshing(true);
-    void syncAccounts(accounts).finally(() => setIsRefreshing(false));
-  }
 
   const historyBanner = hiddenBefore && (
     <View style={styles.notice}>
@@ -85,9 +73,8 @@ export function LedgerList({ query, header, empty }: LedgerListProps) {
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      refreshing={isRefreshing}
-      onRefresh={refreshList}
-      onEndReached={loadNextPage}
+      {...refreshProps}
+      onEndReached={() => loadNextPage(pagesQuery)}
       onEndReachedThreshold={1}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Divider}

@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { Amount, Skeleton, Text } from "@/components/ui";
 import { spacing, typography, type ColorName } from "@/constants/theme";
 import { useCategories } from "@/hooks/useCategories";
+import { useIsMonthLocked } from "@/hooks/useIsMonthLocked";
 import { useSpending } from "@/hooks/useSpending";
 import type { LedgerFilters } from "@/lib/ledger-filters";
-import { isHistoryLocked, useIsMonthLocked } from "./HistoryLimit";
 
 interface Total {
   label: string;
@@ -19,7 +19,7 @@ export function MonthTotals({ categoryId, ...scope }: LedgerFilters & { month: s
   const { t } = useTranslation();
   const { findCategory, getCategoryName } = useCategories();
   const { data: spending, error, isLoading } = useSpending(scope);
-  const isLocked = useIsMonthLocked(scope.month) || isHistoryLocked(error);
+  const isLocked = useIsMonthLocked(scope.month, error);
 
   function renderTotal({ label, value, color, kind }: Total) {
     const placeholder = isLoading ? (

@@ -2,7 +2,7 @@ export { Amount } from "./Amount";
 export { Badge } from "./Badge";
 export { Banner, ErrorBanner } from "./Banner";
 export { BottomSheet } from "./BottomSheet";
-export { Button, type Action } from "./Button";
+export { Button } from "./Button";
 export { Card, Divider, ListCard } from "./Card";
 export { Checkbox } from "./Checkbox";
 export { Chip, ChipRow } from "./Chip";

@@ -16,7 +16,6 @@ export const categories: Translation<typeof source> = {
   name: "Name",
   invalidName: "Enter a name of up to {{maxLength}} characters",
   kind: "Type",
-  add: "Add",
   addCategory: "Add a category",
   addSubcategory: "Add a subcategory",
   noSubcategories: "No subcategories yet",

@@ -40,7 +40,7 @@ export const linking: Translation<typeof source> = {
     healthy: "It belongs to “{{name}}”.",
     broken: "It belongs to “{{name}}”, which has stopped syncing.",
     open: "Open that account",
-    repair: "Repair it with this login",
+    replaceLogin: "Repair it with this login",
   },
   privacy: {
     storedTitle: "What we store",

@@ -13,7 +13,6 @@ export const categories = {
   name: "名前",
   invalidName: "{{maxLength}}文字以内で入力してください",
   kind: "種類",
-  add: "追加",
   addCategory: "カテゴリを追加",
   addSubcategory: "サブカテゴリを追加",
   noSubcategories: "サブカテゴリはまだありません",

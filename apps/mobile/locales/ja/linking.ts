@@ -36,7 +36,7 @@ export const linking = {
     healthy: "「{{name}}」として登録されています。",
     broken: "「{{name}}」として登録されていますが、更新が止まっています。",
     open: "口座を開く",
-    repair: "この内容で連携し直す",
+    replaceLogin: "この内容で連携し直す",
   },
   privacy: {
     storedTitle: "お預かりするもの",
