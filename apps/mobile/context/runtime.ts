@@ -11,4 +11,5 @@ function useRuntime(): Runtime {
 
 export const useServices = () => useRuntime().services;
 export const useApi = () => useRuntime().api;
+export const useEnqueueEntry = () => useRuntime().enqueueEntry;
 export const useSessionManager = () => useRuntime().sessionManager;

@@ -1,8 +1,6 @@
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
 import { z } from "zod";
-
-/** Android cannot read an AsyncStorage value over 2 MB, and a character takes up to 3 bytes. */
-export const MAX_CACHE_LENGTH = 600_000;
+import { MAX_STORED_LENGTH } from "./stored-json";
 
 type PersistedQuery = PersistedClient["clientState"]["queries"][number];
 
@@ -34,7 +32,7 @@ function removeFailure(query: PersistedQuery): PersistedQuery {
   };
 }
 
-/** Keeps the most recently updated queries that fit in `MAX_CACHE_LENGTH`, and no mutation. */
+/** Keeps the most recently updated queries that fit in `MAX_STORED_LENGTH`, and no mutation. */
 export function serializeCache(client: PersistedClient): string {
   const newestFirst = client.clientState.queries
     .map(removeFailure)
@@ -43,7 +41,7 @@ export function serializeCache(client: PersistedClient): string {
   let totalLength = 0;
   for (const query of newestFirst) {
     const queryLength = JSON.stringify(query).length;
-    if (totalLength + queryLength > MAX_CACHE_LENGTH) continue;
+    if (totalLength + queryLength > MAX_STORED_LENGTH) continue;
     queries.push(query);
     totalLength += queryLength;
   }

@@ -2,6 +2,7 @@ import { RequestFailure } from "@tsuzuri/api-client";
 import type { ErrorDetails } from "@tsuzuri/shared";
 import type { TFunction } from "i18next";
 import * as ja from "@/locales/ja";
+import { EntryQueueError } from "./entry-queue-error";
 
 /**
  * Translates an API error code from the `errors` object of any feature's locale file. The text can
@@ -20,7 +21,7 @@ export function translateErrorCode(t: TFunction, code: string, details: ErrorDet
 }
 
 export function getErrorText(t: TFunction, error: unknown): string {
-  return error instanceof RequestFailure
+  return error instanceof RequestFailure || error instanceof EntryQueueError
     ? translateErrorCode(t, error.code, error.details)
     : t("common.unknownError");
 }

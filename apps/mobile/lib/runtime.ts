@@ -1,6 +1,8 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { createClient, type TsuzuriClient } from "@tsuzuri/api-client";
 import { createStore, type AppStore } from "@/store";
+import { enqueueEntry } from "@/store/enqueue-entry";
+import type { NewEntry } from "@/store/entry-queue";
 import { startStatePersistence } from "@/store/persistence";
 import { startEntrySender } from "./entry-sender";
 import { startNotificationCleanup } from "./notification-cleanup";
@@ -15,6 +17,8 @@ export interface Runtime {
   queryClient: QueryClient;
   api: TsuzuriClient;
   sessionManager: SessionManager;
+  /** Resolves once the entry is in storage, or rejects with an `EntryQueueError`. */
+  enqueueEntry: (newEntry: NewEntry) => Promise<void>;
   /** Resolves once the stored state, session and cache are loaded. */
   restoration: Promise<unknown>;
 }
@@ -30,7 +34,16 @@ export function createRuntime(services: AppServices): Runtime {
   });
   startEntrySender(store, api, queryClient);
   startNotificationCleanup(services, store);
+  const stateRestoration = startStatePersistence(store);
   // If the keychain is unreadable, the app starts signed out.
-  const restoration = Promise.allSettled([startStatePersistence(store), sessionManager.restore()]);
-  return { services, store, queryClient, api, sessionManager, restoration };
+  const restoration = Promise.allSettled([stateRestoration, sessionManager.restore()]);
+  return {
+    services,
+    store,
+    queryClient,
+    api,
+    sessionManager,
+    enqueueEntry: (newEntry) => enqueueEntry(store, stateRestoration, newEntry),
+    restoration,
+  };
 }

@@ -28,6 +28,7 @@ export const queuedEntrySchema = z.object({
 });
 export type QueuedEntry = z.infer<typeof queuedEntrySchema>;
 export type Entry = QueuedEntry["entry"];
+export type NewEntry = Pick<QueuedEntry, "userId" | "entry">;
 
 interface EntryQueueState {
   /** Oldest first. It can hold the entries of a user whose session has expired. */
@@ -54,7 +55,7 @@ export const entryQueueSlice = createSlice({
       state.items = items;
     },
     /** Replaces a queued entry that has the same id. */
-    entryQueued(state, { payload }: PayloadAction<{ userId: string; entry: Entry }>) {
+    entryQueued(state, { payload }: PayloadAction<NewEntry>) {
       removeItem(state, payload.entry.id);
       state.items.push({ ...payload, status: "waiting" });
     },

@@ -5,11 +5,15 @@ import { notificationsSlice } from "./notifications";
 import { preferencesSlice } from "./preferences";
 import { sessionSlice } from "./session";
 
+export const rootReducer = combineSlices(
+  sessionSlice,
+  preferencesSlice,
+  entryQueueSlice,
+  notificationsSlice,
+);
+
 export function createStore() {
-  return configureStore({
-    reducer: combineSlices(sessionSlice, preferencesSlice, entryQueueSlice, notificationsSlice),
-    devTools: false,
-  });
+  return configureStore({ reducer: rootReducer, devTools: false });
 }
 
 export type AppStore = ReturnType<typeof createStore>;

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
 import { parseStoredJson } from "@/lib/stored-json";
-import type { AppStore } from ".";
+import type { AppStore, RootState } from ".";
 import { entriesRestored, queuedEntrySchema } from "./entry-queue";
 import { notificationStateRestored, notificationStateSchema } from "./notifications";
 import { preferencesChanged, preferencesSchema } from "./preferences";
@@ -17,15 +17,18 @@ const storedStateSchema = z.object({
 });
 
 /** The session is omitted: its token belongs in the secure store. */
-function saveState(store: AppStore): Promise<void> {
-  const { preferences, entryQueue, notifications } = store.getState();
+export function serializeState({ preferences, entryQueue, notifications }: RootState): string {
   const storedState: z.infer<typeof storedStateSchema> = {
     version: 1,
     preferences,
     queuedEntries: entryQueue.items,
     notifications,
   };
-  return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(storedState));
+  return JSON.stringify(storedState);
+}
+
+export function saveState(state: RootState): Promise<void> {
+  return AsyncStorage.setItem(STORAGE_KEY, serializeState(state));
 }
 
 /** Loads the stored state into `store`, and then stores each change. */
@@ -36,5 +39,9 @@ export async function startStatePersistence(store: AppStore): Promise<void> {
     store.dispatch(entriesRestored(storedState.queuedEntries));
     store.dispatch(notificationStateRestored(storedState.notifications));
   }
-  store.subscribe(() => void saveState(store));
+  store.subscribe(() => {
+    saveState(store.getState()).catch(() => {
+      // `enqueueEntry` has already stored every entry, and the next change repeats this write.
+    });
+  });
 }

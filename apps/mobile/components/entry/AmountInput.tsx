@@ -40,7 +40,9 @@ export function AmountInput({ text, onChangeText, isInflow, isInvalid }: AmountI
 
 const styles = StyleSheet.create({
   input: {
-    ...typography.display,
+    // Without `lineHeight`, which moves the text of an iOS input off centre.
+    fontFamily: typography.display.fontFamily,
+    fontSize: typography.display.fontSize,
     minHeight: sizes.control,
     padding: 0,
     textAlign: "right",

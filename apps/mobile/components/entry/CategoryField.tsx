@@ -9,9 +9,15 @@ interface CategoryFieldProps {
   categoryId: string;
   onChange: (categoryId: string) => void;
   isInflow?: boolean;
+  isLabelHidden?: boolean;
 }
 
-export function CategoryField({ categoryId, onChange, isInflow }: CategoryFieldProps) {
+export function CategoryField({
+  categoryId,
+  onChange,
+  isInflow,
+  isLabelHidden,
+}: CategoryFieldProps) {
   const { t } = useTranslation();
   const { getCategoryName } = useCategories();
   const [isOpen, setIsOpen] = useState(false);
@@ -19,6 +25,7 @@ export function CategoryField({ categoryId, onChange, isInflow }: CategoryFieldP
     <>
       <PickerField
         label={t("categories.category")}
+        isLabelHidden={isLabelHidden}
         valueText={getCategoryName(categoryId) || undefined}
         leading={<CategoryIcon categoryId={categoryId} size={28} />}
         onPress={() => setIsOpen(true)}

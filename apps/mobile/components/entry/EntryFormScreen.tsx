@@ -1,9 +1,9 @@
 import { getLatestEntryDate, MAX_DESCRIPTION_LENGTH } from "@tsuzuri/shared";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
-  Button,
   Card,
   DateField,
   FormTextField,
@@ -13,13 +13,16 @@ import {
 } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useServices } from "@/context/runtime";
-import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
 import { amountTextSchema, formatAmountText, type EntryFormValues } from "@/lib/entry-form";
 import { AmountInput } from "./AmountInput";
 import { CategoryField } from "./CategoryField";
+import { EntryFooter } from "./EntryFooter";
 import { Keypad } from "./Keypad";
 import type { useEntryForm } from "./useEntryForm";
 import { useLastCategoryIds } from "./useLastCategoryIds";
+
+/** Below this safe-area height, the regular layout would hide the date behind the keypad. */
+const MIN_REGULAR_LAYOUT_HEIGHT = 640;
 
 interface EntryFormScreenProps extends Pick<ScreenProps, "title" | "headerActions" | "children"> {
   entryForm: ReturnType<typeof useEntryForm>;
@@ -29,9 +32,11 @@ interface EntryFormScreenProps extends Pick<ScreenProps, "title" | "headerAction
 export function EntryFormScreen({ entryForm, children, ...screenProps }: EntryFormScreenProps) {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isCompact = height - insets.top - insets.bottom < MIN_REGULAR_LAYOUT_HEIGHT;
   const lastCategoryIds = useLastCategoryIds();
-  const { form, saveEntry, discardDialog } = entryForm;
+  const { form, submission, discardDialog } = entryForm;
   const [direction, amountText, categoryId, date] = useWatch({
     control: form.control,
     name: ["direction", "amount", "categoryId", "date"],
@@ -53,10 +58,13 @@ export function EntryFormScreen({ entryForm, children, ...screenProps }: EntryFo
     <Screen
       {...screenProps}
       footer={
-        <>
-          {!isKeyboardVisible && <Keypad text={amountText} onChangeText={changeAmount} />}
-          <Button label={t("common.save")} isDisabled={!isAmountValid} onPress={saveEntry} />
-        </>
+        <EntryFooter
+          keypad={<Keypad text={amountText} onChangeText={changeAmount} />}
+          isCompact={isCompact}
+          canSave={isAmountValid}
+          error={submission.error}
+          onSave={submission.submitForm}
+        />
       }
     >
       {children}
@@ -77,17 +85,21 @@ export function EntryFormScreen({ entryForm, children, ...screenProps }: EntryFo
           isInvalid={amountText !== "" && !isAmountValid}
         />
       </Card>
-      <CategoryField
-        categoryId={categoryId}
-        isInflow={isInflow}
-        onChange={(value) => setField("categoryId", value)}
-      />
-      <DateField
-        label={t("transactionEdit.date")}
-        value={date}
-        maximumDate={getLatestEntryDate(clock.now())}
-        onChange={(value) => setField("date", value)}
-      />
+      <View style={{ gap: isCompact ? spacing.sm : spacing.lg }}>
+        <CategoryField
+          isLabelHidden={isCompact}
+          categoryId={categoryId}
+          isInflow={isInflow}
+          onChange={(value) => setField("categoryId", value)}
+        />
+        <DateField
+          isLabelHidden={isCompact}
+          label={t("transactionEdit.date")}
+          value={date}
+          maximumDate={getLatestEntryDate(clock.now())}
+          onChange={(value) => setField("date", value)}
+        />
+      </View>
       <FormTextField
         control={form.control}
         name="description"

@@ -9,7 +9,15 @@ import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CategoryField } from "@/components/entry/CategoryField";
-import { Banner, Button, Card, DateField, FormTextField, Screen, Text } from "@/components/ui";
+import {
+  Banner,
+  Card,
+  DateField,
+  FormTextField,
+  Screen,
+  SubmitButton,
+  Text,
+} from "@/components/ui";
 import { spacing, typography } from "@/constants/theme";
 import { useServices } from "@/context/runtime";
 import { ReceiptLineFields } from "./ReceiptLineFields";
@@ -26,7 +34,7 @@ interface ReceiptDraftScreenProps {
 export function ReceiptDraftScreen({ scan, onRetake }: ReceiptDraftScreenProps) {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { form, categoryId, discardDialog, isSaving, saveReceipt } = useReceiptForm(scan);
+  const { form, categoryId, discardDialog, submission } = useReceiptForm(scan);
   const { total, date, confidence } = scan.receipt;
   const needsReview = confidence < RECEIPT_REVIEW_THRESHOLD;
   const reviewHint = needsReview ? t("receipts.draft.checkField") : undefined;
@@ -35,7 +43,7 @@ export function ReceiptDraftScreen({ scan, onRetake }: ReceiptDraftScreenProps) 
     <Screen
       title={t("receipts.draft.title")}
       headerActions={<RetakeButton hasEdits={form.formState.isDirty} onRetake={onRetake} />}
-      footer={<Button label={t("common.save")} isLoading={isSaving} onPress={saveReceipt} />}
+      footer={<SubmitButton label={t("common.save")} submission={submission} />}
     >
       {needsReview && (
         <Banner

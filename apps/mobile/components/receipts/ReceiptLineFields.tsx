@@ -1,11 +1,14 @@
 import { MAX_RECEIPT_LINE_COUNT, MAX_RECEIPT_LINE_NAME_LENGTH } from "@tsuzuri/shared";
 import { Controller, useFieldArray, useFormState, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { Button, IconButton, Section, Text } from "@/components/ui";
 import { InputBox } from "@/components/ui/InputBox";
 import { spacing } from "@/constants/theme";
 import type { ReceiptFields, ReceiptFormValues } from "@/lib/receipt-form";
+
+/** A discount is negative, and the digit keypad has no minus key. */
+const SIGNED_NUMBER_KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 
 interface ReceiptLineFieldsProps {
   control: Control<ReceiptFormValues, unknown, ReceiptFields>;
@@ -28,7 +31,7 @@ export function ReceiptLineFields({ control }: ReceiptLineFieldsProps) {
               ref={ref}
               aria-label={t(`receipts.lines.${column}Label`, { number: index + 1 })}
               placeholder={t(`receipts.lines.${column}`)}
-              inputMode={isAmount ? "numeric" : "text"}
+              keyboardType={isAmount ? SIGNED_NUMBER_KEYBOARD : "default"}
               isInvalid={fieldState.invalid}
               value={value}
               onChangeText={onChange}

@@ -3,7 +3,8 @@ import { formatYen, getReceiptImageUri } from "@tsuzuri/shared";
 import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useQueueEntry } from "@/components/entry/useQueueEntry";
+import { useEntrySubmit } from "@/components/entry/useEntrySubmit";
+import { useSaveEntry } from "@/components/entry/useSaveEntry";
 import { useDiscardGuard, useToast } from "@/components/ui";
 import { useServices } from "@/context/runtime";
 import { useToday } from "@/hooks/useToday";
@@ -19,14 +20,13 @@ export function useReceiptForm({ photoUri, receipt }: ReceiptScan) {
   const { t } = useTranslation();
   const { photoStorage } = useServices();
   const showToast = useToast();
-  const queueEntry = useQueueEntry();
+  const saveEntry = useSaveEntry();
   const userId = useAppSelector(selectUserId);
   const [id] = useState(createUuid);
   const form = useForm({
     resolver: zodResolver(receiptFormSchema),
     defaultValues: toReceiptFormValues(receipt, useToday()),
   });
-  const { isSubmitting, isSubmitSuccessful } = form.formState;
   // The photo itself is unsaved input.
   const { discardDialog, allowLeave } = useDiscardGuard(true);
   const [storeName, chosenCategoryId] = useWatch({
@@ -38,10 +38,7 @@ export function useReceiptForm({ photoUri, receipt }: ReceiptScan) {
 
   async function saveFields({ total, storeName: description, date, lines }: ReceiptFields) {
     if (userId === undefined) return;
-    const [photoResult] = await Promise.allSettled([
-      photoStorage.savePhoto(photoUri, getReceiptImageUri(userId, id)),
-    ]);
-    queueEntry({
+    await saveEntry({
       id,
       date,
       amount: -total,
@@ -49,18 +46,14 @@ export function useReceiptForm({ photoUri, receipt }: ReceiptScan) {
       description,
       receipt: { lines, ocrConfidence: receipt.confidence },
     });
+    const [photoResult] = await Promise.allSettled([
+      photoStorage.savePhoto(photoUri, getReceiptImageUri(userId, id)),
+    ]);
     if (photoResult.status === "rejected")
       showToast(t("receipts.draft.savedWithoutPhoto", { amount: formatYen(total) }));
     allowLeave();
     goBack();
   }
 
-  return {
-    form,
-    categoryId,
-    discardDialog,
-    /** Stays true while the screen animates out. */
-    isSaving: isSubmitting || isSubmitSuccessful,
-    saveReceipt: () => void form.handleSubmit(saveFields)(),
-  };
+  return { form, categoryId, discardDialog, submission: useEntrySubmit(form, saveFields) };
 }

@@ -5,16 +5,24 @@ import { Text } from "./Text";
 
 export interface FieldProps {
   label: string;
+  /** The control still has `label` as its accessible name. */
+  isLabelHidden?: boolean;
   hint?: string;
   /** Replaces `hint` while it is set. */
   error?: string;
 }
 
 /** The label above a control, and the hint or error below it. */
-export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>) {
+export function Field({
+  label,
+  isLabelHidden = false,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<FieldProps>) {
   return (
     <View style={styles.field}>
-      <Text variant="label">{label}</Text>
+      {!isLabelHidden && <Text variant="label">{label}</Text>}
       {children}
       {error !== undefined && (
         <Text role="alert" variant="caption" color="danger">

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { Field, type FieldProps } from "./Field";
 import { IconButton } from "./IconButton";
 import { InputBox, type InputBoxProps } from "./InputBox";
@@ -9,12 +10,16 @@ export interface TextFieldProps extends FieldProps, Omit<InputBoxProps, "isInval
   isSecret?: boolean;
 }
 
+/** Without masking, the keyboard would switch to kana conversion and learn the text. */
+const REVEALED_SECRET_KEYBOARD = Platform.OS === "android" ? "visible-password" : "ascii-capable";
+
 function SecretInputBox(props: InputBoxProps) {
   const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);
   return (
     <InputBox
       secureTextEntry={!isRevealed}
+      keyboardType={isRevealed ? REVEALED_SECRET_KEYBOARD : "default"}
       autoCapitalize="none"
       autoCorrect={false}
       spellCheck={false}
@@ -31,10 +36,17 @@ function SecretInputBox(props: InputBoxProps) {
   );
 }
 
-export function TextField({ label, hint, error, isSecret = false, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  isSecret = false,
+  ...props
+}: TextFieldProps) {
   const Input = isSecret ? SecretInputBox : InputBox;
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <Input
         aria-label={label}
         accessibilityHint={error ?? hint}

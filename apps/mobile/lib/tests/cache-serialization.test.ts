@@ -1,6 +1,7 @@
 import { dehydrate, QueryClient } from "@tanstack/react-query";
 import { expect, test } from "vitest";
-import { deserializeCache, MAX_CACHE_LENGTH, serializeCache } from "../cache-serialization";
+import { deserializeCache, serializeCache } from "../cache-serialization";
+import { MAX_STORED_LENGTH } from "../stored-json";
 
 function roundTripCache(queryClient) {
   const clientState = dehydrate(queryClient, {
@@ -16,7 +17,7 @@ function listStoredKeys(queryClient) {
 
 test("drops the oldest queries when the cache is over the limit", () => {
   const queryClient = new QueryClient();
-  const data = "x".repeat(MAX_CACHE_LENGTH * 0.4);
+  const data = "x".repeat(MAX_STORED_LENGTH * 0.4);
   queryClient.setQueryData(["oldest"], data, { updatedAt: 1 });
   queryClient.setQueryData(["newest"], data, { updatedAt: 3 });
   queryClient.setQueryData(["middle"], data, { updatedAt: 2 });
@@ -27,7 +28,7 @@ test("drops the oldest queries when the cache is over the limit", () => {
 test("one oversized query does not evict the others", () => {
   const queryClient = new QueryClient();
   queryClient.setQueryData(["small"], "x", { updatedAt: 1 });
-  queryClient.setQueryData(["oversized"], "x".repeat(MAX_CACHE_LENGTH), { updatedAt: 2 });
+  queryClient.setQueryData(["oversized"], "x".repeat(MAX_STORED_LENGTH), { updatedAt: 2 });
 
   expect(listStoredKeys(queryClient)).toEqual(["small"]);
 });

@@ -7,6 +7,12 @@ export const entry: Translation<typeof source> = {
   descriptionPlaceholder: "Shop or item (optional)",
   saved: "Recorded {{amount}}",
   savedOffline: "Recorded {{amount}}. It will be sent when you’re back online.",
+  errors: {
+    entry_queue_full:
+      "This phone holds {{entryCount}} unsent entries and can’t take more. Go online to send them, then save again.",
+    entry_write_failed:
+      "This entry couldn’t be saved on your phone. Free up some space and save again. If that fails, restart the app.",
+  },
   unsent: {
     title: "Not sent yet",
     pending: "Pending sync",

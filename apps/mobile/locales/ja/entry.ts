@@ -4,6 +4,12 @@ export const entry = {
   descriptionPlaceholder: "お店や品物（任意）",
   saved: "{{amount}} を記録しました",
   savedOffline: "{{amount}} を記録しました。オンラインになると送信します。",
+  errors: {
+    entry_queue_full:
+      "未送信の入力が{{entryCount}}件あり、これ以上保存できません。オンラインで送信してから、もう一度保存してください。",
+    entry_write_failed:
+      "端末に保存できませんでした。空き容量を確認して、もう一度保存してください。続く場合はアプリを再起動してください。",
+  },
   unsent: {
     title: "未送信の入力",
     pending: "送信待ち",
