@@ -12,11 +12,11 @@ import { TranslationProvider } from "@/context/TranslationProvider";
 import { subscribeQueriesToDeviceEvents } from "@/lib/device-events";
 import { createRuntime } from "@/lib/runtime";
 import type { AppServices } from "@/lib/services";
-
-const routeModules = require.context("./app");
+import { routeModules } from "@/route-modules";
 
 /** Builds the app around `services`. An entry point registers the returned `Root`. */
 export function createApp(services: AppServices) {
+  // The root layout hides the splash screen, once the first screen is mounted.
   void SplashScreen.preventAutoHideAsync();
   subscribeQueriesToDeviceEvents();
   const runtime = createRuntime(services);
@@ -33,10 +33,6 @@ export function createApp(services: AppServices) {
     useEffect(() => {
       void runtime.restoration.then(() => setIsRestored(true));
     }, []);
-
-    useEffect(() => {
-      if (isReady) SplashScreen.hide();
-    }, [isReady]);
 
     if (!isReady) return null;
     return (

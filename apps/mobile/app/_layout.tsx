@@ -1,18 +1,25 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ToastProvider } from "@/components/ui";
+import { useColors } from "@/hooks/useColors";
 import { useAppSelector } from "@/store";
 
 export { CrashScreen as ErrorBoundary } from "@/components/navigation/CrashScreen";
 
 export default function RootLayout() {
-  const isDark = useColorScheme() === "dark";
+  const theme = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
+  const { background } = useColors();
   const isSignedIn = useAppSelector((state) => state.session.current !== null);
+
+  useEffect(() => SplashScreen.hide(), []);
+
   return (
     <GestureHandlerRootView>
-      <ThemeProvider value={isDark ? DarkTheme : DefaultTheme}>
+      <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background } }}>
         <StatusBar style="auto" />
         <ToastProvider>
           <Stack screenOptions={{ headerShown: false, animation: "fade" }}>

@@ -1,6 +1,7 @@
 import { RequestFailure } from "@tsuzuri/api-client";
 import { useState } from "react";
 import type { FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
+import { Keyboard } from "react-native";
 import { useErrorText } from "./useErrorText";
 
 /**
@@ -31,7 +32,11 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   function submitForm() {
     if (isSubmitting) return;
     setError(null);
-    void form.handleSubmit((values) => sendValues(values).catch(showFailure))();
+    void form.handleSubmit((values) => {
+      // A `KeyboardAvoidingView` in the next step would not detect a keyboard that is already open.
+      Keyboard.dismiss();
+      return sendValues(values).catch(showFailure);
+    })();
   }
 
   return { submitForm, isSubmitting, error };

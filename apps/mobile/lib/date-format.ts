@@ -1,4 +1,4 @@
-import { toLedgerDate, type Language } from "@tsuzuri/shared";
+import { toLedgerDate, toTokyoTime, type Language } from "@tsuzuri/shared";
 import { format } from "date-fns/format";
 import { enGB } from "date-fns/locale/en-GB";
 import { ja } from "date-fns/locale/ja";
@@ -25,13 +25,6 @@ const PATTERNS = {
   },
 };
 
-const tokyoTimeFormat = new Intl.DateTimeFormat("en-GB", {
-  timeZone: "Asia/Tokyo",
-  hour: "2-digit",
-  minute: "2-digit",
-  hourCycle: "h23",
-});
-
 /** Formats in Asia/Tokyo, whatever the time zone of the device. */
 export function createDateFormatter(language: Language, today: string) {
   const { locale, ...patterns } = PATTERNS[language];
@@ -56,7 +49,7 @@ export function createDateFormatter(language: Language, today: string) {
     /** `7 Jan 12:00`, from an ISO timestamp or epoch milliseconds. */
     formatTimestamp: (timestamp: string | number) => {
       const instant = new Date(timestamp);
-      return `${formatShortDate(toLedgerDate(instant))} ${tokyoTimeFormat.format(instant)}`;
+      return `${formatShortDate(toLedgerDate(instant))} ${toTokyoTime(instant)}`;
     },
   };
 }

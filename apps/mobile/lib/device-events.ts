@@ -10,9 +10,12 @@ export function subscribeQueriesToDeviceEvents(): void {
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener("change", (status) =>
-      setFocused(status === "active"),
-    );
+    const subscription = AppState.addEventListener("change", (status) => {
+      const isActive = status === "active";
+      // iOS does not report a change of connectivity that happened in the background.
+      if (isActive) void NetInfo.refresh();
+      setFocused(isActive);
+    });
     return () => subscription.remove();
   });
 }

@@ -6,7 +6,7 @@ import {
   type RouteResponse,
   type Routes,
 } from "@tsuzuri/shared";
-import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from "axios";
+import axios, { isCancel, type AxiosRequestConfig, type AxiosResponse } from "axios";
 import { RequestFailure } from "./request-failure";
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -35,6 +35,8 @@ interface UntypedInput {
 function buildRequest(route: RouteDefinition, input: UntypedInput, token: string | null) {
   const { params = {}, query, body } = input;
   const isUpload = body instanceof Uint8Array;
+  const timeoutMs =
+    isUpload || route.responseMediaType ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
   return {
     method: route.method,
     url: route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? "")),
@@ -45,12 +47,13 @@ function buildRequest(route: RouteDefinition, input: UntypedInput, token: string
       ...(token !== null && { Authorization: `Bearer ${token}` }),
       ...(isUpload && { "Content-Type": "application/octet-stream" }),
     },
-    timeout: isUpload || route.responseMediaType ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+    // Android reports the expiry of the `timeout` option as a network error.
+    signal: AbortSignal.timeout(timeoutMs),
   } satisfies AxiosRequestConfig;
 }
 
 function throwTransportFailure(error: unknown): never {
-  const isTimeout = isAxiosError(error) && error.code === "ECONNABORTED";
+  const isTimeout = isCancel(error);
   throw new RequestFailure(
     null,
     isTimeout

@@ -16,6 +16,11 @@ export function toLedgerDate(instant: Date): string {
   return new Date(instant.getTime() + TOKYO_OFFSET_MS).toISOString().slice(0, 10);
 }
 
+/** Returns `HH:mm` in Asia/Tokyo. */
+export function toTokyoTime(instant: Date): string {
+  return new Date(instant.getTime() + TOKYO_OFFSET_MS).toISOString().slice(11, 16);
+}
+
 /** Returns the number of days from 1970-01-01 to `date`. */
 export function toEpochDay(date: string): number {
   return Date.parse(date) / DAY_MS;

@@ -16,6 +16,8 @@ interface CodeEntryScreenProps extends PropsWithChildren {
   email: string;
   onSubmit: (code: string) => Promise<unknown>;
   onResend: () => Promise<unknown>;
+  /** Returns to the previous step of the same route. */
+  onBack?: () => void;
 }
 
 /** The step of a flow that asks for a mailed code. */
@@ -24,6 +26,7 @@ export function CodeEntryScreen({
   email,
   onSubmit,
   onResend,
+  onBack,
   children,
 }: CodeEntryScreenProps) {
   const { t } = useTranslation();
@@ -32,6 +35,7 @@ export function CodeEntryScreen({
   return (
     <Screen
       title={title}
+      onBack={onBack}
       footer={<SubmitButton label={t("auth.code.submit")} submission={submission} />}
     >
       <Text>{t("auth.code.instruction", { email })}</Text>

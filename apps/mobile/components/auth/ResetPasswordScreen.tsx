@@ -19,11 +19,12 @@ interface ResetChallenge {
   email: string;
 }
 
-function NewPasswordStep({
-  challengeId,
-  email,
-  onResend,
-}: ResetChallenge & { onResend: () => Promise<void> }) {
+interface NewPasswordStepProps extends ResetChallenge {
+  onResend: () => Promise<void>;
+  onBack: () => void;
+}
+
+function NewPasswordStep({ challengeId, email, onResend, onBack }: NewPasswordStepProps) {
   const { t } = useTranslation();
   const api = useApi();
   const sessionManager = useSessionManager();
@@ -46,6 +47,7 @@ function NewPasswordStep({
   return (
     <Screen
       title={t("auth.reset.title")}
+      onBack={onBack}
       footer={<SubmitButton label={t("auth.reset.submit")} submission={submission} />}
     >
       <Text>{t("auth.reset.codeInstruction", { email })}</Text>
@@ -77,7 +79,13 @@ export function ResetPasswordScreen() {
   const submission = useFormSubmit(form, requestCode);
 
   if (challenge !== null)
-    return <NewPasswordStep {...challenge} onResend={() => requestCode(challenge)} />;
+    return (
+      <NewPasswordStep
+        {...challenge}
+        onResend={() => requestCode(challenge)}
+        onBack={() => setChallenge(null)}
+      />
+    );
   return (
     <Screen
       title={t("auth.reset.title")}

@@ -49,6 +49,7 @@ export function SignInScreen() {
         email={challenge.values.email}
         onSubmit={(code) => submitCode(challenge.challengeId, code)}
         onResend={() => submitPassword(challenge.values)}
+        onBack={() => setChallenge(null)}
       />
     );
   }

@@ -1,8 +1,11 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Platform, Pressable, StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui";
 import { opacities, sizes, spacing } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
+
+/** VoiceOver has no trait for a tab, and would not announce one as a control. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 /** Tabs are sized by their labels. Equal widths would truncate "Transactions" on a small phone. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
@@ -32,7 +35,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         return (
           <Pressable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={selectTab}
             style={({ pressed }) => [styles.tab, pressed && { opacity: opacities.pressed }]}

@@ -1,13 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { BottomSheet, ListCard, ListRow, SwitchRow, Text } from "@/components/ui";
+import { BottomSheet, ErrorBanner, ListCard, ListRow, SwitchRow, Text } from "@/components/ui";
 import { useAccounts } from "@/hooks/useAccounts";
-import { useSaveAlertSettings } from "@/hooks/useAlertSettings";
+import { useAlertSettingsMutation } from "@/hooks/useAlertSettings";
 
 /** Mutes accounts one by one. File accounts are left out, since an upload is never announced. */
 export function PushAccountsRow({ mutedAccountIds }: { mutedAccountIds: string[] }) {
   const { t } = useTranslation();
-  const saveSettings = useSaveAlertSettings();
+  // A failure is shown in the sheet, which would cover a toast.
+  const { mutate: saveSettings, error } = useAlertSettingsMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const accounts = useAccounts().data?.items.filter(({ linkMethod }) => linkMethod === "login");
   const title = t("notifications.accounts.title");
@@ -29,7 +30,12 @@ export function PushAccountsRow({ mutedAccountIds }: { mutedAccountIds: string[]
         value={t("notifications.accounts.count", { enabledCount, totalCount: accounts.length })}
         onPress={() => setIsSheetOpen(true)}
       />
-      <BottomSheet isVisible={isSheetOpen} title={title} onClose={() => setIsSheetOpen(false)}>
+      <BottomSheet
+        isVisible={isSheetOpen}
+        title={title}
+        footer={error ? <ErrorBanner error={error} /> : undefined}
+        onClose={() => setIsSheetOpen(false)}
+      >
         <ListCard>
           {accounts.map(({ id, displayName }) => (
             <SwitchRow

@@ -49,6 +49,7 @@ export function ChangeEmailScreen() {
         email={requestedChange.email}
         onSubmit={completeChange}
         onResend={() => requestCode(requestedChange)}
+        onBack={() => setRequestedChange(null)}
       >
         {discardDialog}
       </CodeEntryScreen>

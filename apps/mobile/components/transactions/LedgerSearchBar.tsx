@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, SearchField, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
+import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { useColors } from "@/hooks/useColors";
 
 interface LedgerSearchBarProps {
@@ -14,6 +15,7 @@ interface LedgerSearchBarProps {
 export function LedgerSearchBar({ text, onChangeText, onClose }: LedgerSearchBarProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  useAndroidBack(onClose);
   return (
     <View style={[styles.bar, { backgroundColor: colors.surface }]}>
       <View style={styles.field}>

@@ -1,4 +1,5 @@
 import { formatSignedYen, formatYen } from "@tsuzuri/shared";
+import { StyleSheet } from "react-native";
 import type { ColorName } from "@/constants/theme";
 import { Text, type TextProps } from "./Text";
 
@@ -21,11 +22,25 @@ export function Amount({
   kind = "balance",
   variant = "bodyBold",
   color = getAmountColor(value, kind),
+  style,
   ...props
 }: AmountProps) {
   return (
-    <Text variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit {...props}>
+    <Text
+      variant={variant}
+      color={color}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={[styles.amount, style]}
+      {...props}
+    >
       {kind === "movement" ? formatSignedYen(value) : formatYen(value)}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  // With a fixed line height, iOS can shrink text that fits to 4 points.
+  // https://github.com/react/react-native/issues/52642
+  amount: { lineHeight: undefined },
+});

@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, spacing } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 import { Divider } from "./Card";
+import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
 import { SlideIn } from "./SlideIn";
@@ -47,12 +48,9 @@ export function BottomSheet({
           <IconButton icon="close" label={t("common.close")} color="textMuted" onPress={onClose} />
         </View>
         <Divider />
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={isPadded && styles.paddedContent}
-        >
+        <FormScrollView contentContainerStyle={isPadded && styles.paddedContent}>
           {children}
-        </ScrollView>
+        </FormScrollView>
         {footer !== undefined && <View style={styles.footer}>{footer}</View>}
       </SlideIn>
     </Overlay>

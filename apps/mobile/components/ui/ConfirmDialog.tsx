@@ -1,10 +1,12 @@
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, spacing } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 import { ErrorBanner } from "./Banner";
 import { Button } from "./Button";
+import { FormScrollView } from "./FormScrollView";
 import { Overlay } from "./Overlay";
 import { SlideIn } from "./SlideIn";
 import { Text } from "./Text";
@@ -38,10 +40,11 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const marginBottom = useSafeAreaInsets().bottom + spacing.xl;
   return (
     <Overlay isVisible={isVisible} label={title} alignment="center" onClose={onCancel}>
-      <SlideIn style={[styles.dialog, { backgroundColor: colors.surface }]}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <SlideIn style={[styles.dialog, { backgroundColor: colors.surface, marginBottom }]}>
+        <FormScrollView contentContainerStyle={styles.content}>
           <Text role="heading" variant="heading">
             {title}
           </Text>
@@ -61,7 +64,7 @@ export function ConfirmDialog({
               onPress={onCancel}
             />
           </View>
-        </ScrollView>
+        </FormScrollView>
       </SlideIn>
     </Overlay>
   );
@@ -71,7 +74,6 @@ const styles = StyleSheet.create({
   dialog: {
     flexShrink: 1,
     marginHorizontal: spacing.xl,
-    marginBottom: spacing.xxl,
     borderRadius: radius.sheet,
   },
   content: { gap: spacing.md, padding: spacing.xl },

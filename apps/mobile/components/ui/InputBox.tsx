@@ -42,6 +42,8 @@ export function InputBox({
       <TextInput
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
+        // Blurring before the next input is focused would close and reopen the keyboard.
+        submitBehavior={props.returnKeyType === "next" ? "submit" : undefined}
         style={[styles.input, props.multiline && styles.multiline, { color: colors.text }, style]}
         onFocus={(event) => {
           setIsFocused(true);

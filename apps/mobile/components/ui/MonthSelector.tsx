@@ -45,7 +45,7 @@ export function MonthSelector({ month, onChange, maximumMonth }: MonthSelectorPr
         onPress={() => setIsOpen(true)}
         style={({ pressed }) => [styles.month, pressed && { opacity: opacities.pressed }]}
       >
-        <Text variant="heading" aria-live="polite">
+        <Text variant="heading" align="center" aria-live="polite" style={styles.label}>
           {formatMonth(month)}
         </Text>
         <Icon name="caret-down" size={12} />
@@ -73,7 +73,9 @@ export function MonthSelector({ month, onChange, maximumMonth }: MonthSelectorPr
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  label: { flexShrink: 1 },
   month: {
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,

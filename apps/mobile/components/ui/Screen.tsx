@@ -1,10 +1,12 @@
 import { useIsFocused } from "expo-router";
 import { useState, type PropsWithChildren, type ReactNode } from "react";
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, RefreshControl, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sizes, spacing } from "@/constants/theme";
+import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { useColors } from "@/hooks/useColors";
 import { ConnectionNotice } from "./ConnectionNotice";
+import { FormScrollView } from "./FormScrollView";
 import { ScreenHeader } from "./ScreenHeader";
 
 export interface ScreenProps extends PropsWithChildren {
@@ -17,6 +19,8 @@ export interface ScreenProps extends PropsWithChildren {
   isScrollable?: boolean;
   /** Enables pull-to-refresh. The spinner shows until the promise settles. */
   onRefresh?: () => Promise<unknown>;
+  /** For a later step of a form. The header's and Android's back buttons call it. */
+  onBack?: () => void;
   /** Set by `TabScreen`. */
   isTab?: boolean;
 }
@@ -27,6 +31,7 @@ export function Screen({
   footer,
   isScrollable = true,
   onRefresh,
+  onBack,
   isTab = false,
   children,
 }: ScreenProps) {
@@ -39,6 +44,8 @@ export function Screen({
   const bottomInset = isTab ? 0 : insets.bottom;
   const contentInset = hasFooter ? 0 : bottomInset;
   const scrollEndPadding = isTab ? sizes.floatingButtonClearance : spacing.lg + contentInset;
+
+  useAndroidBack(onBack);
 
   const refreshControl = onRefresh && (
     <RefreshControl
@@ -60,18 +67,22 @@ export function Screen({
       {title === undefined ? (
         <View style={{ height: insets.top }} />
       ) : (
-        <ScreenHeader title={title} hasBackButton={!isTab} actions={headerActions} />
+        <ScreenHeader
+          title={title}
+          hasBackButton={!isTab}
+          onBack={onBack}
+          actions={headerActions}
+        />
       )}
       {isFocused && <ConnectionNotice />}
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           refreshControl={refreshControl}
           style={styles.fill}
           contentContainerStyle={[styles.content, { paddingBottom: scrollEndPadding }]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.fill, { paddingBottom: contentInset }]}>{children}</View>
       )}

@@ -11,10 +11,16 @@ import { Text } from "./Text";
 interface ScreenHeaderProps {
   title: string;
   hasBackButton: boolean;
+  onBack?: () => void;
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, hasBackButton, actions }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  hasBackButton,
+  onBack = goBack,
+  actions,
+}: ScreenHeaderProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -27,7 +33,7 @@ export function ScreenHeader({ title, hasBackButton, actions }: ScreenHeaderProp
     >
       <View style={styles.row}>
         {hasBackButton && (
-          <IconButton icon="chevron-back" label={t("common.back")} onPress={goBack} />
+          <IconButton icon="chevron-back" label={t("common.back")} onPress={onBack} />
         )}
         <Text
           role="heading"

@@ -10,6 +10,7 @@ import { AccessibilityInfo, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, sizes, spacing, type Tone } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
+import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
 import { TONE_ICONS } from "./Banner";
 import { Icon } from "./Icon";
 import { SlideIn } from "./SlideIn";
@@ -32,6 +33,9 @@ export function useToast(): ShowToast {
 export function ToastProvider({ children }: PropsWithChildren) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const position = useIsKeyboardVisible()
+    ? { top: insets.top + sizes.header + spacing.sm }
+    : { bottom: insets.bottom + sizes.tabBar + sizes.floatingButtonClearance };
   const [toast, setToast] = useState<{ message: string; tone: Tone } | null>(null);
   const showToast = useCallback<ShowToast>(
     (message, tone = "success") => setToast({ message, tone }),
@@ -53,7 +57,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
         <SlideIn
           key={toast.message}
           role="status"
-          style={[styles.toast, { backgroundColor: colors.text, marginBottom: insets.bottom }]}
+          style={[styles.toast, position, { backgroundColor: colors.text }]}
         >
           <Icon name={TONE_ICONS[toast.tone]} color="surface" />
           <Text variant="label" color="surface" style={styles.message}>
@@ -70,7 +74,6 @@ const styles = StyleSheet.create({
     position: "absolute",
     left: spacing.lg,
     right: spacing.lg,
-    bottom: sizes.tabBar + sizes.floatingButtonClearance,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,

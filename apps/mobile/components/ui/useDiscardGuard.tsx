@@ -2,6 +2,7 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import { ConfirmDialog } from "./ConfirmDialog";
 
 /**
@@ -15,6 +16,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean) {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
+    Keyboard.dismiss();
     if (isLeaveAllowed.current) navigation.dispatch(data.action);
     else setBlockedAction(data.action);
   });
