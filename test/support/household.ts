@@ -49,14 +49,15 @@ export async function createFullHousehold(backend: TestBackend) {
     userId: user.id,
     linkId: link.id,
     groupId: group.id,
-    transactionId: pair.transaction.id,
-    counterpartId: pair.counterpart.id,
-    noticeId: (await api.listNotices({ query: {} })).items[0].id,
-    sessionId: (await api.listSessions()).items[0].id,
-    purchaseId: (await api.getSubscription()).subscription.originalTransactionId,
+    transactionId: pair?.transaction.id,
+    counterpartId: pair?.counterpart.id,
+    noticeId: (await api.listNotices({ query: {} })).items[0]?.id,
+    sessionId: (await api.listSessions()).items[0]?.id,
+    purchaseId: (await api.getSubscription()).subscription?.originalTransactionId ?? "",
   };
   return { user, link, ids };
 }
+export type Household = Awaited<ReturnType<typeof createFullHousehold>>;
 
 /** Adds the short-lived rows: a rejected bank password, an unsent alert and an unused code. */
 export async function addTransientData(backend: TestBackend, user: TestUser): Promise<void> {
@@ -74,7 +75,8 @@ export async function readHouseholdData(api: TestUser["api"]) {
   const { items: accounts } = await api.listAccounts();
   const { items: transactions } = await api.listTransactions({ query: {} });
   const [link, fileAccount] = accounts.map(({ id }) => ({ params: { id }, query: {} }));
-  const receiptId = transactions.find((row) => row.receiptId).receiptId;
+  const receiptId = transactions.find((row) => row.receiptId)?.receiptId;
+  if (!link || !fileAccount || !receiptId) throw new Error("Expected two accounts and a receipt.");
   return {
     accounts,
     transactions,

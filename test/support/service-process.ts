@@ -1,5 +1,4 @@
 /** The entry of an API or a worker that a test can kill. See `spawnService`. */
-import { loadDictionary } from "@tsuzuri/backend/categories/categorizer/dictionary";
 import { connectDatabase } from "@tsuzuri/backend/common/database";
 import { runProcess } from "@tsuzuri/backend/common/process";
 import { createAdjustableClock } from "@tsuzuri/dev-backend/adjustable-clock";
@@ -15,7 +14,6 @@ process.on("disconnect", () => process.exit(1));
 await runProcess(async (logger) => {
   const clock = createAdjustableClock(transientStateStore, new Date(Date.now() + clockOffsetMs));
   process.on("message", (seconds: number) => clock.advance(seconds));
-  loadDictionary();
   const db = connectDatabase(databaseUrl, logger, poolSize);
   const core = { db, clock, logger, databaseUrl, heartbeatTimeoutMs };
   const service =

@@ -1,6 +1,6 @@
 import type { InstitutionType, SubAccountKind } from "@tsuzuri/shared";
-import { eq } from "drizzle-orm";
-import type { DatabaseTransaction, Queryable } from "../common/database";
+import { eq, sql } from "drizzle-orm";
+import { definePreparedQuery, type DatabaseTransaction, type Queryable } from "../common/database";
 import { NotFoundError } from "../common/http-error";
 import { subAccounts, type AccountRecord, type SubAccountRecord } from "./tables";
 
@@ -15,13 +15,18 @@ const DEFAULT_KINDS: Record<InstitutionType, SubAccountKind> = {
   other: "other",
 };
 
-/** Returns the account's sub-accounts, oldest first. */
-export function loadSubAccounts(db: Queryable, accountId: string): Promise<SubAccountRecord[]> {
-  return db
+const getSubAccountsQuery = definePreparedQuery((db) =>
+  db
     .select()
     .from(subAccounts)
-    .where(eq(subAccounts.accountId, accountId))
-    .orderBy(subAccounts.sequence);
+    .where(eq(subAccounts.accountId, sql.placeholder("accountId")))
+    .orderBy(subAccounts.sequence)
+    .prepare("load_sub_accounts"),
+);
+
+/** Returns the account's sub-accounts, oldest first. */
+export function loadSubAccounts(db: Queryable, accountId: string): Promise<SubAccountRecord[]> {
+  return getSubAccountsQuery(db).execute({ accountId });
 }
 
 /**

@@ -1,5 +1,5 @@
-import { eq } from "drizzle-orm";
-import type { Database, DatabaseTransaction } from "../common/database";
+import { eq, sql } from "drizzle-orm";
+import { definePreparedQuery, type Database, type DatabaseTransaction } from "../common/database";
 import { HttpError } from "../common/http-error";
 import { users } from "./tables";
 
@@ -9,6 +9,15 @@ export class UserDeletedError extends HttpError {
     super(401, "unauthenticated", "The user no longer exists.");
   }
 }
+
+const getLockQuery = definePreparedQuery((db) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, sql.placeholder("userId")))
+    .for("no key update")
+    .prepare("lock_user"),
+);
 
 /**
  * Runs `write` in a transaction that holds the user's row lock. It serialises ledger writes,
@@ -21,11 +30,7 @@ export function runWithUserLock<Result>(
   write: (tx: DatabaseTransaction) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (tx) => {
-    const [user] = await tx
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for("no key update");
+    const [user] = await getLockQuery(tx).execute({ userId });
     if (!user) throw new UserDeletedError();
     return write(tx);
   });

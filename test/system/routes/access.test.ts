@@ -6,8 +6,9 @@ import { rateLimitCounters } from "@tsuzuri/backend/common/tables";
 import { devPartnerKey } from "@tsuzuri/dev-backend/dev-keys";
 import { routes } from "@tsuzuri/shared";
 import { beforeEach, describe, expect, test } from "vitest";
-import { listFieldPaths, listRouteNames, replaceField, sendRequest } from "./requests";
+import { listFieldPaths, listRouteNames, replaceField } from "./requests";
 import { createSampleInputs } from "./sample-inputs";
+import { sendRequest } from "./send-request";
 
 const PUBLIC_ROUTE_NAMES = [
   "completePasswordReset",

@@ -13,8 +13,8 @@ import {
   listFieldPaths,
   listRouteNames,
   replaceField,
-  sendRequest,
 } from "./requests";
+import { sendRequest } from "./send-request";
 
 /** Set `FUZZ_SEED` and `FUZZ_RUNS_PER_FIELD` for a wider search. */
 const SEED = Number(process.env.FUZZ_SEED ?? 20_270_107);

@@ -1,22 +1,26 @@
-import { createFullHousehold } from "@test/household";
-import { publishOffer } from "@test/offers";
-import { createTestEmail, readLatestCode, signUpUser } from "@test/users";
 import { devPartnerKey } from "@tsuzuri/dev-backend/dev-keys";
-import { MIN_SYNC_INTERVAL_SECONDS, routes } from "@tsuzuri/shared";
+import { MIN_SYNC_INTERVAL_SECONDS, routes, type Routes } from "@tsuzuri/shared";
+import type { TestBackend } from "../../support/backend";
+import { createFullHousehold, type Household } from "../../support/household";
+import { publishOffer } from "../../support/offers";
+import { createTestEmail, readLatestCode, signUpUser } from "../../support/users";
 import { createSampleInputs } from "./sample-inputs";
+import type { RawRequest } from "./send-request";
 
-async function signUpUnconfirmedUser(backend) {
+type Precondition = (backend: TestBackend, household: Household) => Promise<RawRequest | void>;
+
+async function signUpUnconfirmedUser(backend: TestBackend) {
   const { token, email } = await signUpUser(backend);
   return { token, body: { code: await readLatestCode(backend, email) } };
 }
 
 /** Sets up the state that a route needs to succeed. The result overrides parts of its request. */
-const PRECONDITIONS = {
+const PRECONDITIONS: Partial<Record<keyof Routes, Precondition>> = {
   confirmEmail: signUpUnconfirmedUser,
   resendConfirmationCode: signUpUnconfirmedUser,
   async completeSignIn(backend, { user: { api, email, password } }) {
-    const { challengeId } = await api.signIn({ body: { email, password } });
-    return { body: { challengeId, code: await readLatestCode(backend, email) } };
+    const challenge = await api.signIn({ body: { email, password } });
+    return { body: { ...challenge, code: await readLatestCode(backend, email) } };
   },
   async completePasswordReset(backend, { user: { api, email } }) {
     const { challengeId } = await api.requestPasswordReset({ body: { email } });
@@ -41,18 +45,28 @@ const PRECONDITIONS = {
   },
 };
 
-/**
- * Returns a function that builds a request with which route `name` succeeds. A route that writes
- * gets a household of its own instead of `sharedHousehold`.
- */
-export async function prepareValidRequest(backend, name, sharedHousehold) {
-  const isReadOnly = routes[name].method === "get";
-  const household = isReadOnly ? sharedHousehold : await createFullHousehold(backend);
+/** Returns a function that builds a request with which route `name` succeeds for `household`. */
+export async function prepareRequest(
+  backend: TestBackend,
+  name: keyof Routes,
+  household: Household,
+) {
   const overrides = (await PRECONDITIONS[name]?.(backend, household)) ?? {};
-  const tokens = { user: household.user.token, partner: devPartnerKey };
+  const tokens = { public: undefined, user: household.user.token, partner: devPartnerKey };
   return () => {
     const input = createSampleInputs(backend, household)[name] ?? {};
     const body = overrides.body ? { ...input.body, ...overrides.body } : input.body;
     return { token: tokens[routes[name].access], ...input, ...overrides, body };
   };
+}
+
+/** Like prepareRequest, but a route that writes gets a household of its own. */
+export async function prepareValidRequest(
+  backend: TestBackend,
+  name: keyof Routes,
+  sharedHousehold: Household,
+) {
+  const isReadOnly = routes[name].method === "get";
+  const household = isReadOnly ? sharedHousehold : await createFullHousehold(backend);
+  return prepareRequest(backend, name, household);
 }

@@ -4,14 +4,9 @@ import { publishOffer } from "@test/offers";
 import { routes } from "@tsuzuri/shared";
 import { expect, test } from "vitest";
 import { prepareValidRequest } from "./preconditions";
-import {
-  expectDeclaredResponse,
-  getField,
-  listFieldPaths,
-  listRouteNames,
-  sendRequest,
-} from "./requests";
+import { expectDeclaredResponse, getField, listFieldPaths, listRouteNames } from "./requests";
 import { createSampleInputs } from "./sample-inputs";
+import { sendRequest } from "./send-request";
 
 const backend = await startFileBackend();
 const household = await createFullHousehold(backend);

@@ -1,13 +1,16 @@
-import { TEST_INSTITUTION_ID } from "@test/accounts";
-import { RECEIPT_CONTENT } from "@test/household";
-import { createDeviceToken } from "@test/notifications";
-import { ALL_CONSENTS, createTestEmail } from "@test/users";
+import type { Routes } from "@tsuzuri/shared";
 import { randomUUID } from "node:crypto";
+import { TEST_INSTITUTION_ID } from "../../support/accounts";
+import type { TestBackend } from "../../support/backend";
+import { RECEIPT_CONTENT, type Household } from "../../support/household";
+import { createDeviceToken } from "../../support/notifications";
+import { ALL_CONSENTS, createTestEmail } from "../../support/users";
+import type { RawRequest } from "./send-request";
 
 const month = "2027-01";
 const language = "en";
 
-function createAuthInputs({ user: { email, password }, ids }) {
+function createAuthInputs({ user: { email, password }, ids }: Household) {
   const code = "000000";
   const deviceName = "Pixel";
   const newPassword = "camellia-river-stone-7";
@@ -31,7 +34,9 @@ function createAuthInputs({ user: { email, password }, ids }) {
   };
 }
 
-function createAccountInputs({ ids: { linkId, fileAccountId, subAccountId, uploadId, groupId } }) {
+function createAccountInputs({
+  ids: { linkId, fileAccountId, subAccountId, uploadId, groupId },
+}: Household) {
   const link = { params: { id: linkId } };
   const fileAccount = { params: { id: fileAccountId } };
   const login = { loginId: `user-${randomUUID()}`, password: "bank-password" };
@@ -62,7 +67,7 @@ function createAccountInputs({ ids: { linkId, fileAccountId, subAccountId, uploa
   };
 }
 
-function createLedgerInputs({ ids }) {
+function createLedgerInputs({ ids }: Household) {
   const { categoryId, subcategoryId, subAccountId, groupId, transactionId, counterpartId } = ids;
   const scope = { month, accountId: ids.linkId, groupId };
   const texts = { description: "Bakery", memo: "Lunch" };
@@ -104,7 +109,7 @@ function createLedgerInputs({ ids }) {
   };
 }
 
-function createPremiumInputs({ ids }) {
+function createPremiumInputs({ ids }: Household) {
   const tokens = { token: createDeviceToken(), previousToken: createDeviceToken() };
   return {
     registerPurchase: { body: { store: "app_store", originalTransactionId: ids.purchaseId } },
@@ -127,7 +132,7 @@ function createPremiumInputs({ ids }) {
   };
 }
 
-function createContentInputs({ endpoints: { offerImageOrigin } }) {
+function createContentInputs({ endpoints: { offerImageOrigin } }: TestBackend) {
   const offerText = { title: "Savings", body: "A better rate" };
   return {
     publishOffer: {
@@ -150,7 +155,10 @@ function createContentInputs({ endpoints: { offerImageOrigin } }) {
 }
 
 /** Returns a valid input for each route that takes one, with every field set, by route name. */
-export function createSampleInputs(backend, household) {
+export function createSampleInputs(
+  backend: TestBackend,
+  household: Household,
+): Partial<Record<keyof Routes, RawRequest>> {
   return {
     ...createAuthInputs(household),
     ...createAccountInputs(household),
