@@ -46,11 +46,35 @@ const boundaryZones = [
     message: "The product must build without dev/, test/ and bench/.",
   },
   {
+    target: ["apps", "packages"],
+    from: "backend",
+    message: "The app and the shared packages reach the backend only through its API.",
+  },
+  {
+    target: ["backend", "packages"],
+    from: "apps",
+    message: "The backend and the shared packages must build without the app.",
+  },
+  {
     target: "apps/mobile/!(platform)/**",
     from: "apps/mobile/platform",
     message: "Only apps/mobile/index.ts imports platform/. Use the injected service.",
   },
 ];
+
+const WORKER_FILES = ["backend/src/worker*.ts", "backend/src/*/worker/**", "backend/src/cli/**"];
+
+const apiZone = {
+  target: "backend/src",
+  from: WORKER_FILES,
+  message: "The worker's code can open credentials, so the API must not import it.",
+};
+
+/** A later block replaces a rule's options, so each block lists the common zones again. */
+function createPathRule(...extraZones) {
+  const zones = [...boundaryZones, ...domainOrderZones, ...extraZones];
+  return ["error", { basePath: import.meta.dirname, zones }];
+}
 
 export default defineConfig(
   { ignores: ["**/dist/", "**/.expo/", "dev/.state/", "test-results/", "playwright-report/"] },
@@ -64,7 +88,12 @@ export default defineConfig(
     settings: {
       "import-x/extensions": [".ts", ".tsx"],
       "import-x/resolver-next": [
-        createTypeScriptImportResolver({ alias: { "@": [`${import.meta.dirname}/apps/mobile`] } }),
+        createTypeScriptImportResolver({
+          alias: {
+            "@": [`${import.meta.dirname}/apps/mobile`],
+            "@test": [`${import.meta.dirname}/test/support`],
+          },
+        }),
       ],
     },
     rules: {
@@ -82,14 +111,11 @@ export default defineConfig(
     files: ["apps/**", "backend/**", "packages/**"],
     ignores: TEST_FILES,
     rules: {
-      "import-x/no-restricted-paths": [
-        "error",
-        { basePath: import.meta.dirname, zones: [...boundaryZones, ...domainOrderZones] },
-      ],
+      "import-x/no-restricted-paths": createPathRule(),
       "no-restricted-syntax": [
         "error",
         {
-          selector: "Identifier[name=/^(__DEV__|NODE_ENV)$/]",
+          selector: "Identifier[name=/^(__DEV__|NODE_ENV)$/], Literal[value='NODE_ENV']",
           message: "Entry points inject what differs between environments.",
         },
       ],
@@ -97,25 +123,10 @@ export default defineConfig(
   },
   {
     files: ["backend/src/**"],
-    ignores: [
-      ...TEST_FILES,
-      "backend/src/worker*.ts",
-      "backend/src/*/worker/**",
-      "backend/src/cli/**",
-    ],
+    ignores: [...TEST_FILES, ...WORKER_FILES],
     rules: {
       "no-console": "error",
-      "no-restricted-imports": [
-        "error",
-        {
-          patterns: [
-            {
-              regex: "^\\..*/worker[/-]",
-              message: "Code under worker/ can open credentials, so the API must not import it.",
-            },
-          ],
-        },
-      ],
+      "import-x/no-restricted-paths": createPathRule(apiZone),
     },
   },
   { files: ["apps/mobile/**", "dev/app/**"], extends: [reactHooks.configs.flat.recommended] },

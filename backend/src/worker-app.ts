@@ -1,5 +1,4 @@
-import { createAuthWorkerModule } from "./auth/jobs";
-import { createSecurityAlertWorkerModule } from "./auth/security-alerts";
+import { createAuthWorkerModule } from "./auth/worker/module";
 import { createExhaustedJobSweep } from "./common/exhausted-jobs";
 import { startJobRunner, type JobRunner, type JobRunnerServices } from "./common/job-runner";
 import type { MailTransport } from "./common/mail";
@@ -27,7 +26,6 @@ export function startWorker(services: WorkerServices): JobRunner {
   return startJobRunner(services, [
     { jobs: [], sweeps: [createRateLimitSweep(services), createExhaustedJobSweep(services)] },
     createAuthWorkerModule(services),
-    createSecurityAlertWorkerModule(services),
     createSubscriptionWorkerModule(services),
     createNotificationWorkerModule(services),
     createSyncWorkerModule(services),

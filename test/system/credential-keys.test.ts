@@ -10,11 +10,10 @@ import { parseSettings } from "@tsuzuri/backend/common/settings";
 import { publicKeySetting } from "@tsuzuri/backend/credentials/keys";
 import { createVault, vaultSettings } from "@tsuzuri/backend/credentials/worker/vault";
 import { devKeyPair, devVault } from "@tsuzuri/dev-backend/dev-keys";
+import { secondsInDay } from "date-fns/constants";
 import { eq } from "drizzle-orm";
 import { parseEnv } from "node:util";
 import { beforeEach, describe, expect, test } from "vitest";
-
-const DAY_SECONDS = 86_400;
 
 const backend = await startSplitBackend();
 const { db } = backend;
@@ -49,7 +48,7 @@ async function startPartialRotation() {
 /** Runs the syncs of the next day with `vault`, and returns the state of each link. */
 async function syncWithVault(vault) {
   const worker = backend.startWorker({ vault });
-  await backend.advanceClock(DAY_SECONDS);
+  await backend.advanceClock(secondsInDay);
   await worker.stop();
   return (await user.api.listAccounts()).items.map((account) => account.syncState);
 }

@@ -3,9 +3,8 @@ import { startFileBackend } from "@test/file-backend";
 import { createAlertUser, loadDeliveries } from "@test/notifications";
 import { setStorePurchase, setSubscription } from "@test/premium";
 import { storeNameSchema, toLedgerDate } from "@tsuzuri/shared";
+import { secondsInDay } from "date-fns/constants";
 import { describe, expect, test } from "vitest";
-
-const DAY_SECONDS = 86_400;
 
 const backend = await startFileBackend();
 
@@ -35,7 +34,7 @@ describe.each(storeNameSchema.options)(
       const { user, device, link } = await createAlertUser(backend, { store });
       setStorePurchase(backend, user, { remainingDays: 60 });
       link.bank.appendTransaction(createBankRow());
-      await backend.advanceClock(31 * DAY_SECONDS);
+      await backend.advanceClock(31 * secondsInDay);
       expect(device.listPushes()).toHaveLength(1);
     });
 
@@ -44,7 +43,7 @@ describe.each(storeNameSchema.options)(
       await Promise.all(Array.from({ length: 9 }, () => createFileAccount(user)));
       const extraLink = await linkAccount(backend, user);
       setStorePurchase(backend, user, { remainingDays: 60 });
-      await backend.advanceClock(31 * DAY_SECONDS);
+      await backend.advanceClock(31 * secondsInDay);
       expect(extraLink.bank.getAttempts().attempts).toBe(2);
     });
 
@@ -52,7 +51,7 @@ describe.each(storeNameSchema.options)(
       const { user, device, link } = await createAlertUser(backend, { store });
       setStorePurchase(backend, user, { status: "revoked" });
       link.bank.appendTransaction(createBankRow());
-      await backend.advanceClock(DAY_SECONDS);
+      await backend.advanceClock(secondsInDay);
       expect(device.listPushes()).toEqual([]);
     });
   },

@@ -68,14 +68,14 @@ export async function enqueueJobs(
     ))`);
 }
 
-/** `claimDueRows` clears the due time of the rows that are due, and returns their job payloads. */
-export function createRetrySweep(
+/** `claimDueRows` updates the due rows so that they are no longer due, and returns job payloads. */
+export function createEnqueueSweep(
   db: Database,
   jobName: string,
   claimDueRows: (tx: Queryable, now: Date) => Promise<JobPayload[]>,
 ): Sweep {
   return {
-    name: `retry_${jobName}`,
+    name: `enqueue_due_${jobName}`,
     frequency: "continuous",
     run: (now) =>
       db.transaction(async (tx) => {

@@ -1,5 +1,6 @@
 import nodemailer from "nodemailer";
 import { z } from "zod";
+import type { Logger } from "./logger";
 import { portSetting } from "./settings";
 
 const IMPLICIT_TLS_PORT = 465;
@@ -23,6 +24,16 @@ export type MailResult =
    * `misconfigured`: our settings are wrong, so alert the operator and keep the message.
    */
   | { outcome: "deferred" | "rejected" | "misconfigured"; reason: string };
+
+/** Only wrong settings need the operator. Logs nothing for a message that was sent. */
+export function logMailFailure(logger: Logger, event: string, result: MailResult): void {
+  if (result.outcome === "sent") return;
+  logger[result.outcome === "misconfigured" ? "error" : "warn"](event, result);
+}
+
+export function isRetryableMailResult({ outcome }: MailResult): boolean {
+  return outcome === "deferred" || outcome === "misconfigured";
+}
 
 export interface MailTransport {
   send(message: MailMessage): Promise<MailResult>;

@@ -1,3 +1,4 @@
+import { getEnclosingRange } from "../statements/period";
 import type { Statement, StatementRow } from "../statements/statement";
 
 /** Identical rows within one statement stay apart, because their occurrence numbers differ. */
@@ -17,14 +18,11 @@ function listKeyedRows({ rows }: Statement): [string, StatementRow][] {
  */
 export function mergeStatements(statements: Statement[]): Statement {
   const rowsByKey = new Map(statements.flatMap(listKeyedRows));
-  const bounds = statements
-    .flatMap(({ period }) => (period ? [period.from, period.to] : []))
-    .sort();
-  const [from, to] = [bounds[0], bounds.at(-1)];
+  const bounds = statements.flatMap(({ period }) => (period ? [period.from, period.to] : []));
   return {
     rows: [...rowsByKey.values()].sort((a, b) => a.date.localeCompare(b.date)),
     hasStableIds: statements.every(({ hasStableIds }) => hasStableIds),
-    period: from && to ? { from, to } : null,
+    period: getEnclosingRange(bounds),
     balances: statements.at(-1)?.balances ?? [],
     omissions: statements.flatMap(({ omissions }) => omissions),
   };

@@ -57,14 +57,9 @@ function servesConsumers(entry: ZenginEntry): boolean {
   return !isAgriculturalFederation && !NON_CONSUMER_CODES.includes(code);
 }
 
-/** Evicts zengin-code from the module cache after reading it, which frees its 29,000 branches. */
 function readZenginEntries(): ZenginEntry[] {
   const require = createRequire(import.meta.url);
-  const cachedPaths = new Set(Object.keys(require.cache));
   const entriesByCode = z.record(z.string(), zenginEntrySchema).parse(require("zengin-code"));
-  for (const modulePath of Object.keys(require.cache)) {
-    if (!cachedPaths.has(modulePath)) delete require.cache[modulePath];
-  }
   return Object.values(entriesByCode).sort((a, b) => Number(a.code) - Number(b.code));
 }
 

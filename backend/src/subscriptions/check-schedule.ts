@@ -2,6 +2,7 @@ import { addDays } from "date-fns/addDays";
 import { addHours } from "date-fns/addHours";
 import { addMinutes } from "date-fns/addMinutes";
 import { min } from "date-fns/min";
+import { computeBackoffDelay } from "../common/backoff";
 
 const CHECK_INTERVAL_HOURS = 24;
 /** Relative to the expiry. A store can renew shortly before it or, after a retried charge, later. */
@@ -22,6 +23,7 @@ export function computeNextCheckTime(expiresAt: Date, now: Date): Date | null {
 
 /** Backs off from one minute, without skipping the check at `expiresAt`. */
 export function computeCheckRetryTime(failedCheckCount: number, expiresAt: Date, now: Date): Date {
-  const retryTime = addMinutes(now, Math.min(2 ** (failedCheckCount - 1), MAX_RETRY_DELAY_MINUTES));
+  const delayMinutes = computeBackoffDelay(failedCheckCount, 1, MAX_RETRY_DELAY_MINUTES);
+  const retryTime = addMinutes(now, delayMinutes);
   return expiresAt > now ? min([retryTime, expiresAt]) : retryTime;
 }

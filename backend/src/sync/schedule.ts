@@ -1,6 +1,7 @@
 import { addMilliseconds } from "date-fns/addMilliseconds";
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { subMilliseconds } from "date-fns/subMilliseconds";
+import { computeBackoffDelay } from "../common/backoff";
 
 const SYNC_INTERVAL_MS = 6 * millisecondsInHour;
 /** Subtracted at random, so that links added or recovered together drift apart. */
@@ -20,6 +21,6 @@ export function computeMissedSyncCutoff(now: Date): Date {
 
 /** `failureCount` includes the failure that has just happened. */
 export function computeRetryTime(failureCount: number, now: Date): Date {
-  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+  const delayMs = computeBackoffDelay(failureCount, FIRST_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
   return addMilliseconds(now, delayMs * (1 - Math.random() * RETRY_JITTER_RATIO));
 }

@@ -2,6 +2,7 @@
  * A file does not say which sub-account it describes. Rows are matched within one sub-account, so
  * a file and a sync must agree on it, and the rows that they share decide.
  */
+import { findMaximum } from "@tsuzuri/shared";
 import { and, between, eq } from "drizzle-orm";
 import { loadSubAccounts, resolveSubAccount } from "../accounts/sub-accounts";
 import type { AccountRecord, SubAccountRecord } from "../accounts/tables";
@@ -19,12 +20,6 @@ function countSharedRows(firstRows: Movement[], secondRows: Movement[]): number 
   const toKey = ({ date, amount }: Movement) => `${date} ${amount}`;
   const firstKeys = new Set(firstRows.map(toKey));
   return secondRows.filter((row) => firstKeys.has(toKey(row))).length;
-}
-
-/** Returns the first of the items with the highest score. */
-function findBest<Item>(items: Item[], computeScore: (item: Item) => number): Item | undefined {
-  const scores = items.map(computeScore);
-  return items[scores.indexOf(Math.max(...scores))];
 }
 
 function selectStoredRows(tx: DatabaseTransaction) {
@@ -46,7 +41,7 @@ export async function chooseUploadSubAccount(
       between(transactions.originalDate, period.from, period.to),
     ),
   );
-  const best = findBest(candidates, ({ id }) =>
+  const best = findMaximum(candidates, ({ id }) =>
     countSharedRows(
       storedRows.filter((row) => row.subAccountId === id),
       rows,
@@ -68,5 +63,5 @@ export async function findContinuation(
     ...candidates.filter(({ kind }) => kind === uploaded.kind),
     ...candidates.filter(({ kind }) => kind !== uploaded.kind),
   ];
-  return findBest(sameKindFirst, ({ statement }) => countSharedRows(storedRows, statement.rows));
+  return findMaximum(sameKindFirst, ({ statement }) => countSharedRows(storedRows, statement.rows));
 }

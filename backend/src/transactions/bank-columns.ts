@@ -3,19 +3,29 @@ import { categorizeWithRules, type LearnedRules } from "../categories/learning";
 import { memoize } from "../common/collections";
 import type { StatementRow } from "../statements/statement";
 
-/** Creates the function that derives the category and the search keys of one sub-account's rows. */
-export function createRowCategorizer(
+interface RowOrigin {
+  accountType: InstitutionType;
+  kind: SubAccountKind;
+}
+
+/** Derives a synced row's category and search keys. */
+export function categorizeRow(
   rules: LearnedRules,
-  { accountType, kind }: { accountType: InstitutionType; kind: SubAccountKind },
+  row: RowOrigin & { description: string; amount: number },
 ) {
-  function categorize(description: string, amount: number) {
-    const derived = categorizeWithRules(rules, { description, amount, accountType });
-    // A loan's repayments count where they are paid from, and a time deposit earns only interest.
-    const isOwnTransfer =
-      kind === "loan" || (kind === "time_deposit" && derived.autoCategoryId === "uncategorised");
-    if (!isOwnTransfer) return derived;
-    return { ...derived, autoCategoryId: "own_transfer", autoSubcategoryId: null };
-  }
+  const derived = categorizeWithRules(rules, row);
+  // A loan's repayments count where they are paid from, and a time deposit earns only interest.
+  const isOwnTransfer =
+    row.kind === "loan" ||
+    (row.kind === "time_deposit" && derived.autoCategoryId === "uncategorised");
+  if (!isOwnTransfer) return derived;
+  return { ...derived, autoCategoryId: "own_transfer", autoSubcategoryId: null };
+}
+
+/** Returns a memoised `categorizeRow` for the rows of one sub-account. */
+export function createRowCategorizer(rules: LearnedRules, { accountType, kind }: RowOrigin) {
+  const categorize = (description: string, amount: number) =>
+    categorizeRow(rules, { description, amount, accountType, kind });
   const categorizeInflow = memoize((description: string) => categorize(description, 1));
   const categorizeOutflow = memoize((description: string) => categorize(description, -1));
   return ({ description, amount }: { description: string; amount: number }) =>

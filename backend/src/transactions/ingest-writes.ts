@@ -1,5 +1,6 @@
 /** The writes of a sync or an upload. None touches a user-owned column. */
 import type { InstitutionType } from "@tsuzuri/shared";
+import { millisecondsInDay } from "date-fns/constants";
 import { and, eq, lt } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import type { AccountRecord, SubAccountRecord } from "../accounts/tables";
@@ -15,7 +16,6 @@ import { createRowCategorizer, toBankColumns } from "./bank-columns";
 import { transactions, uploadOverlaps } from "./tables";
 import { NO_VERDICT } from "./verdicts/update-verdicts";
 
-const DAY_MS = 86_400_000;
 const NEW_BADGE_DAYS = 3;
 
 export interface IngestContext {
@@ -26,7 +26,7 @@ export interface IngestContext {
 }
 
 export async function deleteExpiredHiddenRows(tx: Queryable, { account, now }: IngestContext) {
-  const expiry = new Date(now.getTime() - HIDDEN_ROW_RETENTION_DAYS * DAY_MS);
+  const expiry = new Date(now.getTime() - HIDDEN_ROW_RETENTION_DAYS * millisecondsInDay);
   const { accountId, pending, hiddenAt } = transactions;
   await tx
     .delete(transactions)
@@ -75,7 +75,7 @@ async function applyRevisions(writer: RowWriter, revisions: Revision[]): Promise
 
 async function insertNewRows(writer: RowWriter, rows: MatchableRow[]) {
   const { tx, account, subAccountId, accountType, origin, now } = writer;
-  const newUntil = new Date(now.getTime() + NEW_BADGE_DAYS * DAY_MS);
+  const newUntil = new Date(now.getTime() + NEW_BADGE_DAYS * millisecondsInDay);
   const isNew = (date: string) => origin.kind === "sync" && date >= (origin.silentBeforeDate ?? "");
   const commonValues = {
     userId: account.userId,

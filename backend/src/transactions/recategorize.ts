@@ -1,9 +1,12 @@
 /** Changes the category of many stored rows at once. The caller holds the user's lock. */
 import { and, eq, gt, isNull, lt, ne, not, or, sql } from "drizzle-orm";
+import { accounts, subAccounts } from "../accounts/tables";
 import type { CategoryChoice } from "../categories/category-choice";
-import { categorizeWithRules, loadLearnedRules } from "../categories/learning";
+import { loadLearnedRules } from "../categories/learning";
 import type { CategoryCleanup } from "../categories/routes";
 import type { Queryable } from "../common/database";
+import { getAccountType } from "./account-type";
+import { categorizeRow } from "./bank-columns";
 import { hasAnyId, updateTransactions } from "./bulk-writes";
 import { ledger, transactions, type LedgerRow } from "./tables";
 import { NO_VERDICT, updateVerdicts, type LedgerChange } from "./verdicts/update-verdicts";
@@ -75,15 +78,21 @@ export const removeCategoryFromRows: CategoryCleanup = async (tx, userId, catego
       ...bankValues,
       id: transactions.id,
       description: transactions.originalDescription,
-      accountType: transactions.accountType,
+      institutionType: accounts.institutionType,
+      kind: subAccounts.kind,
     })
     .from(transactions)
+    .innerJoin(accounts, eq(accounts.id, transactions.accountId))
+    .innerJoin(subAccounts, eq(subAccounts.id, transactions.subAccountId))
     .where(and(isOwnRow, eq(transactions.autoCategoryId, categoryId)));
   const rules = await loadLearnedRules(tx, userId);
   await updateTransactions(
     tx,
     learnedRows.map((row) => ({
-      ...categorizeWithRules(rules, { ...row, accountType: row.accountType ?? "other" }),
+      ...categorizeRow(rules, {
+        ...row,
+        accountType: getAccountType(row.institutionType, row.kind),
+      }),
       ...NO_VERDICT,
       id: row.id,
     })),

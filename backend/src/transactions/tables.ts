@@ -1,9 +1,9 @@
 import type { InstitutionType, Transaction, Verdict } from "@tsuzuri/shared";
 import { sql } from "drizzle-orm";
-import { bigint, boolean, date, index, jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
+import { boolean, date, index, jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 import { accounts, uploads } from "../accounts/tables";
 import { userIdColumn } from "../auth/tables";
-import { instantColumn, yenColumn } from "../common/columns";
+import { instantColumn, sequenceColumn, yenColumn } from "../common/columns";
 import type { StatementRow } from "../statements/statement";
 
 /** The bank's values before an upload revised them, and the upload that had written those. */
@@ -16,7 +16,7 @@ export const transactions = pgTable(
   {
     id: uuid().primaryKey(),
     /** Orders the rows of one date. */
-    sequence: bigint({ mode: "number" }).generatedAlwaysAsIdentity(),
+    sequence: sequenceColumn(),
     userId: userIdColumn(),
     source: text().$type<Transaction["source"]>().notNull(),
     accountId: uuid().references(() => accounts.id, { onDelete: "cascade" }),

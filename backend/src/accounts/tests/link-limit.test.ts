@@ -3,10 +3,9 @@ import { startFileBackend } from "@test/file-backend";
 import { setSubscription } from "@test/premium";
 import { signUpUser } from "@test/users";
 import { toLedgerDate } from "@tsuzuri/shared";
+import { secondsInDay } from "date-fns/constants";
 import { beforeEach, describe, expect, test } from "vitest";
 import { loadOwnedAccount } from "../account-access";
-
-const DAY_SECONDS = 86_400;
 
 const backend = await startFileBackend();
 
@@ -59,7 +58,7 @@ describe("after a downgrade with eleven links", () => {
   });
 
   test("only the read-only link stops syncing", async () => {
-    await backend.advanceClock(DAY_SECONDS);
+    await backend.advanceClock(secondsInDay);
     expect(oldest.bank.getAttempts().attempts).toBe(2);
     expect(newest.bank.getAttempts().attempts).toBe(1);
   });
@@ -81,9 +80,9 @@ describe("after a downgrade with eleven links", () => {
   });
 
   test("a chosen link syncs again", async () => {
-    await backend.advanceClock(DAY_SECONDS);
+    await backend.advanceClock(secondsInDay);
     await user.api.chooseActiveAccounts({ body: { accountIds: [newest.id] } });
-    await backend.advanceClock(DAY_SECONDS);
+    await backend.advanceClock(secondsInDay);
     expect(newest.bank.getAttempts().attempts).toBe(2);
   });
 
@@ -108,7 +107,7 @@ describe("after a downgrade with eleven links", () => {
   });
 
   test("rows dated before the last day of the pause are marked as history", async () => {
-    await backend.advanceClock(10 * DAY_SECONDS);
+    await backend.advanceClock(10 * secondsInDay);
     const record = await loadOwnedAccount(backend.db, { userId: user.id, params: newest.params });
     expect(record.silentBeforeDate).toBe(toLedgerDate(backend.clock.now()));
   });

@@ -7,10 +7,9 @@ import {
   readMail,
   signUpUser,
 } from "@test/users";
+import { secondsInDay } from "date-fns/constants";
 import { describe, expect, test } from "vitest";
 import { changeEmail, changePassword, NEW_PASSWORD } from "./credential-changes";
-
-const DAY_SECONDS = 86_400;
 
 const backend = await startFileBackend();
 const api = createApiClient(backend);
@@ -33,15 +32,15 @@ describe("sessions", () => {
 
   test("a session expires 180 days after its last use", async () => {
     const user = await signUpUser(backend);
-    await backend.advanceClock(180 * DAY_SECONDS + 1);
+    await backend.advanceClock(180 * secondsInDay + 1);
     await expectSignedOut(user.api);
   });
 
   test("use extends a session", async () => {
     const user = await signUpUser(backend);
-    await backend.advanceClock(179 * DAY_SECONDS);
+    await backend.advanceClock(179 * secondsInDay);
     await user.api.getMe();
-    await backend.advanceClock(179 * DAY_SECONDS);
+    await backend.advanceClock(179 * secondsInDay);
     expect((await user.api.getMe()).id).toBe(user.id);
   });
 

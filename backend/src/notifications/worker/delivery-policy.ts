@@ -2,6 +2,7 @@
 import { shiftDate, toLedgerDate, type AlertSettings, type QuietHours } from "@tsuzuri/shared";
 import { addSeconds } from "date-fns/addSeconds";
 import { differenceInSeconds } from "date-fns/differenceInSeconds";
+import { computeBackoffDelay } from "../../common/backoff";
 import { isAccountPushOn, isLargeMove } from "../alert-settings";
 import type { DeliveryRecord } from "../tables";
 import type { DeliveryContext, NoticeContent } from "./delivery-context";
@@ -54,8 +55,9 @@ export function computeRetryTime(
   now: Date,
   minimumDelaySeconds = 0,
 ): Date {
-  const backoffSeconds = Math.min(
-    FIRST_RETRY_DELAY_SECONDS * 2 ** (attemptCount - 1),
+  const backoffSeconds = computeBackoffDelay(
+    attemptCount,
+    FIRST_RETRY_DELAY_SECONDS,
     MAX_RETRY_DELAY_SECONDS,
   );
   const jitterSeconds = backoffSeconds * MAX_JITTER_RATIO * Math.random();

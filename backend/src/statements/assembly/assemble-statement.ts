@@ -1,5 +1,5 @@
-import type { DateRange } from "@tsuzuri/shared";
 import type { StatementDraft } from "../draft";
+import { getEnclosingRange } from "../period";
 import { type ReadOptions, type Statement, StatementError, type StatementRow } from "../statement";
 import {
   assertNoMissingAmounts,
@@ -25,12 +25,6 @@ function createEntries({ rows }: StatementDraft, { today, accountType }: ReadOpt
 /** A period can be requested up to a future date, which the file cannot cover. */
 function getDeclaredEnd({ declaredPeriod }: StatementDraft, today: string): string | undefined {
   return declaredPeriod.to && declaredPeriod.to > today ? today : declaredPeriod.to;
-}
-
-function getEnclosingRange(dates: (string | undefined)[]): DateRange | null {
-  const sortedDates = dates.filter((date) => date !== undefined).sort();
-  const [from, to] = [sortedDates[0], sortedDates.at(-1)];
-  return from && to ? { from, to } : null;
 }
 
 function toStatementRow({ row, date, amount }: Entry): StatementRow {

@@ -1,5 +1,5 @@
-import { shiftDate, shiftDateByMonths, toEpochDay } from "@tsuzuri/shared";
-import { buildDate, FIELD_ORDERS, type FieldOrder } from "../cells/date-cell";
+import { buildDate, shiftDate, shiftDateByMonths, toEpochDay } from "@tsuzuri/shared";
+import { FIELD_ORDERS, type FieldOrder } from "../cells/date-cell";
 import type { DraftRow } from "../draft";
 import { StatementError } from "../statement";
 import { countBalanceLinks, type Entry } from "./entry";

@@ -1,4 +1,4 @@
-import { ledgerDateSchema, shiftDate, toLedgerDate } from "@tsuzuri/shared";
+import { buildDate, ERA_YEAR_OFFSETS, shiftDate, toLedgerDate } from "@tsuzuri/shared";
 
 /** `reiwaFirst` is a passbook's `08-11-02`: an era year without the era's name. */
 export const FIELD_ORDERS = ["yearFirst", "reiwaFirst", "monthFirst", "dayFirst"] as const;
@@ -13,14 +13,13 @@ export type DateCell =
 
 const MAX_CELL_LENGTH = 60;
 const LEAP_YEAR = 2000;
-const REIWA_OFFSET = 2018;
-const ERA_OFFSETS: Record<string, number> = {
-  r: REIWA_OFFSET,
-  令: REIWA_OFFSET,
-  h: 1988,
-  平: 1988,
-  s: 1925,
-  昭: 1925,
+const OFFSETS_BY_ERA_INITIAL: Record<string, number> = {
+  r: ERA_YEAR_OFFSETS.reiwa,
+  令: ERA_YEAR_OFFSETS.reiwa,
+  h: ERA_YEAR_OFFSETS.heisei,
+  平: ERA_YEAR_OFFSETS.heisei,
+  s: ERA_YEAR_OFFSETS.showa,
+  昭: ERA_YEAR_OFFSETS.showa,
 };
 const EXCEL_EPOCH = "1899-12-30";
 const MONTH_NAMES = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
@@ -33,12 +32,6 @@ const TIME_OF_DAY =
 const ERA_PREFIX = /^([rhs令平昭])[和成]?[\s.]*(?=[\d元])/;
 const MONTH_NAME = new RegExp(`(${MONTH_NAMES.join("|")})[a-z]*`);
 const FIELD_SEPARATOR = /[\s/.,年月日\-−‐–―ー]+/;
-
-/** Returns undefined unless the fields form a calendar date from 1900 to 2099. */
-export function buildDate(year: number, month: number, day: number): string | undefined {
-  const date = `${year}-${String(month).padStart(2, "0")}-${String(day).padStart(2, "0")}`;
-  return ledgerDateSchema.safeParse(date).success ? date : undefined;
-}
 
 function toCompleteCell(date: string | undefined): DateCell | null {
   return date ? { kind: "complete", date } : null;
@@ -89,7 +82,7 @@ function parseNumericDate(text: string): DateCell | null {
   const canStartWithMonth = canEndInYear && !text.includes(".");
   const readings = {
     yearFirst: buildDate(expandYear(first), second, third),
-    reiwaFirst: buildDate(REIWA_OFFSET + first, second, third),
+    reiwaFirst: buildDate(ERA_YEAR_OFFSETS.reiwa + first, second, third),
     monthFirst: canStartWithMonth ? buildDate(expandYear(third), first, second) : undefined,
     dayFirst: canEndInYear ? buildDate(expandYear(third), second, first) : undefined,
   };
@@ -114,7 +107,7 @@ export function parseDateCell(cell: string): DateCell | null {
   if (/^[345]\d{4}(\.\d+)?$/.test(text)) {
     return toCompleteCell(shiftDate(EXCEL_EPOCH, Number.parseInt(text)));
   }
-  const eraOffset = ERA_OFFSETS[ERA_PREFIX.exec(text)?.[1] ?? ""];
+  const eraOffset = OFFSETS_BY_ERA_INITIAL[ERA_PREFIX.exec(text)?.[1] ?? ""];
   if (eraOffset) return parseEraDate(text.replace(ERA_PREFIX, ""), eraOffset);
   const monthName = MONTH_NAME.exec(text)?.[1];
   if (monthName) return parseNamedMonthDate(text, MONTH_NAMES.indexOf(monthName) + 1);

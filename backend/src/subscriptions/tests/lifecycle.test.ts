@@ -3,11 +3,9 @@ import { getPlan, setStoreFailure, setStorePurchase, setSubscription } from "@te
 import { signUpUser } from "@test/users";
 import { createDevStoreClients } from "@tsuzuri/dev-backend/stand-ins/stores/index";
 import { storeNameSchema, subscriptionStatusSchema } from "@tsuzuri/shared";
+import { secondsInDay, secondsInHour } from "date-fns/constants";
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
 import { APPLE_ROOT_FINGERPRINT } from "../stores";
-
-const HOUR_SECONDS = 3600;
-const DAY_SECONDS = 86_400;
 
 const backend = await startFileBackend();
 let user;
@@ -41,7 +39,7 @@ describe.each(storeNameSchema.options)("%s", (store) => {
 
   test.each(["active", "grace"])("%s lasts until its expiry and no longer", async (status) => {
     await subscribe({ status, remainingDays: 2 });
-    await backend.advanceClock(2 * DAY_SECONDS - 30);
+    await backend.advanceClock(2 * secondsInDay - 30);
     expect(await getPlan(user)).toBe("premium");
     await backend.advanceClock(30);
     expect(await getPlan(user)).toBe("free");
@@ -50,7 +48,7 @@ describe.each(storeNameSchema.options)("%s", (store) => {
   test("a renewal is seen before the expiry, without the app", async () => {
     await subscribe({ remainingDays: 0.5 });
     setStorePurchase(backend, user, { expiresAt: "2040-01-01T00:00:00.000Z" });
-    await backend.advanceClock(11 * HOUR_SECONDS);
+    await backend.advanceClock(11 * secondsInHour);
     expect(await user.api.getMe()).toMatchObject({ premiumUntil: "2040-01-01T00:00:00.000Z" });
   });
 
@@ -58,15 +56,15 @@ describe.each(storeNameSchema.options)("%s", (store) => {
     await subscribe();
     await backend.advanceClock(0);
     setStorePurchase(backend, user, { status: "revoked" });
-    await backend.advanceClock(DAY_SECONDS);
+    await backend.advanceClock(secondsInDay);
     expect(await getSubscription()).toMatchObject({ status: "revoked" });
   });
 
   test("a payment that recovers weeks after the lapse is seen within a day", async () => {
     await subscribe({ remainingDays: 1 });
-    await backend.advanceClock(20 * DAY_SECONDS);
+    await backend.advanceClock(20 * secondsInDay);
     setStorePurchase(backend, user);
-    await backend.advanceClock(DAY_SECONDS);
+    await backend.advanceClock(secondsInDay);
     expect(await getPlan(user)).toBe("premium");
   });
 
@@ -82,7 +80,7 @@ describe.each(storeNameSchema.options)("%s", (store) => {
       test("the last known status stays", async () => {
         const subscription = await subscribe();
         await setStoreFailure(backend, failure);
-        await backend.advanceClock(3 * DAY_SECONDS);
+        await backend.advanceClock(3 * secondsInDay);
         expect(await getSubscription()).toEqual(subscription);
       });
     },
@@ -91,14 +89,14 @@ describe.each(storeNameSchema.options)("%s", (store) => {
   test("an outage does not extend access", async () => {
     await subscribe({ remainingDays: 1, autoRenew: true });
     await setStoreFailure(backend, "outage");
-    await backend.advanceClock(DAY_SECONDS);
+    await backend.advanceClock(secondsInDay);
     expect(await getPlan(user)).toBe("free");
   });
 
   test("a renewal during an outage is seen minutes after it", async () => {
     await subscribe({ remainingDays: 1, autoRenew: true });
     await setStoreFailure(backend, "outage");
-    await backend.advanceClock(2 * DAY_SECONDS);
+    await backend.advanceClock(2 * secondsInDay);
     await setStoreFailure(backend, null);
     await backend.advanceClock(300);
     expect(await getPlan(user)).toBe("premium");
@@ -122,12 +120,12 @@ describe.each(storeNameSchema.options)("%s", (store) => {
 test("the App Store is not asked again before its Retry-After time", async () => {
   await setSubscription(backend, user);
   await setStoreFailure(backend, "rate_limit");
-  await backend.advanceClock(DAY_SECONDS);
+  await backend.advanceClock(secondsInDay);
   await setStoreFailure(backend, null);
   setStorePurchase(backend, user, { status: "revoked" });
-  await backend.advanceClock(HOUR_SECONDS / 2);
+  await backend.advanceClock(secondsInHour / 2);
   expect(await getPlan(user)).toBe("premium");
-  await backend.advanceClock(HOUR_SECONDS / 2);
+  await backend.advanceClock(secondsInHour / 2);
   expect(await getPlan(user)).toBe("free");
 });
 

@@ -1,8 +1,8 @@
 import { addMinutes } from "date-fns/addMinutes";
 import { and, eq, inArray, isNull, lte, or } from "drizzle-orm";
 import { z } from "zod";
-import type { Database } from "../../common/database";
-import { defineJob, enqueueJobs, type WorkerModule } from "../../common/jobs";
+import type { Queryable } from "../../common/database";
+import { createEnqueueSweep, defineJob, type WorkerModule } from "../../common/jobs";
 import type { SubscriptionServices } from "../services";
 import { subscriptions } from "../tables";
 import { checkDuePurchases } from "./purchase-check";
@@ -11,26 +11,19 @@ const CHECK_PURCHASES_JOB = "check_purchases";
 const CLAIM_MINUTES = 30;
 const CLAIM_BATCH_SIZE = 500;
 
-function enqueueDueChecks(db: Database, now: Date): Promise<number> {
-  return db.transaction(async (tx) => {
-    const isUnclaimed = or(
-      isNull(subscriptions.claimedUntil),
-      lte(subscriptions.claimedUntil, now),
-    );
-    const dueIds = tx
-      .select({ id: subscriptions.id })
-      .from(subscriptions)
-      .where(and(lte(subscriptions.nextCheckAt, now), isUnclaimed))
-      .limit(CLAIM_BATCH_SIZE)
-      .for("update", { skipLocked: true });
-    const claimed = await tx
-      .update(subscriptions)
-      .set({ claimedUntil: addMinutes(now, CLAIM_MINUTES) })
-      .where(inArray(subscriptions.id, dueIds))
-      .returning({ userId: subscriptions.userId });
-    await enqueueJobs(tx, CHECK_PURCHASES_JOB, claimed);
-    return claimed.length;
-  });
+function claimDueChecks(tx: Queryable, now: Date) {
+  const isUnclaimed = or(isNull(subscriptions.claimedUntil), lte(subscriptions.claimedUntil, now));
+  const dueIds = tx
+    .select({ id: subscriptions.id })
+    .from(subscriptions)
+    .where(and(lte(subscriptions.nextCheckAt, now), isUnclaimed))
+    .limit(CLAIM_BATCH_SIZE)
+    .for("update", { skipLocked: true });
+  return tx
+    .update(subscriptions)
+    .set({ claimedUntil: addMinutes(now, CLAIM_MINUTES) })
+    .where(inArray(subscriptions.id, dueIds))
+    .returning({ userId: subscriptions.userId });
 }
 
 export function createSubscriptionWorkerModule(services: SubscriptionServices): WorkerModule {
@@ -49,12 +42,6 @@ export function createSubscriptionWorkerModule(services: SubscriptionServices): 
         },
       }),
     ],
-    sweeps: [
-      {
-        name: "enqueue_due_purchase_checks",
-        frequency: "continuous",
-        run: (now) => enqueueDueChecks(services.db, now),
-      },
-    ],
+    sweeps: [createEnqueueSweep(services.db, CHECK_PURCHASES_JOB, claimDueChecks)],
   };
 }

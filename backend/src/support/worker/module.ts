@@ -2,7 +2,7 @@ import { addMinutes } from "date-fns/addMinutes";
 import { and, eq, isNull, lte } from "drizzle-orm";
 import { z } from "zod";
 import { users } from "../../auth/tables";
-import { createRetrySweep, defineJob, type WorkerModule } from "../../common/jobs";
+import { createEnqueueSweep, defineJob, type WorkerModule } from "../../common/jobs";
 import type { MailTransport } from "../../common/mail";
 import type { CoreServices } from "../../common/services";
 import { MAIL_FEEDBACK_JOB } from "../feedback";
@@ -51,7 +51,7 @@ export function createSupportWorkerModule(services: SupportWorkerServices): Work
       }),
     ],
     sweeps: [
-      createRetrySweep(services.db, MAIL_FEEDBACK_JOB, (tx, now) =>
+      createEnqueueSweep(services.db, MAIL_FEEDBACK_JOB, (tx, now) =>
         tx
           .update(feedbackMessages)
           .set({ retryAt: null })

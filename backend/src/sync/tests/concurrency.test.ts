@@ -2,12 +2,13 @@ import { startLinking } from "@test/accounts";
 import { startSplitBackend } from "@test/split-backend";
 import { lockTable } from "@test/table-lock";
 import { signUpUser } from "@test/users";
+import { secondsInDay } from "date-fns/constants";
 import { beforeEach, describe, expect, test } from "vitest";
 import { storedLogins } from "../../accounts/tables";
 import { users } from "../../auth/tables";
 import { transactions } from "../../transactions/tables";
 import { syncLeases } from "../tables";
-import { DAY_SECONDS, listAmounts } from "./fixtures";
+import { listAmounts } from "./fixtures";
 import { SESSION_LIMIT, startGatedWorkers } from "./gated-connector";
 
 const POLL_OPTIONS = { timeout: 20_000, interval: 10 };
@@ -126,7 +127,7 @@ describe("during a sync", () => {
 
   test("a jump of the clock does not interrupt it", async () => {
     const { link, openGate } = await startBlockedSyncs();
-    const dueWork = backend.advanceClock(DAY_SECONDS);
+    const dueWork = backend.advanceClock(secondsInDay);
     expect(await getSyncState(link)).toBe("syncing");
     openGate();
     await dueWork;

@@ -1,6 +1,3 @@
-export const HOUR_SECONDS = 3600;
-export const DAY_SECONDS = 24 * HOUR_SECONDS;
-
 export const SALARY = { id: "t1", date: "2026-12-25", amount: 280_000, description: "給与" };
 export const GROCERIES = { id: "t2", date: "2027-01-05", amount: -3_480, description: "イオン" };
 export const COFFEE = { id: "t3", date: "2027-01-06", amount: -450, description: "ドトール" };

@@ -3,8 +3,8 @@ import { startFileBackend } from "@test/file-backend";
 import { createAlertUser } from "@test/notifications";
 import { setSubscription } from "@test/premium";
 import { shiftDate, toLedgerDate } from "@tsuzuri/shared";
+import { secondsInDay, secondsInHour } from "date-fns/constants";
 import { describe, expect, test } from "vitest";
-import { DAY_SECONDS, HOUR_SECONDS } from "./fixtures";
 
 const backend = await startFileBackend();
 
@@ -46,7 +46,7 @@ describe.each([
 ])("a link resumed by %s", (_name, resumeLink) => {
   test("runs its missed sync at once", async () => {
     const fixture = await createDowngradedUser();
-    await backend.advanceClock(DAY_SECONDS);
+    await backend.advanceClock(secondsInDay);
     await resumeLink(fixture);
     await backend.advanceClock(0);
     expect(fixture.pausedLink.bank.getAttempts().attempts).toBe(2);
@@ -54,7 +54,7 @@ describe.each([
 
   test("does not resend a rejected password", async () => {
     const fixture = await createDowngradedUser({ typedPassword: "wrong" });
-    await backend.advanceClock(DAY_SECONDS);
+    await backend.advanceClock(secondsInDay);
     await resumeLink(fixture);
     await backend.advanceClock(0);
     expect(fixture.pausedLink.bank.getAttempts().attempts).toBe(1);
@@ -86,7 +86,7 @@ test("a renewal does not mark a resumed link's rows as history", async () => {
   const { user, pausedLink, listPushTexts } = await createDowngradedUser();
   await setSubscription(backend, user);
   appendRow(pausedLink, -111);
-  await backend.advanceClock(2 * HOUR_SECONDS);
+  await backend.advanceClock(2 * secondsInHour);
   await setSubscription(backend, user, { remainingDays: 60 });
   await pausedLink.syncAgain();
   expect(listPushTexts()).toEqual([expect.stringContaining("111")]);

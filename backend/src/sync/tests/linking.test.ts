@@ -2,10 +2,11 @@ import { createFileAccount, linkAccount, TEST_INSTITUTION_ID } from "@test/accou
 import { createBankLogin } from "@test/bank";
 import { startFileBackend } from "@test/file-backend";
 import { signUpUser } from "@test/users";
+import { secondsInDay } from "date-fns/constants";
 import { eq } from "drizzle-orm";
 import { beforeEach, describe, expect, test } from "vitest";
 import { storedLogins } from "../../accounts/tables";
-import { COFFEE, DAY_SECONDS, GROCERIES, listAmounts, SALARY } from "./fixtures";
+import { COFFEE, GROCERIES, listAmounts, SALARY } from "./fixtures";
 
 const backend = await startFileBackend();
 const institutionId = TEST_INSTITUTION_ID;
@@ -111,7 +112,7 @@ describe("removing a login", () => {
     const link = await linkAccount(backend, user);
     await user.api[operation]({ params: link.params });
     expect(await loadStoredLogins(link)).toEqual([]);
-    await backend.advanceClock(DAY_SECONDS);
+    await backend.advanceClock(secondsInDay);
     expect(link.bank.getAttempts().attempts).toBe(1);
   });
 
@@ -127,7 +128,7 @@ test("the history lists when a login was used, why and with what outcome", async
   const link = await linkAccount(backend, user, { typedPassword: "wrong" });
   await user.api.setCredentials({ params: link.params, body: link.bank.credentials });
   await backend.advanceClock(0);
-  await backend.advanceClock(DAY_SECONDS);
+  await backend.advanceClock(secondsInDay);
   await link.syncAgain({ state: "needs_otp" });
   const { items } = await user.api.listLoginUses({ params: link.params, query: {} });
   expect(items).toMatchObject([

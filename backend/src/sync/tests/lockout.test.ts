@@ -2,8 +2,8 @@ import { linkAccount, TEST_INSTITUTION_ID } from "@test/accounts";
 import { createBankLogin } from "@test/bank";
 import { startFileBackend } from "@test/file-backend";
 import { signUpUser } from "@test/users";
+import { secondsInDay, secondsInHour } from "date-fns/constants";
 import { beforeEach, describe, expect, test } from "vitest";
-import { DAY_SECONDS, HOUR_SECONDS } from "./fixtures";
 
 const backend = await startFileBackend();
 
@@ -14,7 +14,7 @@ beforeEach(async () => {
 
 async function pullTenTimesOverOneDay({ params }) {
   for (let pullCount = 0; pullCount < 10; pullCount++) {
-    await backend.advanceClock(DAY_SECONDS / 10);
+    await backend.advanceClock(secondsInDay / 10);
     await user.api.syncAccount({ params });
   }
 }
@@ -47,8 +47,8 @@ describe("a rejected password", () => {
   test("stops a link whose password was changed at the bank", async () => {
     const link = await linkAccount(backend, user);
     link.bank.update({ password: "changed" });
-    await backend.advanceClock(DAY_SECONDS);
-    await backend.advanceClock(DAY_SECONDS);
+    await backend.advanceClock(secondsInDay);
+    await backend.advanceClock(secondsInDay);
     expect(link.bank.getAttempts()).toEqual({ attempts: 2, rejected: 1 });
   });
 
@@ -98,7 +98,7 @@ describe("a page that needs the user", () => {
     ["locked", "login_locked"],
   ])("%s is reported as %s and is not retried", async (state, needsActionReason) => {
     const link = await linkAccount(backend, user, { state });
-    await backend.advanceClock(2 * DAY_SECONDS);
+    await backend.advanceClock(2 * secondsInDay);
     expect(await link.getAccount()).toMatchObject({ syncState: "needs_action", needsActionReason });
     expect(link.bank.getAttempts().attempts).toBe(1);
   });
@@ -125,7 +125,7 @@ describe("the daily limit of rejections", () => {
 
   test("ends after a day", async () => {
     const link = await exhaustLimit();
-    await backend.advanceClock(DAY_SECONDS);
+    await backend.advanceClock(secondsInDay);
     await enterPassword(link, link.bank.credentials.password);
     expect((await link.getAccount()).syncState).toBe("ok");
   });
@@ -160,7 +160,7 @@ describe("the daily limit of rejections", () => {
     const bank = createBankLogin(backend);
     await linkForNewUsers(bank.credentials, 8);
     bank.update({ password: "changed" });
-    await backend.advanceClock(6 * HOUR_SECONDS);
+    await backend.advanceClock(6 * secondsInHour);
     expect(bank.getAttempts().rejected).toBe(5);
   });
 });

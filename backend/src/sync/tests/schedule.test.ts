@@ -2,9 +2,10 @@ import { createFileAccount, linkAccount } from "@test/accounts";
 import { startFileBackend } from "@test/file-backend";
 import { signUpUser } from "@test/users";
 import { shiftDate, toLedgerDate } from "@tsuzuri/shared";
+import { secondsInDay, secondsInHour } from "date-fns/constants";
 import { beforeEach, describe, expect, test } from "vitest";
 import { computeRetryTime, computeScheduledSyncTime } from "../schedule";
-import { COFFEE, DAY_SECONDS, HOUR_SECONDS, listAmounts } from "./fixtures";
+import { COFFEE, listAmounts } from "./fixtures";
 
 const backend = await startFileBackend();
 
@@ -38,7 +39,7 @@ describe("a manual sync", () => {
 
   test("also waits five minutes after a scheduled sync", async () => {
     const link = await linkAccount(backend, user);
-    await backend.advanceClock(6 * HOUR_SECONDS);
+    await backend.advanceClock(6 * secondsInHour);
     await expect(user.api.syncAccount({ params: link.params })).rejects.toMatchObject({
       code: "sync_too_soon",
     });
@@ -69,13 +70,13 @@ describe("a manual sync", () => {
 describe("the schedule", () => {
   test("syncs four times a day", async () => {
     const link = await linkAccount(backend, user);
-    for (let hour = 0; hour < 24; hour++) await backend.advanceClock(HOUR_SECONDS);
+    for (let hour = 0; hour < 24; hour++) await backend.advanceClock(secondsInHour);
     expect(link.bank.getAttempts().attempts).toBe(1 + 4);
   });
 
   test("runs an overdue sync once", async () => {
     const link = await linkAccount(backend, user);
-    await backend.advanceClock(30 * DAY_SECONDS);
+    await backend.advanceClock(30 * secondsInDay);
     expect(link.bank.getAttempts().attempts).toBe(2);
   });
 
@@ -89,7 +90,7 @@ describe("the schedule", () => {
     const link = await linkAccount(backend, user);
     const date = shiftDate(toLedgerDate(backend.clock.now()), -90);
     link.bank.update({ transactions: [{ ...COFFEE, date }] });
-    await backend.advanceClock(30 * DAY_SECONDS);
+    await backend.advanceClock(30 * secondsInDay);
     expect(await listAmounts(user)).toEqual([-450]);
   });
 });

@@ -1,8 +1,9 @@
 import { linkAccount, startLinking } from "@test/accounts";
 import { startSplitBackend } from "@test/split-backend";
 import { signUpUser } from "@test/users";
+import { secondsInDay } from "date-fns/constants";
 import { expect, test } from "vitest";
-import { COFFEE, DAY_SECONDS, listAmounts } from "./fixtures";
+import { COFFEE, listAmounts } from "./fixtures";
 
 const backend = await startSplitBackend();
 
@@ -10,7 +11,7 @@ test("a killed worker's unproven password is not sent again", async () => {
   const link = await startLinking(backend, await signUpUser(backend));
   await backend.killWorkerDuringLogin(link.bank);
   backend.startTakeoverWorker();
-  await backend.advanceClock(2 * DAY_SECONDS);
+  await backend.advanceClock(2 * secondsInDay);
   expect(await link.getAccount()).toMatchObject({
     syncState: "needs_action",
     needsActionReason: "unclear_response",
@@ -24,7 +25,7 @@ test("a killed worker's sync is repeated if its password has worked before", asy
   const link = await linkAccount(backend, user);
   await firstWorker.stop();
   link.bank.update({ transactions: [COFFEE] });
-  backend.clock.advance(DAY_SECONDS);
+  backend.clock.advance(secondsInDay);
   await backend.killWorkerDuringLogin(link.bank);
   backend.startTakeoverWorker();
   await backend.advanceClock(0);

@@ -1,11 +1,11 @@
-import { and, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { updateAccount } from "../../accounts/account-access";
 import { accounts, loginUses, storedLogins } from "../../accounts/tables";
 import { runWithUserLock, UserDeletedError } from "../../auth/user-lock";
 import type { DatabaseTransaction } from "../../common/database";
 import type { CoreServices } from "../../common/services";
 import { announceStoppedLink } from "../../notifications/announce";
-import { deleteAttempt, hasUnverifiedAttempt } from "./login-attempts";
+import { deleteAttempt, hasUnverifiedAttempt, isUnfinishedSync } from "./login-attempts";
 import { storeFetchedStatements } from "./store-fetched";
 import {
   computeAccountChanges,
@@ -13,10 +13,6 @@ import {
   isPossibleRejection,
   type SyncResult,
 } from "./sync-result";
-
-function isUnfinishedSync(syncId: string) {
-  return and(eq(loginUses.id, syncId), eq(loginUses.outcome, "syncing"));
-}
 
 async function applyResult(tx: DatabaseTransaction, syncId: string, result: SyncResult, now: Date) {
   const [use] = await tx

@@ -30,13 +30,17 @@ function isWithinLimit(attempt: LoginAttempt, rejections: { wasVerified: boolean
   return attempt.wasVerified && !rejections.some((rejection) => rejection.wasVerified);
 }
 
+export function isUnfinishedSync(syncId: string) {
+  return and(eq(loginUses.id, syncId), eq(loginUses.outcome, "syncing"));
+}
+
 /** False once the login is replaced or deleted, or another worker has ended the sync. */
 async function isSyncCurrent(db: Queryable, syncId: string): Promise<boolean> {
   const rows = await db
     .select({ id: loginUses.id })
     .from(loginUses)
     .innerJoin(storedLogins, eq(storedLogins.id, loginUses.storedLoginId))
-    .where(and(eq(loginUses.id, syncId), eq(loginUses.outcome, "syncing")));
+    .where(isUnfinishedSync(syncId));
   return rows.length > 0;
 }
 

@@ -1,4 +1,4 @@
-import { createFileAccount, uploadStatement } from "@test/accounts";
+import { createFileAccount, linkAccount, uploadStatement } from "@test/accounts";
 import { startFileBackend } from "@test/file-backend";
 import { addEntry, editRow, findRow, getSpending, listRows } from "@test/ledger";
 import { signUpUser } from "@test/users";
@@ -160,6 +160,19 @@ describe("a user-defined category", () => {
     await uploadRow("ローソン", -300);
 
     expect((await getSpending(user)).categories).toEqual([{ categoryId: "food", total: 600 }]);
+  });
+
+  test("returns a time deposit's rows to own transfer when it is deleted", async () => {
+    const category = await createCategory({ name: "おやつ" });
+    await editRow(user, await uploadRow("新規", 100), { categoryId: category.id });
+    const transactions = [createPostedRow("2027-01-05", 100_000, "新規")];
+    await linkAccount(backend, user, {
+      subAccounts: [{ name: "定期預金", kind: "time_deposit", transactions }],
+    });
+
+    await deleteCategory(category);
+
+    expect(await findRow(user, { amount: 100_000 })).toMatchObject({ categoryId: "own_transfer" });
   });
 
   test("leaves its rows in the parent when it is a deleted subcategory", async () => {

@@ -2,6 +2,7 @@ import { linkAccount, uploadStatement } from "@test/accounts";
 import { startFileBackend } from "@test/file-backend";
 import { editRow, findRow, getSpending, listRows } from "@test/ledger";
 import { signUpUser } from "@test/users";
+import { secondsInDay } from "date-fns/constants";
 import { beforeEach, describe, expect, test } from "vitest";
 import { createPendingRow, createPostedRow, formatFileWithIds } from "./fixtures";
 
@@ -11,7 +12,6 @@ beforeEach(async () => {
   user = await signUpUser(backend);
 });
 
-const DAY_SECONDS = 86_400;
 const HOLD = createPendingRow("2026-12-31", -5000, "ENEOS", "hold");
 
 const linkCard = (transactions) =>
@@ -168,7 +168,7 @@ describe("a pending row that a sync no longer lists", () => {
   ])("and posts after %i days has the memo %j", async (dayCount, memo) => {
     const card = await linkCardWithEditedHold();
     await card.syncAgain({ transactions: [] });
-    await backend.advanceClock(dayCount * DAY_SECONDS);
+    await backend.advanceClock(dayCount * secondsInDay);
 
     await uploadStatement(user, card, formatFileWithIds([{ ...HOLD, id: "q", pending: false }]));
 

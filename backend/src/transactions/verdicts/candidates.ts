@@ -3,7 +3,7 @@ import { and, between, eq, isNull, sql } from "drizzle-orm";
 import { memoize } from "../../common/collections";
 import type { Queryable } from "../../common/database";
 import { transactions, type TransactionRecord } from "../tables";
-import type { LinkedAccount } from "./linked-accounts";
+import type { LinkedSubAccount } from "./linked-sub-accounts";
 import { parseReference, parseWording, type Reference, type Wording } from "./wording";
 
 const CANDIDATE_COLUMNS = {
@@ -21,7 +21,7 @@ const CANDIDATE_COLUMNS = {
 /** A row that may pair with a row of another account. It has the bank's values. */
 export interface Candidate extends Pick<TransactionRecord, keyof typeof CANDIDATE_COLUMNS> {
   /** Null for a manual or receipt entry. */
-  account: LinkedAccount | null;
+  account: LinkedSubAccount | null;
   date: string;
   day: number;
   amount: number;
@@ -30,7 +30,7 @@ export interface Candidate extends Pick<TransactionRecord, keyof typeof CANDIDAT
   categoryId: string;
   isCategoryEdited: boolean;
   getWording: () => Wording;
-  getReference: (otherAccount: LinkedAccount | null) => Reference;
+  getReference: (otherAccount: LinkedSubAccount | null) => Reference;
 }
 
 export function hasTransferCategory(row: Pick<Candidate, "categoryId">): boolean {
@@ -89,7 +89,7 @@ export async function findPairableAmounts(
 /** Orders the rows by their content, so that the order of their arrival never breaks a tie. */
 export async function loadCandidates(
   tx: Queryable,
-  { userId, linkedAccounts }: { userId: string; linkedAccounts: LinkedAccount[] },
+  { userId, linkedSubAccounts }: { userId: string; linkedSubAccounts: LinkedSubAccount[] },
   unsignedAmounts: number[],
   range: DateRange,
 ): Promise<Candidate[]> {
@@ -112,7 +112,7 @@ export async function loadCandidates(
     );
 
   const findAccount = memoize(
-    (id: string | null) => linkedAccounts.find((account) => account.subAccountId === id) ?? null,
+    (id: string | null) => linkedSubAccounts.find((account) => account.subAccountId === id) ?? null,
   );
   const getWording = memoize(parseWording);
   const getDay = memoize(toEpochDay);
@@ -122,7 +122,7 @@ export async function loadCandidates(
       account,
       day: getDay(record.date),
       getWording: () => getWording(record.description),
-      getReference: memoize((otherAccount: LinkedAccount | null) =>
+      getReference: memoize((otherAccount: LinkedSubAccount | null) =>
         parseReference(getWording(record.description), account, otherAccount),
       ),
     });

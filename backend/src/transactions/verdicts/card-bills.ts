@@ -2,7 +2,7 @@
 import { shiftDate, shiftDateByMonths, sumAmounts, toMonth, type DateRange } from "@tsuzuri/shared";
 import { findBrandsInDescription } from "../../categories/categorizer/payment-brands";
 import { groupBy, memoize } from "../../common/collections";
-import type { LinkedAccount } from "./linked-accounts";
+import type { LinkedSubAccount } from "./linked-sub-accounts";
 
 /** A bill pays for purchases dated this many days before it. */
 const PURCHASE_AGE_DAYS = { min: 25, max: 60 };
@@ -56,7 +56,7 @@ function estimateBill(days: CardDay[], billDate: string) {
 }
 
 /** Lists the bills that `card` could cover, each with its distance from the card's purchases. */
-function listOptions<Row extends Bill>(bills: Row[], card: LinkedAccount, days: CardDay[]) {
+function listOptions<Row extends Bill>(bills: Row[], card: LinkedSubAccount, days: CardDay[]) {
   const getEstimate = memoize((billDate: string) => estimateBill(days, billDate));
   return bills.flatMap((bill) => {
     const estimate = getEstimate(bill.date);
@@ -69,9 +69,9 @@ function listOptions<Row extends Bill>(bills: Row[], card: LinkedAccount, days: 
 /** Gives each card one bill a month: of those that name its issuer, the nearest in amount. */
 export function assignBillsToCards<Row extends Bill>(
   bills: Row[],
-  cards: LinkedAccount[],
+  cards: LinkedSubAccount[],
   cardDays: CardDay[],
-): Map<Row, LinkedAccount> {
+): Map<Row, LinkedSubAccount> {
   const daysByCard = groupBy(cardDays, (day) => day.subAccountId);
   const getBrands = memoize(findBrandsInDescription);
   const options = cards
@@ -88,7 +88,7 @@ export function assignBillsToCards<Row extends Bill>(
   const toCardMonth = (cardId: string | null, bill: Bill) =>
     `${cardId} ${getBillingMonth(bill.date)}`;
   const usedCardMonths = new Set(bills.map((bill) => toCardMonth(bill.repaidSubAccountId, bill)));
-  const cardsByBill = new Map<Row, LinkedAccount>();
+  const cardsByBill = new Map<Row, LinkedSubAccount>();
   for (const { bill, card } of options) {
     const cardMonth = toCardMonth(card.subAccountId, bill);
     if (cardsByBill.has(bill) || usedCardMonths.has(cardMonth)) continue;

@@ -11,7 +11,7 @@ import { transactions } from "../tables";
 import { CATEGORY_COLUMNS, isCountedByUser } from "./candidates";
 import { widenRange } from "./date-ranges";
 import { CARRIER_BILL_WINDOW } from "./duplicate-rules";
-import type { LinkedAccount } from "./linked-accounts";
+import type { LinkedSubAccount } from "./linked-sub-accounts";
 
 /** A charge changes its month's total, which a bill of the month after can match. */
 const AFFECTED_RADIUS_DAYS = 100;
@@ -19,7 +19,7 @@ const AFFECTED_RADIUS_DAYS = 100;
 /** Loads the rows of `accounts` that pair with no single row, oldest first. */
 async function loadUnpairedRows(
   tx: Queryable,
-  accounts: LinkedAccount[],
+  accounts: LinkedSubAccount[],
   range: DateRange,
   condition?: SQL,
 ) {
@@ -51,7 +51,7 @@ async function loadUnpairedRows(
 type UnpairedRow = Awaited<ReturnType<typeof loadUnpairedRows>>[number];
 
 /** Sums the carrier's charges by month. A total is dated at its last charge. */
-function listMonthlyTotals(carrier: LinkedAccount, charges: UnpairedRow[]) {
+function listMonthlyTotals(carrier: LinkedSubAccount, charges: UnpairedRow[]) {
   const ownCharges = charges.filter((charge) => charge.subAccountId === carrier.subAccountId);
   const months = [...groupBy(ownCharges, (charge) => toMonth(charge.date)).values()];
   // A single charge pairs with its bill directly.
@@ -67,11 +67,11 @@ function listMonthlyTotals(carrier: LinkedAccount, charges: UnpairedRow[]) {
 /** Decides again every carrier's bill that a row dated within `changedRange` can affect. */
 export async function updateItemizedBillVerdicts(
   tx: Queryable,
-  linkedAccounts: LinkedAccount[],
+  linkedSubAccounts: LinkedSubAccount[],
   changedRange: DateRange,
 ): Promise<void> {
-  const carriers = linkedAccounts.filter((account) => account.type === "mobile");
-  const payers = linkedAccounts.filter((account) =>
+  const carriers = linkedSubAccounts.filter((account) => account.type === "mobile");
+  const payers = linkedSubAccounts.filter((account) =>
     ["bank", "credit_card", "debit_card"].includes(account.type),
   );
   if (carriers.length === 0 || payers.length === 0) return;

@@ -10,7 +10,7 @@ import {
   getBillingMonth,
   type CardDay,
 } from "./card-bills";
-import type { LinkedAccount } from "./linked-accounts";
+import type { LinkedSubAccount } from "./linked-sub-accounts";
 
 /** Loads all the bills of each billing month that `range` touches. */
 async function loadBills(tx: Queryable, userId: string, range: DateRange) {
@@ -50,7 +50,11 @@ async function loadBills(tx: Queryable, userId: string, range: DateRange) {
     }));
 }
 
-function loadCardDays(tx: Queryable, cards: LinkedAccount[], range: DateRange): Promise<CardDay[]> {
+function loadCardDays(
+  tx: Queryable,
+  cards: LinkedSubAccount[],
+  range: DateRange,
+): Promise<CardDay[]> {
   const accountIds = cards.map((card) => card.accountId);
   const isPurchase = lt(transactions.originalAmount, 0);
   return tx
@@ -75,10 +79,10 @@ function loadCardDays(tx: Queryable, cards: LinkedAccount[], range: DateRange): 
 /** Decides again every bill that a row dated within `changedRange` can affect. */
 export async function updateBillVerdicts(
   tx: Queryable,
-  { userId, linkedAccounts }: { userId: string; linkedAccounts: LinkedAccount[] },
+  { userId, linkedSubAccounts }: { userId: string; linkedSubAccounts: LinkedSubAccount[] },
   changedRange: DateRange,
 ): Promise<void> {
-  const cards = linkedAccounts.filter((account) => account.type === "credit_card");
+  const cards = linkedSubAccounts.filter((account) => account.type === "credit_card");
   if (cards.length === 0) return;
   const bills = await loadBills(tx, userId, {
     from: changedRange.from,

@@ -9,7 +9,7 @@ import { findPairableAmounts, loadCandidates } from "./candidates";
 import { getDateRange, widenRange } from "./date-ranges";
 import { decidePairs, PAIRING_RADIUS_DAYS } from "./decide-pairs";
 import { updateItemizedBillVerdicts } from "./itemized-bills";
-import { loadLinkedAccounts, type LinkedAccount } from "./linked-accounts";
+import { loadLinkedSubAccounts, type LinkedSubAccount } from "./linked-sub-accounts";
 import { updateBillVerdicts } from "./update-bill-verdicts";
 
 /** The bank's values of a row that was added, removed or edited. A revised row gives two. */
@@ -29,7 +29,7 @@ export const NO_VERDICT = {
 /** Returns the rows whose verdict or suggestion changed. */
 async function updatePairVerdicts(
   tx: Queryable,
-  owner: { userId: string; linkedAccounts: LinkedAccount[] },
+  owner: { userId: string; linkedSubAccounts: LinkedSubAccount[] },
   changes: LedgerChange[],
 ): Promise<LedgerChange[]> {
   const affectedRange = widenRange(getDateRange(changes), PAIRING_RADIUS_DAYS);
@@ -68,9 +68,9 @@ export async function updateVerdicts(
   changes: LedgerChange[],
 ): Promise<void> {
   if (changes.length === 0) return;
-  const owner = { userId, linkedAccounts: await loadLinkedAccounts(tx, userId) };
+  const owner = { userId, linkedSubAccounts: await loadLinkedSubAccounts(tx, userId) };
   const changedRows = await updatePairVerdicts(tx, owner, changes);
   const changedRange = getDateRange([...changes, ...changedRows]);
   await updateBillVerdicts(tx, owner, changedRange);
-  await updateItemizedBillVerdicts(tx, owner.linkedAccounts, changedRange);
+  await updateItemizedBillVerdicts(tx, owner.linkedSubAccounts, changedRange);
 }

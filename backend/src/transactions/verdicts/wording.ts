@@ -2,7 +2,7 @@
 import { foldWords } from "@tsuzuri/shared";
 import { findBrandsInDescription } from "../../categories/categorizer/payment-brands";
 import { REMITTANCE_WORD } from "../../categories/learning";
-import type { LinkedAccount } from "./linked-accounts";
+import type { LinkedSubAccount } from "./linked-sub-accounts";
 
 /** 口座振替 followed by a name is a direct debit. */
 const BOOK_TRANSFER_WORD = /(?<!口座|コウザ)(?:振替|フリカエ)|^(?:口座振替|コウザフリカエ)$/;
@@ -56,7 +56,7 @@ export function parseWording(description: string): Wording {
   };
 }
 
-function namesAccount(wording: Wording, account: LinkedAccount): boolean {
+function namesAccount(wording: Wording, account: LinkedSubAccount): boolean {
   return (
     account.brands.some((brand) => wording.brands.includes(brand)) ||
     account.names.some((name) => wording.names.includes(name))
@@ -81,8 +81,8 @@ export interface Reference {
 
 export function parseReference(
   wording: Wording,
-  ownAccount: LinkedAccount | null,
-  otherAccount: LinkedAccount | null,
+  ownAccount: LinkedSubAccount | null,
+  otherAccount: LinkedSubAccount | null,
 ): Reference {
   const accounts = [otherAccount, ownAccount].filter((account) => account !== null);
   const party = accounts.flatMap(({ names }) => names).reduce(removeInstitutionName, wording.names);

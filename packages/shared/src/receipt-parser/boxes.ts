@@ -1,6 +1,6 @@
 /** Converts the recogniser's geometry to boxes in which text runs horizontally. */
+import { findMaximum, getMedian } from "../statistics";
 import { sumAmounts } from "../yen";
-import { findMaximum, getMedian } from "./statistics";
 
 interface Point {
   x: number;

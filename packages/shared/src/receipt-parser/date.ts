@@ -1,9 +1,7 @@
-import { ledgerDateSchema } from "../dates";
+import { buildDate, ERA_YEAR_OFFSETS } from "../printed-dates";
+import { findMaximum } from "../statistics";
 import { PHONE, removeSpaces, replaceMisreadDigits, TIME } from "./patterns";
-import { findMaximum } from "./statistics";
 
-const REIWA_OFFSET = 2018;
-const HEISEI_OFFSET = 1988;
 /** A year up to this one, printed without an era, is a Reiwa year: `08.01.23` is in 2026. */
 const MAX_IMPLICIT_REIWA_YEAR = 15;
 
@@ -20,8 +18,8 @@ const OTHER_DATE_LABEL =
 function toYear(era: string | undefined, yearText: string): number {
   const year = yearText === "元" ? 1 : Number(yearText);
   if (year >= 2000) return year;
-  if (era === "平成" || era === "H") return HEISEI_OFFSET + year;
-  return era || year <= MAX_IMPLICIT_REIWA_YEAR ? REIWA_OFFSET + year : 2000 + year;
+  if (era === "平成" || era === "H") return ERA_YEAR_OFFSETS.heisei + year;
+  return era || year <= MAX_IMPLICIT_REIWA_YEAR ? ERA_YEAR_OFFSETS.reiwa + year : 2000 + year;
 }
 
 function listDates(row: string): string[] {
@@ -36,12 +34,10 @@ function listDates(row: string): string[] {
     ...text.matchAll(SEPARATED_DATE),
     ...(TIME.test(row) ? text.replace(/[\s,]/g, "").matchAll(COMPACT_DATE) : []),
   ];
-  return matches
-    .map(
-      ([, era, year = "", month = "", day = ""]) =>
-        `${toYear(era, year)}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`,
-    )
-    .filter((date) => ledgerDateSchema.safeParse(date).success);
+  return matches.flatMap(
+    ([, era, year = "", month, day]) =>
+      buildDate(toYear(era, year), Number(month), Number(day)) ?? [],
+  );
 }
 
 /** Prefers a date beside a time or a purchase label. Dates after `latestDate` are skipped. */

@@ -1,7 +1,7 @@
 /** Rebuilds the printed rows, top to bottom, from lines in any order. */
+import { getMedian } from "../statistics";
 import { sumAmounts } from "../yen";
 import { rotateBoxes, toHorizontalBoxes, type RecognizedLine, type TextBox } from "./boxes";
-import { getMedian } from "./statistics";
 
 /** Two spaces, because a single space can be inside a number. */
 export const CELL_SEPARATOR = "  ";

@@ -1,4 +1,5 @@
 /** Chooses the row that names the shop, by its position, its wording and the rows around it. */
+import { findMaximum } from "../statistics";
 import type { Entry } from "./entries";
 import { classifyLabel } from "./labels";
 import {
@@ -11,7 +12,6 @@ import {
   removeSpaces,
   TIME,
 } from "./patterns";
-import { findMaximum } from "./statistics";
 
 const MAX_NAME_LENGTH = 40;
 const COMPANY_FORM =

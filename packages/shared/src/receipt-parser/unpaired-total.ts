@@ -1,9 +1,9 @@
 /** Finds the total by arithmetic alone, in text that lists its labels apart from its amounts. */
+import { findMaximum } from "../statistics";
 import { findAmounts } from "./amounts";
 import { isIncludedTax } from "./arithmetic";
 import { isLabelWithoutAmount, isUnlabeledAmount } from "./continuation-rows";
 import { classifyLabel } from "./labels";
-import { findMaximum } from "./statistics";
 import { TOTAL_CONFIDENCES } from "./total";
 
 /** The summary is at the end, and the search is cubic in the number of amounts. */

@@ -1,6 +1,6 @@
 import type { Language } from "@tsuzuri/shared";
-import { CODE_LIFETIME_MINUTES } from "./challenges";
-import type { ChallengePurpose } from "./tables";
+import { CODE_LIFETIME_MINUTES } from "../challenges";
+import type { ChallengePurpose } from "../tables";
 
 const SUBJECTS: Record<Language, Record<ChallengePurpose, string>> = {
   ja: {

@@ -11,7 +11,7 @@ import { getAccountType } from "../account-type";
 const DISTINCTIVE_NAME = /\p{Script=Han}{2}|\p{L}{3}/u;
 
 /** A sub-account, with the words by which other accounts' statements refer to it. */
-export interface LinkedAccount {
+export interface LinkedSubAccount {
   subAccountId: string;
   accountId: string;
   institutionId: string;
@@ -37,7 +37,10 @@ const describeBuiltInInstitution = memoize((institutionId: string) => {
   return institution ? describeInstitution(institution) : null;
 });
 
-export async function loadLinkedAccounts(tx: Queryable, userId: string): Promise<LinkedAccount[]> {
+export async function loadLinkedSubAccounts(
+  tx: Queryable,
+  userId: string,
+): Promise<LinkedSubAccount[]> {
   const records = await tx
     .select({
       subAccountId: subAccounts.id,

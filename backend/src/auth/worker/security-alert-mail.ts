@@ -1,5 +1,5 @@
 import type { Language } from "@tsuzuri/shared";
-import type { SecurityAlertRecord } from "./tables";
+import type { SecurityAlertRecord } from "../tables";
 
 type AlertText = { subject: string; summary: string; advice: string };
 
