@@ -1,18 +1,11 @@
-import { getLatestEntryDate, MAX_DESCRIPTION_LENGTH } from "@tsuzuri/shared";
+import { MAX_DESCRIPTION_LENGTH } from "@tsuzuri/shared";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import {
-  Card,
-  DateField,
-  FormTextField,
-  Screen,
-  SegmentedControl,
-  type ScreenProps,
-} from "@/components/ui";
+import { LedgerDateField } from "@/components/transactions/LedgerDateField";
+import { Card, FormTextField, Screen, SegmentedControl, type ScreenProps } from "@/components/ui";
 import { spacing } from "@/constants/theme";
-import { useServices } from "@/context/runtime";
 import { amountTextSchema, formatAmountText, type EntryFormValues } from "@/lib/entry-form";
 import { AmountInput } from "./AmountInput";
 import { CategoryField } from "./CategoryField";
@@ -31,7 +24,6 @@ interface EntryFormScreenProps extends Pick<ScreenProps, "title" | "headerAction
 /** The keypad form for a new or an unsent entry. `children` go above the fields. */
 export function EntryFormScreen({ entryForm, children, ...screenProps }: EntryFormScreenProps) {
   const { t } = useTranslation();
-  const { clock } = useServices();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isCompact = height - insets.top - insets.bottom < MIN_REGULAR_LAYOUT_HEIGHT;
@@ -92,11 +84,9 @@ export function EntryFormScreen({ entryForm, children, ...screenProps }: EntryFo
           isInflow={isInflow}
           onChange={(value) => setField("categoryId", value)}
         />
-        <DateField
+        <LedgerDateField
           isLabelHidden={isCompact}
-          label={t("transactionEdit.date")}
           value={date}
-          maximumDate={getLatestEntryDate(clock.now())}
           onChange={(value) => setField("date", value)}
         />
       </View>

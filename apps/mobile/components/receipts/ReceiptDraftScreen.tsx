@@ -1,6 +1,5 @@
 import {
   formatYen,
-  getLatestEntryDate,
   MAX_DESCRIPTION_LENGTH,
   MAX_ENTRY_YEN,
   RECEIPT_REVIEW_THRESHOLD,
@@ -9,17 +8,9 @@ import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CategoryField } from "@/components/entry/CategoryField";
-import {
-  Banner,
-  Card,
-  DateField,
-  FormTextField,
-  Screen,
-  SubmitButton,
-  Text,
-} from "@/components/ui";
+import { LedgerDateField } from "@/components/transactions/LedgerDateField";
+import { Banner, Card, FormTextField, Screen, SubmitButton, Text } from "@/components/ui";
 import { spacing, typography } from "@/constants/theme";
-import { useServices } from "@/context/runtime";
 import { ReceiptLineFields } from "./ReceiptLineFields";
 import { ReceiptPhoto } from "./ReceiptPhoto";
 import { RetakeButton } from "./RetakeButton";
@@ -33,7 +24,6 @@ interface ReceiptDraftScreenProps {
 
 export function ReceiptDraftScreen({ scan, onRetake }: ReceiptDraftScreenProps) {
   const { t } = useTranslation();
-  const { clock } = useServices();
   const { form, categoryId, discardDialog, submission } = useReceiptForm(scan);
   const { total, date, confidence } = scan.receipt;
   const needsReview = confidence < RECEIPT_REVIEW_THRESHOLD;
@@ -92,11 +82,9 @@ export function ReceiptDraftScreen({ scan, onRetake }: ReceiptDraftScreenProps) 
         control={form.control}
         name="date"
         render={({ field, fieldState }) => (
-          <DateField
-            label={t("transactionEdit.date")}
+          <LedgerDateField
             hint={date === null && !fieldState.isDirty ? t("receipts.draft.noDate") : reviewHint}
             isHighlighted={needsReview}
-            maximumDate={getLatestEntryDate(clock.now())}
             value={field.value}
             onChange={field.onChange}
           />

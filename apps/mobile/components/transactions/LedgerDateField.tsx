@@ -5,9 +5,9 @@ import { DateField } from "@/components/ui";
 import { useServices } from "@/context/runtime";
 import { useEntitlements } from "@/hooks/useEntitlements";
 
-type LedgerDateFieldProps = Pick<
+type LedgerDateFieldProps = Omit<
   ComponentProps<typeof DateField>,
-  "value" | "onChange" | "hint" | "error" | "isHighlighted"
+  "label" | "mode" | "maximumDate"
 >;
 
 /** A transaction's date. If the plan hides that date, a warning replaces `hint`. */
