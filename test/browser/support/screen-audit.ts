@@ -32,7 +32,8 @@ function findOverflowingElements(page: Page): Promise<string[]> {
       .filter((element) => !horizontalScrollers.some((scroller) => scroller.contains(element)))
       .filter((element) => {
         const { left, right } = element.getBoundingClientRect();
-        const isOutsideViewport = Math.round(left) < 0 || Math.round(right) > innerWidth;
+        const isOutsideViewport =
+          Math.round(left) < 0 || Math.round(right) > document.documentElement.clientWidth;
         const isAmount = element instanceof HTMLElement && /^.?¥[\d,]+$/.test(element.textContent);
         return isOutsideViewport || (isAmount && element.scrollWidth > element.clientWidth);
       })
