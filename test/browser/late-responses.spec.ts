@@ -28,3 +28,22 @@ test("an account that is added after the user left opens no screen", async ({
   await expect(getButton(page, /^Total assets/)).toBeVisible();
   await expect(page).toHaveURL(({ pathname }) => pathname === "/");
 });
+
+test("feedback that is confirmed after the user left closes no screen", async ({
+  page,
+  backend,
+  user: _user,
+}) => {
+  const resumePosts = await pausePosts(page, `${backend.apiUrl}/feedback`);
+  await page.goto("/settings");
+  await getButton(page, "Send feedback").click();
+  await page.getByRole("textbox", { name: "Message" }).fill("Please add tags");
+  await getButton(page, "Send").click();
+  await getButton(page, "Back").click();
+  await getButton(page, "Discard").click();
+
+  resumePosts();
+
+  await expect(page.getByText("Sent. Thank you.")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
+});

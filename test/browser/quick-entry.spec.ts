@@ -1,14 +1,9 @@
 import { listRows } from "../support/ledger";
 import { getSaveButton, openQuickEntry, pressDigits, saveEntry } from "./support/entry";
 import { expect, test } from "./support/fixtures";
-import { chooseOption } from "./support/ledger";
+import { chooseDate, chooseOption, typeDate } from "./support/ledger";
 
 const getAmountInput = (page) => page.getByRole("textbox", { name: "Amount" });
-
-async function typeDate(page, date) {
-  await page.getByRole("button", { name: "Date: " }).click();
-  await page.getByTestId("date-time-input").fill(date);
-}
 
 test.beforeEach(async ({ page, user: _user }) => {
   await page.goto("/");
@@ -37,8 +32,7 @@ test("income is saved as a positive amount", async ({ page, user }) => {
 });
 
 test("tomorrow can be chosen as the date", async ({ page, user }) => {
-  await typeDate(page, "2027-01-08");
-  await page.getByRole("button", { name: "Done" }).click();
+  await chooseDate(page, "2027-01-08");
   await pressDigits(page, "1");
 
   await saveEntry(page);

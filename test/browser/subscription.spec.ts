@@ -3,7 +3,7 @@ import { addEntry } from "../support/ledger";
 import { setStorePurchase, setSubscription } from "../support/premium";
 import { getButton, getVisibleText } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
-import { getLedgerRows, openTransaction } from "./support/ledger";
+import { chooseDate, getLedgerRows, openTransaction } from "./support/ledger";
 import { createFileAccounts } from "./support/premium";
 
 const DAY_MS = 86_400_000;
@@ -107,12 +107,6 @@ for (const tabPath of ["/analysis", "/budget"]) {
 
 test.describe("the warning that the plan hides a date", () => {
   const getWarning = (page) => page.getByText("you will need Premium to see or change the record");
-
-  async function chooseDate(page, date: string) {
-    await page.getByRole("button", { name: "Date: " }).click();
-    await page.getByTestId("date-time-input").fill(date);
-    await getButton(page, "Done").click();
-  }
 
   test.beforeEach(async ({ page, user }) => {
     await addEntry(user, { date: "2027-01-05", description: "Bakery" });

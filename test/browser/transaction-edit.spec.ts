@@ -1,7 +1,13 @@
 import { linkAccount } from "../support/accounts";
 import { addEntry, editRow, findRow, listRows } from "../support/ledger";
 import { expect, test } from "./support/fixtures";
-import { chooseOption, getLedgerRows, openTransaction, saveTransaction } from "./support/ledger";
+import {
+  chooseDate,
+  chooseOption,
+  getLedgerRows,
+  openTransaction,
+  saveTransaction,
+} from "./support/ledger";
 
 test.describe("a synced row", () => {
   test.beforeEach(async ({ page, backend, user }) => {
@@ -24,9 +30,7 @@ test.describe("a synced row", () => {
   });
 
   test("moves to another date", async ({ page }) => {
-    await page.getByRole("button", { name: "Date: " }).click();
-    await page.getByTestId("date-time-input").fill("2027-01-02");
-    await page.getByRole("button", { name: "Done" }).click();
+    await chooseDate(page, "2027-01-02");
     await saveTransaction(page);
     await expect(page.getByTestId("ledger-list").getByRole("heading")).toHaveText(["Sat 2 Jan"]);
   });

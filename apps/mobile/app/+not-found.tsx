@@ -3,10 +3,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { EmptyState, Screen } from "@/components/ui";
 import { useAppSelector } from "@/store";
+import { selectIsSignedIn } from "@/store/selectors";
 
 export default function NotFoundScreen() {
   const { t } = useTranslation();
-  const isSignedIn = useAppSelector((state) => state.session.current !== null);
+  const isSignedIn = useAppSelector(selectIsSignedIn);
   return (
     <Screen>
       <View style={styles.content}>

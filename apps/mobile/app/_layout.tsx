@@ -7,13 +7,14 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ToastProvider } from "@/components/ui";
 import { useColors } from "@/hooks/useColors";
 import { useAppSelector } from "@/store";
+import { selectIsSignedIn } from "@/store/selectors";
 
 export { CrashScreen as ErrorBoundary } from "@/components/navigation/CrashScreen";
 
 export default function RootLayout() {
   const theme = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
   const { background } = useColors();
-  const isSignedIn = useAppSelector((state) => state.session.current !== null);
+  const isSignedIn = useAppSelector(selectIsSignedIn);
 
   useEffect(() => SplashScreen.hide(), []);
 

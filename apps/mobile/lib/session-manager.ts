@@ -2,7 +2,7 @@ import { onlineManager, type QueryClient } from "@tanstack/react-query";
 import { getReceiptImageDirectory, type SignedIn } from "@tsuzuri/shared";
 import { z } from "zod";
 import type { AppStore } from "@/store";
-import { selectUserId } from "@/store/selectors";
+import { selectIsSignedIn, selectUserId } from "@/store/selectors";
 import { sessionExpired, sessionStarted, signedOut, type Session } from "@/store/session";
 import { removePersistedCache, startCachePersistence } from "./cache-persistence";
 import { CURRENT_USER_KEY } from "./query-keys";
@@ -60,7 +60,7 @@ export function createSessionManager(
   }
 
   async function expireSession() {
-    if (store.getState().session.current === null) return;
+    if (!selectIsSignedIn(store.getState())) return;
     store.dispatch(sessionExpired());
     await removeSessionData();
   }

@@ -1,6 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
 import type { RootState } from ".";
 
+export const selectIsSignedIn = (state: RootState) => state.session.current !== null;
+
 export const selectUserId = (state: RootState) => state.session.current?.userId;
 
 /** The queued entries of the signed-in user, oldest first. */

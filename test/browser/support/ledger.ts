@@ -22,3 +22,14 @@ export async function saveTransaction(page: Page): Promise<void> {
   await page.getByRole("button", { name: "Save" }).click();
   await expect(page.getByRole("heading", { name: "Edit transaction" })).toBeHidden();
 }
+
+/** Opens the picker of the Date field, and types `date` without confirming it. */
+export async function typeDate(page: Page, date: string): Promise<void> {
+  await page.getByRole("button", { name: "Date: " }).click();
+  await page.getByTestId("date-time-input").fill(date);
+}
+
+export async function chooseDate(page: Page, date: string): Promise<void> {
+  await typeDate(page, date);
+  await page.getByRole("button", { name: "Done" }).click();
+}

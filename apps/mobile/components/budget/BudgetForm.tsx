@@ -45,13 +45,12 @@ export function BudgetForm({
     ),
   });
   const hasChanges = Object.keys(form.formState.dirtyFields).length > 0;
-  const { discardDialog, allowLeave } = useDiscardGuard(hasChanges);
+  const { discardDialog, leaveScreen } = useDiscardGuard(hasChanges);
   const submission = useFormSubmit(form, async (amountsById) => {
     await saveBudgets(
       Object.entries(amountsById).map(([categoryId, amount]) => ({ categoryId, amount })),
     );
-    allowLeave();
-    router.dismissTo({ pathname: "/budget", params: { month } });
+    leaveScreen(() => router.dismissTo({ pathname: "/budget", params: { month } }));
   });
   const typedAmounts = Object.values(useWatch({ control: form.control }));
   const total = sumAmounts(typedAmounts.map((text) => typedBudgetSchema.safeParse(text).data ?? 0));

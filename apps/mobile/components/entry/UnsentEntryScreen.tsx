@@ -30,7 +30,7 @@ function UnsentEntryEditor({ entry, errorCode }: QueuedEntry) {
     setIsConfirmingDeletion(false);
     dispatch(entryRemoved(entry.id));
     if (entry.receipt) removeReceiptImage(entry.id);
-    entryForm.closeForm();
+    entryForm.leaveScreen();
   }
 
   return (

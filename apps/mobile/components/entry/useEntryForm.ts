@@ -2,7 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useDiscardGuard } from "@/components/ui";
 import { entryFormSchema, type EntryFields, type EntryFormValues } from "@/lib/entry-form";
-import { goBack } from "@/lib/navigation";
 import type { Entry } from "@/store/entry-queue";
 import { useEntrySubmit } from "./useEntrySubmit";
 import { useSaveEntry } from "./useSaveEntry";
@@ -14,17 +13,12 @@ export function useEntryForm(
 ) {
   const saveEntry = useSaveEntry();
   const form = useForm({ resolver: zodResolver(entryFormSchema), defaultValues });
-  const { discardDialog, allowLeave } = useDiscardGuard(form.formState.isDirty);
-
-  function closeForm() {
-    allowLeave();
-    goBack();
-  }
+  const { discardDialog, leaveScreen } = useDiscardGuard(form.formState.isDirty);
 
   const submission = useEntrySubmit(form, async (fields: EntryFields) => {
     await saveEntry({ ...baseEntry, ...fields });
-    closeForm();
+    leaveScreen();
   });
 
-  return { form, submission, closeForm, discardDialog };
+  return { form, submission, leaveScreen, discardDialog };
 }

@@ -7,7 +7,6 @@ import { FormTextField, Screen, SubmitButton, useDiscardGuard, useToast } from "
 import { useApi } from "@/context/runtime";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useRefreshLedger } from "@/hooks/useRefreshLedger";
-import { goBack } from "@/lib/navigation";
 import { GroupMembersField } from "./GroupMembersField";
 import { ReadOnlyGroupBanner } from "./ReadOnlyGroupBanner";
 
@@ -28,12 +27,11 @@ export function GroupForm({ group }: { group?: Group }) {
     resolver: zodResolver(formSchema),
     values: { name, accountIds, includesCash },
   });
-  const { discardDialog, allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const { discardDialog, leaveScreen } = useDiscardGuard(form.formState.isDirty);
 
   function closeScreen(toastMessage: string) {
     showToast(toastMessage);
-    allowLeave();
-    goBack();
+    leaveScreen();
   }
 
   const submission = useFormSubmit(form, async (body) => {

@@ -8,7 +8,6 @@ import { useSaveEntry } from "@/components/entry/useSaveEntry";
 import { useDiscardGuard, useToast } from "@/components/ui";
 import { useServices } from "@/context/runtime";
 import { useToday } from "@/hooks/useToday";
-import { goBack } from "@/lib/navigation";
 import { receiptFormSchema, toReceiptFormValues, type ReceiptFields } from "@/lib/receipt-form";
 import { createUuid } from "@/lib/uuid";
 import { useAppSelector } from "@/store";
@@ -28,7 +27,7 @@ export function useReceiptForm({ photoUri, receipt }: ReceiptScan) {
     defaultValues: toReceiptFormValues(receipt, useToday()),
   });
   // The photo itself is unsaved input.
-  const { discardDialog, allowLeave } = useDiscardGuard(true);
+  const { discardDialog, leaveScreen } = useDiscardGuard(true);
   const [storeName, chosenCategoryId] = useWatch({
     control: form.control,
     name: ["storeName", "categoryId"],
@@ -51,8 +50,7 @@ export function useReceiptForm({ photoUri, receipt }: ReceiptScan) {
     ]);
     if (photoResult.status === "rejected")
       showToast(t("receipts.draft.savedWithoutPhoto", { amount: formatYen(total) }));
-    allowLeave();
-    goBack();
+    leaveScreen();
   }
 
   return { form, categoryId, discardDialog, submission: useEntrySubmit(form, saveFields) };

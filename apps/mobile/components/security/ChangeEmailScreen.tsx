@@ -10,7 +10,6 @@ import { Screen, SubmitButton, Text, useDiscardGuard, useToast } from "@/compone
 import { useApi } from "@/context/runtime";
 import { useCacheUser, useCurrentUser } from "@/hooks/useCurrentUser";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
-import { goBack } from "@/lib/navigation";
 
 const emailChangeSchema = routes.requestEmailChange.body;
 type EmailChange = z.infer<typeof emailChangeSchema>;
@@ -26,7 +25,7 @@ export function ChangeEmailScreen() {
     resolver: zodResolver(emailChangeSchema),
     defaultValues: { email: "", password: "" },
   });
-  const { discardDialog, allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const { discardDialog, leaveScreen } = useDiscardGuard(form.formState.isDirty);
 
   async function requestCode(change: EmailChange) {
     await api.requestEmailChange({ body: change });
@@ -36,8 +35,7 @@ export function ChangeEmailScreen() {
   async function completeChange(code: string) {
     cacheUser(await api.completeEmailChange({ body: { code } }));
     showToast(t("security.email.changed"));
-    allowLeave();
-    goBack();
+    leaveScreen();
   }
 
   const submission = useFormSubmit(form, requestCode, { wrong_password: "password" });

@@ -6,7 +6,6 @@ import { CurrentPasswordField, NewPasswordField } from "@/components/auth/fields
 import { Screen, SubmitButton, Text, useDiscardGuard, useToast } from "@/components/ui";
 import { useApi } from "@/context/runtime";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
-import { goBack } from "@/lib/navigation";
 
 export function ChangePasswordScreen() {
   const { t } = useTranslation();
@@ -16,14 +15,13 @@ export function ChangePasswordScreen() {
     resolver: zodResolver(routes.changePassword.body),
     defaultValues: { currentPassword: "", newPassword: "" },
   });
-  const { discardDialog, allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const { discardDialog, leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const submission = useFormSubmit(
     form,
     async (body) => {
       await api.changePassword({ body });
       showToast(t("security.password.changed"));
-      allowLeave();
-      goBack();
+      leaveScreen();
     },
     { wrong_password: "currentPassword", password_too_common: "newPassword" },
   );

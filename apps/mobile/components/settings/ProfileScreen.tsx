@@ -9,7 +9,6 @@ import {
 } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useServiceInfo } from "@/hooks/useServiceInfo";
-import { goBack } from "@/lib/navigation";
 import { ProfileFields } from "./ProfileFields";
 import { useProfileForm } from "./useProfileForm";
 
@@ -19,12 +18,11 @@ export function ProfileScreen() {
   const serviceInfo = useServiceInfo();
   const userQuery = useCurrentUser();
   const { changes, hasChanges, addChange, createSubmission } = useProfileForm();
-  const { discardDialog, allowLeave } = useDiscardGuard(hasChanges);
+  const { discardDialog, leaveScreen } = useDiscardGuard(hasChanges);
 
   function closeScreen() {
     showToast(t("profile.saved"));
-    allowLeave();
-    goBack();
+    leaveScreen();
   }
 
   return (

@@ -24,7 +24,6 @@ import { useApi } from "@/context/runtime";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useEntitlements } from "@/hooks/useEntitlements";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
-import { goBack } from "@/lib/navigation";
 
 function ReplyAddressNote() {
   const { t } = useTranslation();
@@ -56,12 +55,11 @@ export function FeedbackScreen() {
     defaultValues: { kind: "feedback", text: "" },
   });
   const [kind, text] = useWatch({ control: form.control, name: ["kind", "text"] });
-  const { discardDialog, allowLeave } = useDiscardGuard(text.trim() !== "");
+  const { discardDialog, leaveScreen } = useDiscardGuard(text.trim() !== "");
   const submission = useFormSubmit(form, async (body) => {
     await api.sendFeedback({ body });
     showToast(t("support.feedback.sent"));
-    allowLeave();
-    goBack();
+    leaveScreen();
   });
 
   return (

@@ -18,7 +18,6 @@ import {
 import { useApi } from "@/context/runtime";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useRefreshLedger } from "@/hooks/useRefreshLedger";
-import { goBack } from "@/lib/navigation";
 import {
   createTransactionFormSchema,
   toFormValues,
@@ -45,13 +44,12 @@ export function TransactionForm({ transaction }: { transaction: Transaction }) {
     resetOptions: { keepDirtyValues: true },
   });
   const hasChanges = Object.keys(form.formState.dirtyFields).length > 0;
-  const { discardDialog, allowLeave } = useDiscardGuard(hasChanges);
+  const { discardDialog, leaveScreen } = useDiscardGuard(hasChanges);
 
   function closeScreen(toastMessage: string) {
     setPastRowsOffer(null);
     showToast(toastMessage);
-    allowLeave();
-    goBack();
+    leaveScreen();
   }
 
   function closeAfterDeletion() {

@@ -1,4 +1,4 @@
-import { shiftMonth, toMonth } from "@tsuzuri/shared";
+import { listMonths, shiftMonth, toMonth } from "@tsuzuri/shared";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
@@ -28,9 +28,9 @@ export function MonthSelector({ month, onChange, maximumMonth }: MonthSelectorPr
   const [isOpen, setIsOpen] = useState(false);
   const lastMonth = maximumMonth ?? toMonth(today);
   const listMonthOptions = () =>
-    Array.from({ length: LISTED_MONTH_COUNT }, (_, index) => shiftMonth(lastMonth, -index)).map(
-      (value) => ({ value, label: formatMonth(value) }),
-    );
+    listMonths(lastMonth, LISTED_MONTH_COUNT)
+      .reverse()
+      .map((value) => ({ value, label: formatMonth(value) }));
 
   return (
     <View style={styles.row}>

@@ -1,10 +1,11 @@
 import { useIsFocused } from "expo-router";
-import { useState, type PropsWithChildren, type ReactNode } from "react";
+import { type PropsWithChildren, type ReactNode } from "react";
 import { KeyboardAvoidingView, RefreshControl, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sizes, spacing } from "@/constants/theme";
 import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { useColors } from "@/hooks/useColors";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { ConnectionNotice } from "./ConnectionNotice";
 import { FormScrollView } from "./FormScrollView";
 import { ScreenHeader } from "./ScreenHeader";
@@ -38,7 +39,7 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(async () => onRefresh?.());
   const hasFooter = Boolean(footer);
   // The tab bar already covers the bottom inset.
   const bottomInset = isTab ? 0 : insets.bottom;
@@ -48,14 +49,7 @@ export function Screen({
   useAndroidBack(onBack);
 
   const refreshControl = onRefresh && (
-    <RefreshControl
-      refreshing={isRefreshing}
-      tintColor={colors.textMuted}
-      onRefresh={() => {
-        setIsRefreshing(true);
-        void onRefresh().finally(() => setIsRefreshing(false));
-      }}
-    />
+    <RefreshControl {...refreshProps} tintColor={colors.textMuted} />
   );
 
   return (

@@ -3,15 +3,17 @@ import { usePreventRemove, type NavigationAction } from "expo-router/react-navig
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
+import { useLeaveScreen } from "@/hooks/useLeaveScreen";
 import { ConfirmDialog } from "./ConfirmDialog";
 
 /**
  * Asks before the user leaves a screen with unsaved input. Render `discardDialog` in the screen,
- * and call `allowLeave` before navigating away after a save.
+ * and call `leaveScreen` after a save, which leaves without asking.
  */
 export function useDiscardGuard(hasUnsavedInput: boolean) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const leaveIfFocused = useLeaveScreen();
   const isLeaveAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -21,9 +23,10 @@ export function useDiscardGuard(hasUnsavedInput: boolean) {
     else setBlockedAction(data.action);
   });
 
-  const allowLeave = () => {
+  function leaveScreen(navigate?: () => void) {
     isLeaveAllowed.current = true;
-  };
+    leaveIfFocused(navigate);
+  }
 
   const discardDialog = blockedAction && (
     <ConfirmDialog
@@ -41,5 +44,5 @@ export function useDiscardGuard(hasUnsavedInput: boolean) {
     />
   );
 
-  return { discardDialog, allowLeave };
+  return { discardDialog, leaveScreen };
 }
