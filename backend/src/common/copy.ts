@@ -8,9 +8,12 @@ import { getTransactionClient, type Queryable } from "./database";
 /** Small, so that PostgreSQL starts early and other requests run between chunks. */
 const CHUNK_LENGTH = 32_768;
 const SPECIAL_CHARACTER = /[\\\t\n\r]/g;
+const ESCAPE_LETTERS: Record<string, string> = { "\t": "t", "\n": "n", "\r": "r" };
+
+const escapeCharacter = (character: string) => `\\${ESCAPE_LETTERS[character] ?? character}`;
 
 function formatCopyValue(value: unknown): string {
-  if (typeof value === "string") return value.replace(SPECIAL_CHARACTER, "\\$&");
+  if (typeof value === "string") return value.replace(SPECIAL_CHARACTER, escapeCharacter);
   if (typeof value === "number" || typeof value === "boolean") return String(value);
   if (value instanceof Date) return value.toISOString();
   if (value === null) return "\\N";

@@ -10,8 +10,12 @@ interface DescribedRow {
   description: string;
 }
 
-function isEitherContained(first: string, second: string): boolean {
-  const isLongEnough = Math.min(first.length, second.length) >= MIN_SHARED_TEXT_LENGTH;
+export function isEitherContained(
+  first: string,
+  second: string,
+  minLength = MIN_SHARED_TEXT_LENGTH,
+): boolean {
+  const isLongEnough = Math.min(first.length, second.length) >= minLength;
   return isLongEnough && (first.includes(second) || second.includes(first));
 }
 

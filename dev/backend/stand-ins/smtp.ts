@@ -10,7 +10,7 @@ import { LOOPBACK_ADDRESS, type StandIn, type StandInContext } from "./stand-in"
 const SMTP_USER = "tsuzuri";
 const SMTP_PASSWORD = "stand-in-smtp-password";
 
-export interface ReceivedMail {
+interface ReceivedMail {
   to: string;
   subject: string;
   text: string;

@@ -6,7 +6,7 @@ import { createTextSchema } from "./text";
 
 export const MIN_SYNC_INTERVAL_SECONDS = 300;
 export const MAX_ACCOUNT_NAME_LENGTH = 60;
-export const MAX_TYPED_BALANCE = 999_999_999_999;
+const MAX_TYPED_BALANCE = 999_999_999_999;
 /** From this `rejectionCount` on, the login form warns that the institution may lock the login. */
 export const LOCKOUT_WARNING_REJECTION_COUNT = 2;
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-export const MAX_LOGIN_ID_LENGTH = 254;
-export const MAX_BANK_PASSWORD_LENGTH = 256;
+const MAX_LOGIN_ID_LENGTH = 254;
+const MAX_BANK_PASSWORD_LENGTH = 256;
 
 /**
  * Issuer prefixes and lengths of Visa, Mastercard, American Express, JCB, Diners Club, Discover and

@@ -4,7 +4,7 @@ import { SUBCATEGORY_NAMES } from "./subcategory-names";
 export const categoryKindSchema = z.enum(["expense", "income", "transfer"]);
 export type CategoryKind = z.infer<typeof categoryKindSchema>;
 
-export interface CategoryNames {
+interface CategoryNames {
   ja: string;
   en: string;
 }
@@ -52,7 +52,7 @@ const CATEGORY_DEFINITIONS = [
 
 export type BuiltInCategoryId = (typeof CATEGORY_DEFINITIONS)[number]["id"];
 
-export interface BuiltInSubcategory {
+interface BuiltInSubcategory {
   /** `<category id>.<key>`, such as `food.cafe`. */
   id: string;
   names: CategoryNames;

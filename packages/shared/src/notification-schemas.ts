@@ -6,10 +6,9 @@ export const MAX_LARGE_MOVE_THRESHOLD = 999_999_999;
 const MAX_MUTED_ACCOUNTS = 1000;
 
 /** The app creates these Android channels, and the server names one in each push. */
-export const PUSH_CHANNEL_IDS = ["transactions", "account-status"] as const;
-export type PushChannelId = (typeof PUSH_CHANNEL_IDS)[number];
+export type PushChannelId = "transactions" | "account-status";
 
-export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Expected HH:mm");
+const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Expected HH:mm");
 
 export const largeMoveThresholdSchema = z.int().min(1).max(MAX_LARGE_MOVE_THRESHOLD);
 

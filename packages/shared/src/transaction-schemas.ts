@@ -48,7 +48,7 @@ export const transactionEditSchema = manualEntrySchema
 export type TransactionEdit = z.infer<typeof transactionEditSchema>;
 
 /** Why the same yen are counted in another row. */
-export const verdictSchema = z.enum(["card_bill", "top_up", "transfer", "duplicate"]);
+const verdictSchema = z.enum(["card_bill", "top_up", "transfer", "duplicate"]);
 export type Verdict = z.infer<typeof verdictSchema>;
 
 const notCountedSchema = z.object({

@@ -2,6 +2,7 @@
 import { foldWords } from "@tsuzuri/shared";
 import { findBrandsInDescription } from "../../categories/categorizer/payment-brands";
 import { REMITTANCE_WORD } from "../../categories/learning";
+import { isEitherContained } from "../merchant-comparison";
 import type { LinkedSubAccount } from "./linked-sub-accounts";
 
 /** 口座振替 followed by a name is a direct debit. */
@@ -98,6 +99,5 @@ export function parseReference(
 /** Allows for a truncated name and for extra words. */
 export function isSameParty(first: string, second: string): boolean {
   if (first === second) return first !== "";
-  const isLongEnough = Math.min(first.length, second.length) >= MIN_PARTIAL_NAME_LENGTH;
-  return isLongEnough && (first.includes(second) || second.includes(first));
+  return isEitherContained(first, second, MIN_PARTIAL_NAME_LENGTH);
 }

@@ -71,7 +71,7 @@ export function createPurchaseRegistry({ clock, state }: StandInContext) {
     },
   };
 }
-export type PurchaseRegistry = ReturnType<typeof createPurchaseRegistry>;
+type PurchaseRegistry = ReturnType<typeof createPurchaseRegistry>;
 
 /** What the stand-in of one store's server API needs. */
 export interface StoreContext extends Pick<StandInContext, "clock"> {

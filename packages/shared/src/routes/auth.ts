@@ -9,7 +9,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
 
 /** Accepts full-width characters, surrounding spaces and any letter case. */
-export const emailSchema = z
+const emailSchema = z
   .string()
   .max(254)
   .normalize("NFKC")
@@ -17,8 +17,8 @@ export const emailSchema = z
   .toLowerCase()
   .regex(z.regexes.email, "Invalid email address");
 
-export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
-export const currentPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+const currentPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 
 /** Accepts full-width digits, spaces and hyphens. */
 export const verificationCodeSchema = z
