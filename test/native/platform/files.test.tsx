@@ -53,6 +53,14 @@ describe("pickFile", () => {
     expect(new File(Paths.cache, "statement.csv").exists).toBe(false);
   });
 
+  test("deletes the cached copy when it is discarded", async () => {
+    const pickedFile = await pickStatement();
+
+    pickedFile.discard();
+
+    expect(new File(Paths.cache, "statement.csv").exists).toBe(false);
+  });
+
   test("returns null on cancellation", async () => {
     getDocumentAsync.mockResolvedValue(CANCELED_RESULT);
 
@@ -118,6 +126,14 @@ describe("shareCsvFile", () => {
   });
 
   test("removeSharedFiles deletes the export", async () => {
+    await shareCsvFile("ledger.csv", "text");
+
+    removeSharedFiles();
+
+    expect(getSharedFile(0).exists).toBe(false);
+  });
+
+  test("leaves no file after removeSharedFiles", async () => {
     await shareCsvFile("ledger.csv", "text");
 
     removeSharedFiles();
