@@ -5,7 +5,7 @@ import {
   type NeedsActionReason,
 } from "@tsuzuri/shared";
 
-export type AccountProblem = "auth_failed" | "institution_down" | NeedsActionReason;
+type AccountProblem = "auth_failed" | "institution_down" | NeedsActionReason;
 export type RecoveryAction = "reenterLogin" | "retry" | "sync" | "upload";
 
 /** The first action of each list is the one most likely to resolve the problem. */

@@ -8,7 +8,7 @@ const LAUNCH_TAP_KEY = "tsuzuri.dev.launchTap";
 const BANNER_DURATION_MS = 10_000;
 const MAX_BANNER_COUNT = 3;
 
-export interface SystemNotification extends PushText {
+interface SystemNotification extends PushText {
   /** A banner replaces an earlier one with the same id. */
   id: string;
   data: unknown;
