@@ -412,6 +412,7 @@ CREATE INDEX "transactions_user_id_date_sequence_index" ON "transactions" USING 
 CREATE INDEX "transactions_account_id_original_date_index" ON "transactions" USING btree ("account_id","original_date");--> statement-breakpoint
 CREATE INDEX "transactions_amount_index" ON "transactions" USING btree (abs("original_amount"),"user_id","original_date");--> statement-breakpoint
 CREATE INDEX "transactions_pending_index" ON "transactions" USING btree ("account_id") WHERE "transactions"."pending";--> statement-breakpoint
+CREATE INDEX "transactions_entry_index" ON "transactions" USING btree ("user_id","sequence") WHERE "transactions"."source" <> 'synced';--> statement-breakpoint
 CREATE INDEX "transactions_card_bill_index" ON "transactions" USING btree ("user_id","original_date") WHERE "transactions"."auto_category_id" = 'card_payment';--> statement-breakpoint
 CREATE INDEX "transactions_uncategorised_index" ON "transactions" USING btree ("user_id","date") WHERE "transactions"."auto_category_id" = 'uncategorised' and "transactions"."user_category_id" is null;--> statement-breakpoint
 CREATE INDEX "transactions_suggestion_index" ON "transactions" USING btree ("user_id","date") WHERE "transactions"."suggested_counterpart_id" is not null;--> statement-breakpoint

@@ -1,6 +1,6 @@
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, sql } from "drizzle-orm";
 import { runWithUserLock } from "../auth/user-lock";
-import type { DatabaseTransaction, Queryable } from "../common/database";
+import { definePreparedQuery, type DatabaseTransaction, type Queryable } from "../common/database";
 import { HttpError, NotFoundError } from "../common/http-error";
 import type { CoreServices } from "../common/services";
 import { loadEntitlements } from "../subscriptions/entitlements";
@@ -12,14 +12,21 @@ export interface AccountRequest {
   params: { id: string };
 }
 
+const getOwnedAccountQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(accounts)
+    .where(
+      and(eq(accounts.id, sql.placeholder("id")), eq(accounts.userId, sql.placeholder("userId"))),
+    )
+    .prepare("load_owned_account"),
+);
+
 export async function loadOwnedAccount(
   db: Queryable,
   { userId, params }: AccountRequest,
 ): Promise<AccountRecord> {
-  const [account] = await db
-    .select()
-    .from(accounts)
-    .where(and(eq(accounts.id, params.id), eq(accounts.userId, userId)));
+  const [account] = await getOwnedAccountQuery(db).execute({ id: params.id, userId });
   if (!account) throw new NotFoundError("Account");
   return account;
 }

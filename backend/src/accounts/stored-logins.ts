@@ -1,6 +1,6 @@
 import { matchesLoginIdFormat, type BankLogin } from "@tsuzuri/shared";
-import { and, eq, ne } from "drizzle-orm";
-import type { DatabaseTransaction, Queryable } from "../common/database";
+import { and, eq, ne, sql } from "drizzle-orm";
+import { definePreparedQuery, type DatabaseTransaction, type Queryable } from "../common/database";
 import { HttpError } from "../common/http-error";
 import { sealLogin, type LoginOwner, type SealedLogin } from "../credentials/envelope";
 import { hashLoginId } from "../credentials/login-id-hash";
@@ -39,11 +39,19 @@ export async function prepareLogin(
   };
 }
 
+const getLoginQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(storedLogins)
+    .where(eq(storedLogins.accountId, sql.placeholder("accountId")))
+    .prepare("find_stored_login"),
+);
+
 export async function findStoredLogin(
   db: Queryable,
   accountId: string,
 ): Promise<StoredLoginRecord | undefined> {
-  const [login] = await db.select().from(storedLogins).where(eq(storedLogins.accountId, accountId));
+  const [login] = await getLoginQuery(db).execute({ accountId });
   return login;
 }
 

@@ -36,5 +36,5 @@ export function* readStatementPages(
     const text = decodeText(page).replace(/\r\n?/g, "\n");
     yield* FORMAT_READERS[identifyFormat(text)](text, draft);
   }
-  return assembleStatement(draft, options);
+  return yield* assembleStatement(draft, options);
 }

@@ -83,6 +83,9 @@ export const transactions = pgTable(
     index("transactions_pending_index")
       .on(table.accountId)
       .where(sql`${table.pending}`),
+    index("transactions_entry_index")
+      .on(table.userId, table.sequence)
+      .where(sql`${table.source} <> 'synced'`),
     index("transactions_card_bill_index")
       .on(table.userId, table.originalDate)
       .where(sql`${table.autoCategoryId} = 'card_payment'`),

@@ -1,3 +1,4 @@
+import { mapInSteps, type Resumable } from "../../common/resumable";
 import type { StatementDraft } from "../draft";
 import { getEnclosingRange } from "../period";
 import { type ReadOptions, type Statement, StatementError, type StatementRow } from "../statement";
@@ -12,10 +13,10 @@ import type { Entry } from "./entry";
 import { orientOldestFirst, sortChronologically } from "./order";
 import { collectSignEvidence, confirmSigns, getSignedAmount } from "./signs";
 
-function createEntries({ rows }: StatementDraft, { today, accountType }: ReadOptions): Entry[] {
+function createEntries({ rows }: StatementDraft, { today, accountType }: ReadOptions) {
   const fieldOrder = findFieldOrder(rows, today);
   const signEvidence = collectSignEvidence(rows, accountType);
-  return rows.map((row) => {
+  return mapInSteps(rows, (row): Entry => {
     const { amount, signCertainty } = getSignedAmount(row, signEvidence);
     const date = getProvisionalDate(row, fieldOrder);
     return { row, date, amount, signCertainty, balance: row.balance };
@@ -32,7 +33,10 @@ function toStatementRow({ row, date, amount }: Entry): StatementRow {
 }
 
 /** Decides what depends on the file as a whole: field order, years, signs, row order and balances. */
-export function assembleStatement(draft: StatementDraft, options: ReadOptions): Statement {
+export function* assembleStatement(
+  draft: StatementDraft,
+  options: ReadOptions,
+): Resumable<Statement> {
   if (draft.rows.length === 0 && draft.omissionCounts.has("foreign_currency")) {
     throw new StatementError(
       "statement_foreign_currency",
@@ -42,9 +46,11 @@ export function assembleStatement(draft: StatementDraft, options: ReadOptions): 
   }
 
   const declaredEnd = getDeclaredEnd(draft, options.today);
-  const orientedEntries = orientOldestFirst(createEntries(draft, options), draft.isNewestFirst);
+  const listedEntries = yield* createEntries(draft, options);
+  const orientedEntries = orientOldestFirst(listedEntries, draft.isNewestFirst);
   assignYears(orientedEntries, declaredEnd ?? options.today);
   interpretCardBalances(orientedEntries, options.accountType);
+  yield;
   const entries = sortChronologically(orientedEntries);
   confirmSigns(entries);
   assertNoMissingAmounts(entries);

@@ -1,6 +1,7 @@
 import { getEntitlements, type Entitlements } from "@tsuzuri/shared";
 import { max } from "date-fns/max";
-import { and, eq, lte } from "drizzle-orm";
+import { and, eq, lte, sql } from "drizzle-orm";
+import { definePreparedQuery } from "../../common/database";
 import { computeCheckRetryTime, computeNextCheckTime } from "../check-schedule";
 import { findCurrentSubscription } from "../entitlements";
 import { savePurchase } from "../save-purchase";
@@ -41,6 +42,19 @@ async function checkPurchase(
   }
 }
 
+const getDuePurchasesQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(subscriptions)
+    .where(
+      and(
+        eq(subscriptions.userId, sql.placeholder("userId")),
+        lte(subscriptions.nextCheckAt, sql.placeholder("now")),
+      ),
+    )
+    .prepare("load_due_purchases"),
+);
+
 /**
  * Asks the store about each of the user's purchases whose check is due. Work that depends on the
  * plan calls this first, so that a renewal is seen even if its own check job is still queued.
@@ -50,10 +64,7 @@ export async function checkDuePurchases(
   userId: string,
 ): Promise<void> {
   const { db, clock } = services;
-  const dueRecords = await db
-    .select()
-    .from(subscriptions)
-    .where(and(eq(subscriptions.userId, userId), lte(subscriptions.nextCheckAt, clock.now())));
+  const dueRecords = await getDuePurchasesQuery(db).execute({ userId, now: clock.now() });
   for (const record of dueRecords) {
     const checkedAt = clock.now();
     const schedule = await checkPurchase(services, record, checkedAt);

@@ -2,6 +2,7 @@ import { findBuiltInCategory, toEpochDay, type DateRange } from "@tsuzuri/shared
 import { and, between, eq, isNull, sql } from "drizzle-orm";
 import { memoize } from "../../common/collections";
 import type { Queryable } from "../../common/database";
+import { mapInSteps, runInSlices } from "../../common/resumable";
 import { transactions, type TransactionRecord } from "../tables";
 import type { LinkedSubAccount } from "./linked-sub-accounts";
 import { parseReference, parseWording, type Reference, type Wording } from "./wording";
@@ -115,16 +116,20 @@ export async function loadCandidates(
     (id: string | null) => linkedSubAccounts.find((account) => account.subAccountId === id) ?? null,
   );
   const getWording = memoize(parseWording);
-  const getDay = memoize(toEpochDay);
-  return records.map((record) => {
-    const account = findAccount(record.subAccountId);
-    return Object.assign(record, {
-      account,
-      day: getDay(record.date),
-      getWording: () => getWording(record.description),
+  // Shared by an account's rows with one description, and parsed only if a rule asks.
+  const getParsers = memoize((account: LinkedSubAccount | null) =>
+    memoize((description: string) => ({
+      getWording: () => getWording(description),
       getReference: memoize((otherAccount: LinkedSubAccount | null) =>
-        parseReference(getWording(record.description), account, otherAccount),
+        parseReference(getWording(description), account, otherAccount),
       ),
-    });
+    })),
+  );
+  const getDay = memoize(toEpochDay);
+  const candidates = mapInSteps(records, (record) => {
+    const account = findAccount(record.subAccountId);
+    const parsers = getParsers(account)(record.description);
+    return Object.assign(record, { account, day: getDay(record.date) }, parsers);
   });
+  return runInSlices(candidates);
 }
