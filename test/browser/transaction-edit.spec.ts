@@ -37,7 +37,7 @@ test.describe("a synced row", () => {
 
   test("takes another category and subcategory", async ({ page }) => {
     await chooseOption(page, "Category", "Social");
-    await page.getByRole("button", { name: "Gifts" }).click();
+    await page.getByRole("radio", { name: "Gifts" }).click();
     await saveTransaction(page);
     await expect(getLedgerRows(page)).toContainText("Social › Gifts");
   });
