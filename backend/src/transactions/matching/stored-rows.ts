@@ -59,8 +59,11 @@ export async function loadStoredRows(
     order by hidden_at desc nulls first, sequence`);
 
   const addKeys = createRowKeyBuilder();
-  const toStoredRow = (record: StoredRecord) =>
-    Object.assign(record, addKeys(record, parseRawId(record.rawId)));
+  const toStoredRow = (record: StoredRecord): StoredRow => {
+    const { id, sequence, externalId, isHidden, pendingFormKey, uploadId } = record;
+    const row = addKeys(record, parseRawId(record.rawId));
+    return Object.assign(row, { id, sequence, externalId, isHidden, pendingFormKey, uploadId });
+  };
   return runInSlices(mapInSteps(records, toStoredRow));
 }
 
