@@ -86,3 +86,24 @@ test("an account with a rejected login is pointed out", async ({ page, backend, 
 
   await expect(page.getByText("1 account has stopped syncing")).toBeVisible();
 });
+
+test("after a failed first load, one retry loads the whole screen", async ({
+  page,
+  backend,
+  user: _user,
+  allowConsoleError,
+}) => {
+  allowConsoleError(/status of 503/);
+  await page.route(`${backend.apiUrl}/**`, (route) => route.fulfill({ status: 503 }));
+  await page.goto("/");
+  await page.getByRole("heading", { name: "Home" }).waitFor();
+  await expect(page.getByRole("heading", { name: "Latest transactions" })).toBeHidden();
+  await expect(page.getByText("Couldn’t load this")).toHaveCount(1);
+  await page.unrouteAll({ behavior: "wait" });
+
+  await page.getByRole("button", { name: "Try again" }).click();
+
+  await expect(page.getByText("Link your first account")).toBeVisible();
+  await expect(page.getByText("Nothing recorded yet")).toBeVisible();
+  await expect(page.getByText("Confirm your email address")).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useSyncAccounts } from "@/components/accounts/useSyncAccounts";
 import { TabScreen } from "@/components/navigation/TabScreen";
@@ -8,7 +9,6 @@ import { ReadOnlyAccountsBanner } from "@/components/premium/ReadOnlyAccountsBan
 import { ConfirmEmailPrompt } from "@/components/security/ConfirmEmailPrompt";
 import { QueryContent } from "@/components/ui";
 import { useAccounts } from "@/hooks/useAccounts";
-import { useRefreshLedger } from "@/hooks/useRefreshLedger";
 import { AssetsCard } from "./AssetsCard";
 import { LatestTransactions } from "./LatestTransactions";
 import { MonthSpendingCard } from "./MonthSpendingCard";
@@ -17,8 +17,9 @@ import { StoppedAccountsBanner } from "./StoppedAccountsBanner";
 export function HomeScreen() {
   const { t } = useTranslation();
   const { data, error, isPaused } = useAccounts();
-  const refreshLedger = useRefreshLedger();
+  const queryClient = useQueryClient();
   const { syncAccounts } = useSyncAccounts();
+  const refetchActiveQueries = () => queryClient.refetchQueries({ type: "active" });
   // One failure message with one retry, instead of one for each card.
   const isUnavailable = data === undefined && (error !== null || isPaused);
 
@@ -30,7 +31,9 @@ export function HomeScreen() {
       <PermissionRequestBanner />
       <ReadOnlyAccountsBanner />
       {isUnavailable ? (
-        <QueryContent query={{ data, error, refetch: refreshLedger }}>{() => null}</QueryContent>
+        <QueryContent query={{ data, error, refetch: refetchActiveQueries }}>
+          {() => null}
+        </QueryContent>
       ) : (
         <>
           <AssetsCard />

@@ -40,7 +40,7 @@ export const common = {
   },
   discard: {
     title: "入力内容を破棄しますか？",
-    message: "保存していない内容は失われます。",
+    message: "未保存の内容は失われます。",
     confirm: "破棄する",
     cancel: "入力を続ける",
   },

@@ -25,9 +25,9 @@ const ALERT_TEXTS: Record<Language, Record<SecurityAlertRecord["kind"], AlertTex
       advice: "If it was not, reset your password from the app's sign-in screen now, and tell us:",
     },
     email_changed: {
-      subject: "Your Tsuzuri e-mail address was changed",
+      subject: "Your Tsuzuri email address was changed",
       summary:
-        "Your Tsuzuri e-mail address was changed, so you can no longer sign in with this one. If that was you, there is nothing more to do.",
+        "Your Tsuzuri email address was changed, so you can no longer sign in with this one. If that was you, there is nothing more to do.",
       advice: "If it was not, write to us from this address now:",
     },
   },

@@ -105,7 +105,7 @@ describe("a stopped link", () => {
     await link.syncAgain({ password: "changed" });
 
     expect(device.listPushes()).toMatchObject([
-      { title: "An account has stopped updating", data: { accountId: link.id } },
+      { title: "An account has stopped syncing", data: { accountId: link.id } },
     ]);
   });
 

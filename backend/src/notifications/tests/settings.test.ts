@@ -87,7 +87,7 @@ test("a test e-mail reaches the confirmed address", async () => {
   await sendTest(user, "mail");
   await backend.advanceClock(0);
 
-  expect(listAlertMail(backend, user)).toMatchObject([{ subject: "Tsuzuri: test e-mail" }]);
+  expect(listAlertMail(backend, user)).toMatchObject([{ subject: "Tsuzuri: test email" }]);
 });
 
 test.each([

@@ -26,8 +26,8 @@ const WORDING = {
     labels: { account: "Account", date: "Date", amount: "Amount", description: "Description" },
     advice: "If you do not recognise it, contact the institution directly.",
     settingsHint:
-      "To change the threshold or stop these e-mails, open Settings, then Notifications, in the Tsuzuri app.",
-    testSubject: "Tsuzuri: test e-mail",
+      "To change the threshold or stop these emails, open Settings, then Notifications, in the Tsuzuri app.",
+    testSubject: "Tsuzuri: test email",
     testIntroduction: "We will tell you about large movements at this address.",
   },
 };

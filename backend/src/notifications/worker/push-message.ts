@@ -12,7 +12,7 @@ const WORDING = {
   },
   en: {
     formatSummaryTitle: (rowCount: string) => `${rowCount} new transactions`,
-    stoppedTitle: "An account has stopped updating",
+    stoppedTitle: "An account has stopped syncing",
     formatStoppedBody: (accountName: string) =>
       `We cannot check ${accountName} for new transactions. Tap to fix it.`,
     test: { title: "Test notification", body: "This is how we will tell you when money moves." },
