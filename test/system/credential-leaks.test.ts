@@ -115,6 +115,11 @@ test("a login does not leak through rows and sub-account names that echo it", as
   expect(await syncLogin({ transactions: [row], subAccounts })).toBe("ok");
 });
 
+test("a login does not leak through a sub-account name that loses its digits", async () => {
+  login.loginId = "marker-login-1234567";
+  expect(await syncLogin({ subAccounts: [{ name: login.loginId, kind: "deposit" }] })).toBe("ok");
+});
+
 test("a login does not leak through a timeout", async () => {
   const connector = createSiteConnector({
     profiles: createDevSiteProfiles(backend.endpoints.bankOrigins),

@@ -1,9 +1,10 @@
-import { MAX_ACCOUNT_NAME_LENGTH } from "@tsuzuri/shared";
+import { MAX_ACCOUNT_NAME_LENGTH, type BankLogin } from "@tsuzuri/shared";
 import { createHash } from "node:crypto";
 import { negateYen, parseAmountCell } from "../statements/cells/amount-cell";
 import { readText, splitSelection, type Page, type Selection } from "./browser/page";
 import type { SiteVisit } from "./browser/site-visit";
 import { SiteError } from "./errors";
+import { MASK, maskLogin } from "./mask-login";
 import type { SubAccountGroup } from "./profiles/site-profile";
 
 /** 16 bits tell one login's sub-accounts apart, and are too few to recover a number from. */
@@ -28,15 +29,16 @@ function deriveKey({ key, identifier }: SubAccountGroup, item: Selection): strin
   return `${key}-${digest.slice(0, KEY_DIGEST_LENGTH)}`;
 }
 
-function readName({ name, key }: SubAccountGroup, item: Selection): string {
+function readName({ name, key }: SubAccountGroup, item: Selection, login: BankLogin): string {
   if (typeof name === "string") return name;
-  const text = readText(item, name.selector)
+  const text = readText(item, name.selector);
+  if (text.trim() === "") throw new SiteError("unrecognized_page", `The name of ${key} is empty`);
+  const redactedName = maskLogin(text, login)
     .replace(ACCOUNT_NUMBER, "")
     .replace(/\p{Cc}|[(（]\s*[)）]/gu, "")
     .replace(/\s+/g, " ")
     .trim();
-  if (text === "") throw new SiteError("unrecognized_page", `The name of ${key} is empty`);
-  return [...text].slice(0, MAX_ACCOUNT_NAME_LENGTH).join("");
+  return [...redactedName].slice(0, MAX_ACCOUNT_NAME_LENGTH).join("") || MASK;
 }
 
 function readBalance({ balance, key }: SubAccountGroup, item: Selection): number | null {
@@ -51,7 +53,12 @@ function readBalance({ balance, key }: SubAccountGroup, item: Selection): number
   return balance.isDebt ? negateYen(amount) : amount;
 }
 
-function readSubAccounts(visit: SiteVisit, page: Page, group: SubAccountGroup): ListedSubAccount[] {
+function readSubAccounts(
+  visit: SiteVisit,
+  page: Page,
+  group: SubAccountGroup,
+  login: BankLogin,
+): ListedSubAccount[] {
   const items = page.root.find(group.item);
   if (items.length === 0 && !group.isOptional) visit.rejectPage(page, group.item);
   if (items.length > 1 && group.identifier === undefined) {
@@ -64,7 +71,7 @@ function readSubAccounts(visit: SiteVisit, page: Page, group: SubAccountGroup): 
     occurrenceCounts.set(key, occurrence);
     return {
       key: occurrence === 1 ? key : `${key}-${occurrence}`,
-      name: readName(group, item),
+      name: readName(group, item, login),
       balance: readBalance(group, item),
       group,
       page,
@@ -74,10 +81,13 @@ function readSubAccounts(visit: SiteVisit, page: Page, group: SubAccountGroup): 
 }
 
 /** Goes from the current page to the account list. The result has at least one sub-account. */
-export async function openAccountList(visit: SiteVisit): Promise<ListedSubAccount[]> {
+export async function openAccountList(
+  visit: SiteVisit,
+  login: BankLogin,
+): Promise<ListedSubAccount[]> {
   const { accountList, subAccounts: groups } = visit.profile;
   const { page } = await visit.followSteps(accountList.steps);
-  const subAccounts = groups.flatMap((group) => readSubAccounts(visit, page, group));
+  const subAccounts = groups.flatMap((group) => readSubAccounts(visit, page, group, login));
   if (subAccounts.length === 0) visit.rejectPage(page, "any item of subAccounts");
   if (subAccounts.length > visit.limits.maxSubAccounts) {
     throw new SiteError("limit_exceeded", "The account list exceeds maxSubAccounts");

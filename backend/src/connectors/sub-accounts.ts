@@ -6,6 +6,7 @@ import { openAccountList, type ListedSubAccount } from "./account-list";
 import type { SiteVisit } from "./browser/site-visit";
 import type { FetchedSubAccount, FetchRequest } from "./connector";
 import { SiteError } from "./errors";
+import { maskLogin } from "./mask-login";
 import { mergeStatements } from "./merge-statements";
 import type { StatementSource } from "./profiles/site-profile";
 import { fetchStatementPages } from "./statement-pages";
@@ -45,7 +46,7 @@ function appendCurrentBalance(
 async function fetchSubAccount(
   visit: SiteVisit,
   { key, name, balance, group, page, item }: ListedSubAccount,
-  { institution, since, today }: FetchRequest,
+  { institution, login, since, today }: FetchRequest,
 ): Promise<FetchedSubAccount> {
   const { historyMonths } = group.statement;
   const historyStart = shiftDateByMonths(today, -(historyMonths ?? 0));
@@ -59,6 +60,11 @@ async function fetchSubAccount(
     statement.period = getCompletePeriod(statement.period, dates, since === undefined);
   }
   statement.balances = appendCurrentBalance(statement.balances, balance, today);
+  statement.rows = statement.rows.map((row) => ({
+    ...row,
+    rawId: row.rawId && maskLogin(row.rawId, login),
+    description: maskLogin(row.description, login),
+  }));
   return { key, name, kind: group.kind, statement };
 }
 
@@ -68,11 +74,11 @@ export async function fetchSubAccounts(
   request: FetchRequest,
 ): Promise<FetchedSubAccount[]> {
   const fetched: FetchedSubAccount[] = [];
-  let listed = await openAccountList(visit);
+  let listed = await openAccountList(visit, request.login);
   const keys = listed.map(({ key }) => key);
   for (const key of keys) {
     if (visit.profile.accountList.isSingleUse && fetched.length > 0) {
-      listed = await openAccountList(visit);
+      listed = await openAccountList(visit, request.login);
     }
     const subAccount = listed.find((candidate) => candidate.key === key);
     if (!subAccount) {

@@ -6,7 +6,6 @@ import { beginSync, type ActiveSync } from "./begin-sync";
 import { findLeasedUserId, releaseLease } from "./dispatch";
 import { finishIfInterrupted, finishSync } from "./finish-sync";
 import { AttemptRefusedError, recordAttempt } from "./login-attempts";
-import { maskLogin } from "./mask-login";
 import type { SyncServices } from "./services";
 import type { SyncResult } from "./sync-result";
 
@@ -24,7 +23,7 @@ async function fetchWithStoredLogin(
   const login = await vault.openLogin(storedLogin, { userId, accountId, institutionId });
   const loginFingerprint = vault.computeLoginFingerprint(institutionId, login.loginId);
   try {
-    const result = await connector.fetchStatements({
+    return await connector.fetchStatements({
       institution: { id: institutionId, type: account.institutionType },
       login,
       since: fetchedThroughDate ? shiftDate(fetchedThroughDate, -REREAD_DAYS) : undefined,
@@ -32,7 +31,6 @@ async function fetchWithStoredLogin(
       beforePasswordSent: () =>
         recordAttempt(services, { syncId, loginFingerprint, wasVerified: isVerified }),
     });
-    return maskLogin(result, login);
   } catch (error) {
     if (!(error instanceof AttemptRefusedError)) throw error;
     if (error.reason === "sync_canceled") return { outcome: "interrupted" };
