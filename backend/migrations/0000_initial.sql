@@ -15,6 +15,7 @@ CREATE TABLE "accounts" (
 	"next_sync_at" timestamp (3) with time zone,
 	"next_sync_trigger" text DEFAULT 'link' NOT NULL,
 	"silent_before_date" date,
+	"last_paused_date" date,
 	"omissions" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );

@@ -47,14 +47,21 @@ test("an entry whose reply is lost is stored once", async ({ page, backend, user
   expect(await listRows(user)).toMatchObject([{ amount: -1200 }]);
 });
 
-test("an unsent entry survives a restart", async ({ page, backend, user }) => {
+test("an unsent entry survives a restart", async ({ page, backend, user, allowConsoleError }) => {
+  allowConsoleError(/status of 500/);
   await openEmptyLedger(page);
-  await page.route(`${backend.apiUrl}/transactions`, (route) => route.abort());
-  await Promise.all([page.waitForEvent("requestfailed"), enterExpense(page, "1200")]);
+  // The server fails the request, because Chromium releases an intercepted one on a reload.
+  await backend.db.$client.query(
+    `alter table transactions add constraint fail_insert check (user_id <> '${user.id}')`,
+  );
+  await Promise.all([
+    page.waitForResponse(`${backend.apiUrl}/transactions`),
+    enterExpense(page, "1200"),
+  ]);
 
   await page.reload();
   await expect(getUnsentEntries(page)).toHaveCount(1);
-  await page.unrouteAll({ behavior: "wait" });
+  await backend.db.$client.query("alter table transactions drop constraint fail_insert");
 
   await expect.poll(() => listRows(user)).toMatchObject([{ amount: -1200 }]);
 });

@@ -51,6 +51,8 @@ export const accounts = pgTable(
      * the day of linking, or the last day on which the link was paused as read-only.
      */
     silentBeforeDate: date(),
+    /** What `silentBeforeDate` returns to after a sync, so that late rows of a pause stay silent. */
+    lastPausedDate: date(),
     omissions: jsonb().$type<StatementOmission[]>().notNull().default([]),
     createdAt: instantColumn().notNull(),
   },

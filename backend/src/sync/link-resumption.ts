@@ -22,7 +22,10 @@ async function resumeLinks(db: Queryable, accountIds: string[], resumedAt: Date)
   const resumeDate = toLedgerDate(resumedAt);
   await db
     .update(accounts)
-    .set({ silentBeforeDate: sql`greatest(${accounts.silentBeforeDate}, ${resumeDate})` })
+    .set({
+      silentBeforeDate: sql`greatest(${accounts.silentBeforeDate}, ${resumeDate})`,
+      lastPausedDate: sql`greatest(${accounts.lastPausedDate}, ${resumeDate})`,
+    })
     .where(matchNotSyncedSince(accountIds, resumedAt));
   const hasMissedSync = matchNotSyncedSince(accountIds, computeMissedSyncCutoff(resumedAt));
   // A stopped link has a null `nextSyncAt`, so it stays stopped.

@@ -13,7 +13,7 @@ test("each missing or empty setting is named", () => {
 
 test("an invalid setting is named without its value", () => {
   expect(() =>
-    parseSettings(coreSettings, { DATABASE_URL: "mysql://secret", OPERATOR_NAME: "A" }),
+    parseSettings({ DATABASE_URL: coreSettings.DATABASE_URL }, { DATABASE_URL: "mysql://secret" }),
   ).toThrow(/^Setting DATABASE_URL is invalid: Expected a postgres:\/\/ URL$/);
 });
 

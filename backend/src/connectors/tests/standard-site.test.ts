@@ -104,7 +104,7 @@ test("any ledger at the bank arrives unchanged", async () => {
       expect(serializeRows(statement.rows)).toEqual(serializeRows(expectedRows));
       expect(statement.balances.at(-1)?.amount).toBe(balance);
     }),
-    { numRuns: 60 },
+    { seed: 1, numRuns: 60 },
   );
 });
 

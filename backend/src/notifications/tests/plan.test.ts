@@ -132,6 +132,7 @@ test("a link that resumes after a downgrade announces only rows from that day on
   await backend.advanceClock(5 * 86_400);
 
   await setSubscription(backend, user);
+  await backend.advanceClock(0);
   const yesterday = shiftDate(toLedgerDate(backend.clock.now()), -1);
   await syncNewRows({ date: yesterday, amount: -150_000 }, { amount: -200 });
 

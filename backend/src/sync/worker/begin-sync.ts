@@ -41,6 +41,7 @@ function pauseLink(tx: DatabaseTransaction, account: AccountRecord, now: Date): 
   return updateAccount(tx, account.id, {
     syncState: "ok",
     silentBeforeDate: toLedgerDate(now),
+    lastPausedDate: toLedgerDate(now),
     nextSyncAt: computeScheduledSyncTime(now),
     nextSyncTrigger: "schedule",
   });

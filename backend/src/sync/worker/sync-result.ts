@@ -53,7 +53,7 @@ function computeStateChanges(result: SyncResult, context: SyncContext): Partial<
         lastSyncedAt: now,
         nextSyncAt: computeScheduledSyncTime(now),
         nextSyncTrigger: "schedule",
-        silentBeforeDate: null,
+        silentBeforeDate: account.lastPausedDate,
         omissions: result.subAccounts.flatMap(({ statement }) => statement.omissions),
       };
     case "auth_failed":

@@ -94,5 +94,6 @@ test("any mixture of rows gives a receipt that the API accepts", () => {
       });
       expect(result.error).toBeUndefined();
     }),
+    { seed: 1 },
   );
 });
