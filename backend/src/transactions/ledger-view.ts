@@ -1,4 +1,10 @@
-import { BUILT_IN_CATEGORIES, type CategoryKind, type InstitutionType, type Transaction, type Verdict } from "@tsuzuri/shared";
+import {
+  BUILT_IN_CATEGORIES,
+  type CategoryKind,
+  type InstitutionType,
+  type Transaction,
+  type Verdict,
+} from "@tsuzuri/shared";
 import { sql, type SQL } from "drizzle-orm";
 import { bigint, boolean, date, pgView, text, uuid } from "drizzle-orm/pg-core";
 import { instantColumn, yenColumn } from "../common/columns";

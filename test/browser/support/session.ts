@@ -19,7 +19,10 @@ export async function storeBackendUrls(context: BrowserContext, backend: TestBac
 }
 
 /** Stores the user's session at the next page load only, so that a sign-out survives a reload. */
-export async function storeSession(context: BrowserContext, user: Pick<TestUser, "id" | "token">): Promise<void> {
+export async function storeSession(
+  context: BrowserContext,
+  user: Pick<TestUser, "id" | "token">,
+): Promise<void> {
   await context.addInitScript(
     (session) => {
       const markerKey = `test.sessionStored.${session.token}`;

@@ -1,5 +1,11 @@
 /** Rules for an outflow and an inflow that are one move between the user's own accounts. */
-import { hasTransferCategory, isCountedByUser, namesAccountOf, namesAnyBrand, type Candidate } from "./candidates";
+import {
+  hasTransferCategory,
+  isCountedByUser,
+  namesAccountOf,
+  namesAnyBrand,
+  type Candidate,
+} from "./candidates";
 import type { PairRule } from "./pair-rule";
 import { isSameParty } from "./wording";
 
