@@ -23,6 +23,7 @@ export default defineConfig({
     // Sized for a loaded two-core machine. A passing test never waits this long.
     testTimeout: 180_000,
     hookTimeout: 180_000,
+    expect: { poll: { timeout: 30_000 } },
     // The heaviest test files open about 30 connections each, and a stock PostgreSQL allows 100.
     maxWorkers: 2,
   },

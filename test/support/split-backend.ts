@@ -8,7 +8,7 @@ import { startWorkerlessBackend } from "./workerless-backend";
 
 /** Short, so that a killed worker's jobs are taken over within seconds. */
 const TAKEOVER_TIMEOUT_MS = 2_000;
-const WORKER_START_TIMEOUT_MS = 45_000;
+const WORKER_START_TIMEOUT_MS = 120_000;
 
 /**
  * Starts the API and the stand-ins for the calling test file, with no worker. Each test starts the
