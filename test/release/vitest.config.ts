@@ -4,5 +4,5 @@ import baseConfig from "../../vitest.config.ts";
 /** `npm run check:release`. It installs packages, so `npm test` leaves it out. */
 export default defineConfig({
   resolve: baseConfig.resolve,
-  test: { ...baseConfig.test, include: ["test/release/*.check.ts"] },
+  test: { ...baseConfig.test, projects: undefined, include: ["test/release/*.check.ts"] },
 });
