@@ -1,45 +1,28 @@
-import { connectDatabase } from "@tsuzuri/backend/common/database";
-import type { Logger } from "@tsuzuri/backend/common/logger";
-import { migrateDatabase } from "@tsuzuri/backend/common/migrate";
 import { Router } from "express";
 import { z } from "zod";
-import { createAdjustableClock } from "./adjustable-clock";
 import { startControlServer } from "./control-server";
 import { startDevApi } from "./dev-api";
+import { startDevServices, type DevServiceOptions } from "./dev-services";
 import { startDevWorker } from "./dev-worker";
 import { runDueWork, waitForRunnableJobs } from "./due-work";
-import { getStandInEndpoints, startStandIns } from "./stand-ins";
-import { createLoopbackTlsIdentity, LOOPBACK_ADDRESS } from "./stand-ins/stand-in";
-import type { StateStore } from "./state-store";
+import { LOOPBACK_ADDRESS } from "./stand-ins/stand-in";
 
-export interface DevBackendOptions {
-  /** The database must exist. It is migrated here. */
-  databaseUrl: string;
+export interface DevBackendOptions extends DevServiceOptions {
   apiPort: number;
   controlPort: number;
-  state: StateStore;
-  logger: Logger;
-  startTime?: Date;
 }
 
 const clockJumpSchema = z.object({ advanceSeconds: z.number().min(0).max(1e10) });
 
 /** Starts the real API and worker in this process, with the stand-ins and their controls. */
 export async function startDevBackend(options: DevBackendOptions) {
-  const { databaseUrl, state, logger } = options;
-  const db = connectDatabase(databaseUrl, logger);
-  await migrateDatabase(db);
-  const clock = createAdjustableClock(state, options.startTime);
-  const core = { db, clock, logger, databaseUrl };
-
-  const standInContext = { clock, state, tls: await createLoopbackTlsIdentity() };
-  const standIns = await startStandIns(standInContext);
-  const endpoints = getStandInEndpoints(standIns, standInContext);
+  const services = await startDevServices(options);
+  const { core, standIns, endpoints } = services;
   const worker = startDevWorker(core, endpoints);
 
   /** Moves the clock and resolves once all work that is due has run. */
   async function advanceClock(seconds: number): Promise<void> {
-    clock.advance(seconds);
+    core.clock.advance(seconds);
     await runDueWork(core, worker.sweeps);
   }
 
@@ -49,7 +32,7 @@ export async function startDevBackend(options: DevBackendOptions) {
     // Queued jobs finish first, or the jump would expire a code or a push that is being sent.
     await waitForRunnableJobs(core);
     await advanceClock(advanceSeconds);
-    response.json({ now: clock.now() });
+    response.json({ now: core.clock.now() });
   });
   const standInControls = Object.values(standIns).map((standIn) => standIn.controls);
   const controlServer = await startControlServer(
@@ -66,16 +49,13 @@ export async function startDevBackend(options: DevBackendOptions) {
     apiUrl,
     controlUrl: `http://${LOOPBACK_ADDRESS}:${controlServer.port}`,
     controls,
-    state,
+    state: options.state,
     standIns,
     endpoints,
     sweeps: worker.sweeps,
     advanceClock,
     async stop() {
-      for (const service of [api, controlServer, worker, ...Object.values(standIns)]) {
-        await service.stop();
-      }
-      await db.$client.end();
+      for (const service of [api, controlServer, worker, services]) await service.stop();
     },
   };
 }

@@ -1,14 +1,8 @@
-import { connectDatabase } from "@tsuzuri/backend/common/database";
 import { createLogger } from "@tsuzuri/backend/common/logger";
-import { migrateDatabase } from "@tsuzuri/backend/common/migrate";
-import { createAdjustableClock } from "@tsuzuri/dev-backend/adjustable-clock";
 import { startDevApi } from "@tsuzuri/dev-backend/dev-api";
-import { getStandInEndpoints, startStandIns } from "@tsuzuri/dev-backend/stand-ins/index";
-import {
-  createLoopbackTlsIdentity,
-  LOOPBACK_ADDRESS,
-} from "@tsuzuri/dev-backend/stand-ins/stand-in";
-import { transientStateStore as state } from "@tsuzuri/dev-backend/state-store";
+import { startDevServices } from "@tsuzuri/dev-backend/dev-services";
+import { LOOPBACK_ADDRESS } from "@tsuzuri/dev-backend/stand-ins/stand-in";
+import { transientStateStore } from "@tsuzuri/dev-backend/state-store";
 import { fork } from "node:child_process";
 import { once } from "node:events";
 import { TEST_START_TIME } from "./backend";
@@ -27,18 +21,18 @@ export async function startWorkerlessBackend() {
   const database = await createTestDatabase();
   const logLines: string[] = [];
   const logger = createLogger({ write: (line) => logLines.push(line) });
-  const db = connectDatabase(database.url, logger);
-  await migrateDatabase(db);
-  const clock = createAdjustableClock(state, TEST_START_TIME);
-  const core = { db, clock, logger, databaseUrl: database.url };
-  const standInContext = { clock, state, tls: await createLoopbackTlsIdentity() };
-  const standIns = await startStandIns(standInContext);
-  const endpoints = getStandInEndpoints(standIns, standInContext);
+  const services = await startDevServices({
+    databaseUrl: database.url,
+    state: transientStateStore,
+    logger,
+    startTime: TEST_START_TIME,
+  });
+  const { core, standIns, endpoints } = services;
   const api = await startDevApi(core, endpoints, 0);
 
   /** Starts an API or a worker in a child process, whose output is added to `logLines`. */
   function spawnService(role: "api" | "worker", serviceOptions: ServiceOptions) {
-    const clockOffsetMs = clock.now().getTime() - Date.now();
+    const clockOffsetMs = core.clock.now().getTime() - Date.now();
     const options = {
       ...serviceOptions,
       role,
@@ -79,8 +73,8 @@ export async function startWorkerlessBackend() {
       return { apiUrl: `http://${LOOPBACK_ADDRESS}:${port}`, pid, kill };
     },
     async stop() {
-      for (const service of [api, ...Object.values(standIns)]) await service.stop();
-      await db.$client.end();
+      await api.stop();
+      await services.stop();
       await database.drop();
     },
   };
