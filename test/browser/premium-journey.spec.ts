@@ -1,3 +1,4 @@
+import { secondsInDay } from "date-fns/constants";
 import { linkAccount } from "../support/accounts";
 import { createRowPoster, loadDeliveries } from "../support/notifications";
 import { getButton, getVisibleText } from "./support/accounts";
@@ -10,8 +11,6 @@ import {
 } from "./support/notifications";
 import { expectPaywall } from "./support/premium";
 
-const DAY_SECONDS = 86_400;
-
 test("alerts follow the subscription from purchase through grace and lapse to restore", async ({
   page,
   backend,
@@ -23,7 +22,7 @@ test("alerts follow the subscription from purchase through grace and lapse to re
 
   /** Changes the subscription at the store only, to end in one day. */
   function setStoreStatus(status: string) {
-    const expiresAt = backend.clock.now().getTime() + DAY_SECONDS * 1000;
+    const expiresAt = backend.clock.now().getTime() + secondsInDay * 1000;
     return backend.sendControl("PUT", `/store/customers/${user.id}/subscription`, {
       status,
       expiresAt,
@@ -65,7 +64,7 @@ test("alerts follow the subscription from purchase through grace and lapse to re
   });
 
   await test.step("lapse: the toggle is disabled and nothing is pushed", async () => {
-    await backend.advanceClock(DAY_SECONDS);
+    await backend.advanceClock(secondsInDay);
     await page.reload();
     await expect(getVisibleText(page, "Alerts are paused because Premium has ended")).toBeVisible();
     await expect(pushSwitch).toBeDisabled();

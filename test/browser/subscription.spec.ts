@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { linkAccount } from "../support/accounts";
 import { addEntry } from "../support/ledger";
 import { setStorePurchase, setSubscription } from "../support/premium";
@@ -6,11 +7,9 @@ import { expect, test } from "./support/fixtures";
 import { chooseDate, getLedgerRows, openTransaction } from "./support/ledger";
 import { createFileAccounts } from "./support/premium";
 
-const DAY_MS = 86_400_000;
-
 /** Moves only the device's clock, and brings the app back to the foreground. */
 async function resumeAppAfterDays(page, dayCount: number) {
-  await page.clock.setSystemTime(Date.now() + dayCount * DAY_MS);
+  await page.clock.setSystemTime(Date.now() + dayCount * millisecondsInDay);
   await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
 }
 

@@ -1,8 +1,7 @@
+import { secondsInDay } from "date-fns/constants";
 import { linkAccount } from "../../support/accounts";
 import { getButton, submitBankLogin } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
-
-const DAY_SECONDS = 86_400;
 
 test.describe("Failed login", () => {
   test("a failed login shows on the account, with a Re-enter login action", async ({
@@ -25,7 +24,7 @@ test.describe("Failed login", () => {
     user,
   }) => {
     const { bank } = await linkAccount(backend, user, { typedPassword: "wrong-password" });
-    await backend.advanceClock(DAY_SECONDS);
+    await backend.advanceClock(secondsInDay);
     await page.goto("/accounts");
 
     await getButton(page, "Sync all").click();

@@ -1,3 +1,4 @@
+import { secondsInDay } from "date-fns/constants";
 import { addEntry } from "../../support/ledger";
 import { setSubscription } from "../../support/premium";
 import { getButton } from "../support/accounts";
@@ -5,8 +6,6 @@ import { expect, test } from "../support/fixtures";
 import { getLedgerRows } from "../support/ledger";
 import { getSwitch } from "../support/notifications";
 import { expectPaywall } from "../support/premium";
-
-const DAY_SECONDS = 86_400;
 
 test.describe("Subscription lapse", () => {
   test.beforeEach(({ backend, user }) => setSubscription(backend, user, { remainingDays: 1 }));
@@ -22,7 +21,7 @@ test.describe("Subscription lapse", () => {
     await page.goto("/transactions?month=2025-11");
     await expect(getLedgerRows(page, "Bakery")).toBeVisible();
 
-    await backend.advanceClock(DAY_SECONDS);
+    await backend.advanceClock(secondsInDay);
     await page.reload();
 
     await expect(page.getByText("This month needs Premium")).toBeVisible();
@@ -40,7 +39,7 @@ test.describe("Subscription lapse", () => {
     await page.goto("/settings/notifications");
     await expect(getSwitch(page, "New transactions")).toBeChecked();
 
-    await backend.advanceClock(DAY_SECONDS);
+    await backend.advanceClock(secondsInDay);
     await page.reload();
 
     await expect(getSwitch(page, "New transactions")).toBeDisabled();
