@@ -15,6 +15,7 @@ interface ServiceOptions {
 
 /** Lets a test with several processes fit a stock PostgreSQL's 100 connections. */
 export const SMALL_POOL_SIZE = 3;
+const OUTPUT_TAIL_LENGTH = 4000;
 
 /** Starts the real API and the stand-ins on a database of their own. Jobs wait for a worker. */
 export async function startWorkerlessBackend() {
@@ -44,10 +45,19 @@ export async function startWorkerlessBackend() {
       execArgv: ["--import", "tsx"],
       silent: true,
     });
+    let outputTail = "";
     for (const output of [child.stdout, child.stderr]) {
-      output?.on("data", (chunk) => logLines.push(String(chunk)));
+      output?.on("data", (chunk) => {
+        logLines.push(String(chunk));
+        outputTail = (outputTail + chunk).slice(-OUTPUT_TAIL_LENGTH);
+      });
     }
-    const exit = once(child, "exit");
+    const exit = once(child, "close").then(([exitCode, signal]) => {
+      if (child.killed) return;
+      throw new Error(
+        `The ${role} exited unexpectedly (exitCode ${exitCode}, signal ${signal}):\n${outputTail}`,
+      );
+    });
     return {
       pid: child.pid,
       started: once(child, "message"),
