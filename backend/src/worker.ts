@@ -47,7 +47,7 @@ await runProcess(async (logger) => {
     async stop() {
       await worker.stop();
       await connector.stop();
-      await apns.stop();
+      apns.close();
       mail.close();
       await db.$client.end();
     },

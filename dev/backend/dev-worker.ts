@@ -42,7 +42,7 @@ export function startDevWorker(
     async stop() {
       await worker.stop();
       await connector.stop();
-      await apns.stop();
+      apns.close();
       mail.close();
     },
   };

@@ -32,7 +32,7 @@ test.each([
   "the APNs stand-in refuses a faulty request with $reason",
   async ({ reason, settings, message }) => {
     const gateway = createApnsGateway({ ...apns.settings, ...settings }, apns.server);
-    onTestFinished(() => gateway.stop());
+    onTestFinished(() => gateway.close());
 
     expect(await gateway.send(DEVICE, { ...MESSAGE, ...message })).toMatchObject({ reason });
   },

@@ -142,6 +142,21 @@ test.each(["ios", "android"])(
   },
 );
 
+test("APNs 500s do not fail the other pushes on their connection", async () => {
+  const { user, syncNewRows } = await createAlertUser(backend, { platform: "ios" });
+  const rows = Array.from({ length: 20 }, (_, index) => ({ amount: -100 - index }));
+  setFailure("ios", { reason: "InternalServerError", count: 3 });
+
+  await syncNewRows(...rows);
+
+  const unsentDeliveries = (await loadDeliveries(backend, user)).filter(
+    ({ state }) => state !== "sent",
+  );
+  expect(unsentDeliveries.map(({ reason }) => reason)).toEqual(
+    Array(3).fill("InternalServerError"),
+  );
+});
+
 test("a retry for one device does not repeat the push on another", async () => {
   const { user, device, syncNewRows } = await createAlertUser(backend, { platform: "ios" });
   const otherDevice = await registerDevice(backend, user, { platform: "android" });

@@ -1,12 +1,15 @@
-import apn from "@parse/node-apn";
 import type { PushDevice } from "@tsuzuri/shared";
 import { getUnixTime } from "date-fns/getUnixTime";
 import { z } from "zod";
-import type { Stoppable } from "../../common/process";
 import { privateKeySetting } from "../../common/settings";
+import { createProviderTokenCache } from "./apns-token";
+import { openHttp2Connection, type Http2Connection, type Http2Response } from "./http2-connection";
 import type { PushGateway, PushMessage, SendResult } from "./push-gateway";
 
-const REQUEST_TIMEOUT_MS = 10_000;
+const ORIGINS: Record<PushDevice["environment"], string> = {
+  production: "https://api.push.apple.com",
+  sandbox: "https://api.sandbox.push.apple.com",
+};
 /** Apple asks for this delay after a 5xx. */
 const OUTAGE_DELAY_SECONDS = 15 * 60;
 const THROTTLE_DELAY_SECONDS = 60;
@@ -23,38 +26,38 @@ export const apnsSettings = {
 };
 export type ApnsSettings = z.output<z.ZodObject<typeof apnsSettings>>;
 
-interface ApnsFailure {
-  /** 0 if no response arrived. */
-  status: number;
-  reason: string;
-  timestamp?: string;
+const errorBodySchema = z.object({ reason: z.string(), timestamp: z.number().optional() });
+type ApnsFailure = z.output<typeof errorBodySchema> & Pick<Http2Response, "status">;
+
+function createHeaders(deviceToken: string, message: PushMessage, topic: string, jwt: string) {
+  return {
+    ":method": "POST",
+    ":path": `/3/device/${encodeURIComponent(deviceToken)}`,
+    authorization: `bearer ${jwt}`,
+    "apns-topic": topic,
+    "apns-push-type": "alert",
+    "apns-priority": 10,
+    "apns-collapse-id": message.collapseId,
+    "apns-expiration": getUnixTime(message.expiresAt),
+  };
 }
 
-function createNotification(message: PushMessage, topic: string): apn.Notification {
-  return new apn.Notification({
-    topic,
-    pushType: "alert",
-    priority: 10,
-    collapseId: message.collapseId,
-    expiry: getUnixTime(message.expiresAt),
-    rawPayload: {
-      aps: {
-        alert: { title: message.title, body: message.body },
-        sound: "default",
-        "thread-id": message.channelId,
-      },
-      // expo-notifications fills `content.data` from this key alone.
-      body: message.data,
-    },
+function createPayload({ title, body, channelId, data }: PushMessage): string {
+  return JSON.stringify({
+    aps: { alert: { title, body }, sound: "default", "thread-id": channelId },
+    // expo-notifications fills `content.data` from this key alone.
+    body: data,
   });
 }
 
-/** node-apn omits the response body of a 500, and of a 403 that made it renew the provider token. */
-function readFailure({ status: rawStatus, response }: apn.ResponseFailure): ApnsFailure {
-  const status = Number(rawStatus) || 0;
-  if (response) return { status, ...response };
-  if (status === 403) return { status, reason: "ExpiredProviderToken" };
-  return { status, reason: status === 500 ? "InternalServerError" : CONNECTION_FAILED };
+function readFailure({ status, body }: Http2Response): ApnsFailure {
+  if (status === 0) return { status, reason: CONNECTION_FAILED };
+  try {
+    return { status, ...errorBodySchema.parse(JSON.parse(body)) };
+  } catch {
+    // Every error of APNs has a JSON body, so the connection was lost while it was being sent.
+    return { status: 0, reason: CONNECTION_FAILED };
+  }
 }
 
 function classifyFailure({ status, reason, timestamp }: ApnsFailure): SendResult {
@@ -75,40 +78,35 @@ function classifyFailure({ status, reason, timestamp }: ApnsFailure): SendResult
 /** Keeps one HTTP/2 connection for each environment. `server` replaces both of Apple's hosts. */
 export function createApnsGateway(
   settings: ApnsSettings,
-  server?: { address: string; port: number; ca: string[] },
-): PushGateway & Stoppable {
-  const providers = new Map<PushDevice["environment"], apn.Provider>();
+  server?: { origin: string; certificateAuthority: string },
+): PushGateway & { close(): void } {
+  const connections = new Map<PushDevice["environment"], Http2Connection>();
+  const tokenCache = createProviderTokenCache({
+    teamId: settings.APNS_TEAM_ID,
+    keyId: settings.APNS_KEY_ID,
+    privateKeyPem: settings.APNS_PRIVATE_KEY,
+  });
 
-  function getProvider(environment: PushDevice["environment"]): apn.Provider {
-    const provider =
-      providers.get(environment) ??
-      new apn.Provider({
-        ...server,
-        production: environment === "production",
-        token: {
-          teamId: settings.APNS_TEAM_ID,
-          keyId: settings.APNS_KEY_ID,
-          key: settings.APNS_PRIVATE_KEY,
-        },
-        requestTimeout: REQUEST_TIMEOUT_MS,
-        // The library would retry a 429 or a 5xx with no delay. The outbox schedules retries.
-        connectionRetryLimit: 0,
-      });
-    providers.set(environment, provider);
-    return provider;
+  function getConnection(environment: PushDevice["environment"]): Http2Connection {
+    const existingConnection = connections.get(environment);
+    if (existingConnection?.isOpen()) return existingConnection;
+    const origin = server?.origin ?? ORIGINS[environment];
+    const connection = openHttp2Connection(origin, server?.certificateAuthority);
+    connections.set(environment, connection);
+    return connection;
   }
 
-  async function postNotification({ environment, token }: PushDevice, message: PushMessage) {
-    const provider = getProvider(environment);
-    const notification = createNotification(message, settings.APNS_TOPIC);
-    const { failed } = await provider.send(notification, encodeURIComponent(token));
-    const failure = failed[0] && readFailure(failed[0]);
-    const needsNewConnection = failure && RECONNECT_REASONS.includes(failure.reason);
-    if (needsNewConnection && providers.get(environment) === provider) {
-      providers.delete(environment);
-      // Resolves only when the connection's other requests have ended.
-      void provider.shutdown();
-    }
+  async function postNotification(device: PushDevice, message: PushMessage) {
+    const providerToken = tokenCache.getToken();
+    const jwt = await providerToken.jwt;
+    const headers = createHeaders(device.token, message, settings.APNS_TOPIC, jwt);
+    const connection = getConnection(device.environment);
+    const response = await connection.sendRequest(headers, createPayload(message));
+    if (response.status === 200) return undefined;
+
+    const failure = readFailure(response);
+    if (failure.reason === "ExpiredProviderToken") tokenCache.renewToken(providerToken);
+    if (RECONNECT_REASONS.includes(failure.reason)) connection.close();
     return failure;
   }
 
@@ -120,8 +118,8 @@ export function createApnsGateway(
       }
       return failure ? classifyFailure(failure) : { outcome: "sent" };
     },
-    async stop() {
-      for (const provider of providers.values()) await provider.shutdown();
+    close() {
+      for (const connection of connections.values()) connection.close();
     },
   };
 }

@@ -1,6 +1,6 @@
 /**
- * APNs over HTTP/2 and TLS. It differs from Apple's in two ways: a device token need not be
- * hexadecimal, and provider tokens age by the system clock, as they do in node-apn.
+ * APNs over HTTP/2 and TLS. Unlike at Apple, a device token need not be hexadecimal. Provider
+ * tokens age by the system clock.
  */
 import type { ApnsSettings } from "@tsuzuri/backend/notifications/worker/apns";
 import { errors, jwtVerify } from "jose";
@@ -90,6 +90,7 @@ export async function startApnsStandIn({ tls, clock }: StandInContext, hooks: Ga
     response
       .writeHead(status)
       .end(JSON.stringify(status === 410 ? { reason, timestamp } : { reason }));
+    if (reason === "Shutdown") response.stream.session?.close();
   }
 
   async function handleRequest(request: Http2ServerRequest, response: Http2ServerResponse) {
@@ -132,7 +133,10 @@ export async function startApnsStandIn({ tls, clock }: StandInContext, hooks: Ga
   };
   const { port } = server.address() as AddressInfo;
   return {
-    endpoint: { settings, server: { address: LOOPBACK_ADDRESS, port, ca: [tls.cert] } },
+    endpoint: {
+      settings,
+      server: { origin: `https://${LOOPBACK_ADDRESS}:${port}`, certificateAuthority: tls.cert },
+    },
     async stop() {
       for (const session of sessions) session.destroy();
       await new Promise((resolve) => server.close(resolve));
