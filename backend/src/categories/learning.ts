@@ -1,7 +1,7 @@
 import { findBuiltInCategory, foldText, type InstitutionType } from "@tsuzuri/shared";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { groupBy } from "../common/collections";
-import type { Queryable } from "../common/database";
+import { definePreparedQuery, type Queryable } from "../common/database";
 import { categorizeTransaction } from "./categorizer/categorize";
 import { getMerchantKey } from "./categorizer/merchant-key";
 import type { CategoryChoice } from "./category-choice";
@@ -49,8 +49,16 @@ function getCurrentKey({ key, description }: LearnedRule): string {
   return key.startsWith("merchant:") ? toRuleKey("merchant", getMerchantKey(description)) : key;
 }
 
+const getRulesQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(learnedRules)
+    .where(eq(learnedRules.userId, sql.placeholder("userId")))
+    .prepare("load_learned_rules"),
+);
+
 export async function loadLearnedRules(db: Queryable, userId: string): Promise<LearnedRules> {
-  const rules = await db.select().from(learnedRules).where(eq(learnedRules.userId, userId));
+  const rules = await getRulesQuery(db).execute({ userId });
   const outdatedRules = rules.filter((rule) => rule.key !== getCurrentKey(rule));
   // A rule that was stored under the current key is the later edit, and replaces an outdated one.
   return new Map([...groupBy(outdatedRules, getCurrentKey), ...groupBy(rules, ({ key }) => key)]);

@@ -75,6 +75,12 @@ export function getTransactionClient(tx: Queryable): pg.PoolClient {
 }
 
 /**
+ * The name for a prepared query whose best index depends on its parameters or on the table's size.
+ * PostgreSQL plans the unnamed statement at each execution, whereas a named one keeps its plan.
+ */
+export const UNNAMED_STATEMENT = "";
+
+/**
  * Returns a getter for the query that `prepare` builds. Building and planning a short query cost
  * more than running it, so it is built once for the pool and once for each connection.
  */

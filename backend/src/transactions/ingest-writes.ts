@@ -1,7 +1,7 @@
 /** The writes of a sync or an upload. None touches a user-owned column. */
 import type { InstitutionType } from "@tsuzuri/shared";
 import { millisecondsInDay } from "date-fns/constants";
-import { and, eq, lt } from "drizzle-orm";
+import { and, lt } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import type { AccountRecord, SubAccountRecord } from "../accounts/tables";
 import { loadLearnedRules } from "../categories/learning";
@@ -25,12 +25,21 @@ export interface IngestContext {
   now: Date;
 }
 
-export async function deleteExpiredHiddenRows(tx: Queryable, { account, now }: IngestContext) {
+/** Deletes the expired hidden rows among `storedRows`, and returns the remaining rows. */
+export async function deleteExpiredHiddenRows(
+  tx: Queryable,
+  storedRows: StoredRow[],
+  now: Date,
+): Promise<StoredRow[]> {
+  const hiddenRows = storedRows.filter((row) => row.isHidden);
+  if (hiddenRows.length === 0) return storedRows;
   const expiry = new Date(now.getTime() - HIDDEN_ROW_RETENTION_DAYS * millisecondsInDay);
-  const { accountId, pending, hiddenAt } = transactions;
-  await tx
+  const deletedRows = await tx
     .delete(transactions)
-    .where(and(eq(accountId, account.id), pending, lt(hiddenAt, expiry)));
+    .where(and(hasAnyId(hiddenRows), lt(transactions.hiddenAt, expiry)))
+    .returning({ id: transactions.id });
+  const deletedIds = new Set(deletedRows.map((row) => row.id));
+  return storedRows.filter((row) => !deletedIds.has(row.id));
 }
 
 /** Records what undoing the upload restores. A sync's values are final. */

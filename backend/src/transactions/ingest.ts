@@ -46,7 +46,8 @@ async function ingestStatement(
   { subAccount, statement }: SubAccountStatement,
 ) {
   const options = { isSync: context.origin.kind === "sync" };
-  const storedRows = await loadStoredRows(tx, subAccount, statement.rows);
+  const nearbyRows = await loadStoredRows(tx, subAccount, statement.rows);
+  const storedRows = await deleteExpiredHiddenRows(tx, nearbyRows, context.now);
   const match = await runInSlices(matchStatement(storedRows, statement, options));
   const plan = planIngest(storedRows, match, options);
   const addedRows = await writeRows(tx, context, subAccount, { ...plan, storedRows });
@@ -70,7 +71,6 @@ export async function ingestStatements(
   tx: Queryable,
   { statements, ...context }: IngestContext & { statements: SubAccountStatement[] },
 ): Promise<IngestResult> {
-  await deleteExpiredHiddenRows(tx, context);
   const results = [];
   for (const entry of statements) results.push(await ingestStatement(tx, context, entry));
   const changes = results.flatMap((result) => result.changes);

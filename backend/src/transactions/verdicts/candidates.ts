@@ -1,9 +1,10 @@
 import { findBuiltInCategory, toEpochDay, type DateRange } from "@tsuzuri/shared";
-import { and, between, eq, isNull, sql } from "drizzle-orm";
+import { and, eq, isNull, sql, type SQLWrapper } from "drizzle-orm";
 import { memoize } from "../../common/collections";
-import type { Queryable } from "../../common/database";
+import { definePreparedQuery, UNNAMED_STATEMENT, type Queryable } from "../../common/database";
 import { mapInSteps, runInSlices } from "../../common/resumable";
 import { transactions, type TransactionRecord } from "../tables";
+import { IS_IN_DATE_RANGE } from "./date-ranges";
 import type { LinkedSubAccount } from "./linked-sub-accounts";
 import { parseReference, parseWording, type Reference, type Wording } from "./wording";
 
@@ -58,43 +59,31 @@ export const CATEGORY_COLUMNS = {
   isCategoryEdited: sql<boolean>`${transactions.userCategoryId} is not null`,
 };
 
-const unsignedAmount = sql`abs(${transactions.originalAmount})`.mapWith(Number);
+const unsignedAmount = sql`abs(${transactions.originalAmount})`;
 
-function matchRows(userId: string, unsignedAmounts: number[], range: DateRange) {
+function matchRows(unsignedAmounts: SQLWrapper) {
   return and(
-    sql`${unsignedAmount} = any(${sql.param(unsignedAmounts)}::bigint[])`,
-    eq(transactions.userId, userId),
-    between(transactions.originalDate, range.from, range.to),
+    sql`${unsignedAmount} = any(${unsignedAmounts}::bigint[])`,
+    eq(transactions.userId, sql.placeholder("userId")),
+    IS_IN_DATE_RANGE,
     isNull(transactions.hiddenAt),
   );
 }
 
-/** Returns those of `unsignedAmounts` that occur in two accounts or in a row that has a pair. */
-export async function findPairableAmounts(
-  tx: Queryable,
-  userId: string,
-  unsignedAmounts: number[],
-  range: DateRange,
-): Promise<number[]> {
+/** Selects those of `unsignedAmounts` that occur in two accounts or in a row that has a pair. */
+function selectPairableAmounts(db: Queryable) {
   const subAccountId = sql`coalesce(${transactions.subAccountId}::text, '') collate "C"`;
   const pairedId = sql`coalesce(${transactions.counterpartId}, ${transactions.suggestedCounterpartId})`;
-  const groups = await tx
+  return db
     .select({ amount: unsignedAmount })
     .from(transactions)
-    .where(matchRows(userId, unsignedAmounts, range))
+    .where(matchRows(sql.placeholder("unsignedAmounts")))
     .groupBy(unsignedAmount)
     .having(sql`min(${subAccountId}) <> max(${subAccountId}) or count(${pairedId}) > 0`);
-  return groups.map((group) => group.amount);
 }
 
-/** Orders the rows by their content, so that the order of their arrival never breaks a tie. */
-export async function loadCandidates(
-  tx: Queryable,
-  { userId, linkedSubAccounts }: { userId: string; linkedSubAccounts: LinkedSubAccount[] },
-  unsignedAmounts: number[],
-  range: DateRange,
-): Promise<Candidate[]> {
-  const records = await tx
+const getCandidatesQuery = definePreparedQuery((db) =>
+  db
     .select({
       ...CANDIDATE_COLUMNS,
       ...CATEGORY_COLUMNS,
@@ -104,14 +93,24 @@ export async function loadCandidates(
       description: transactions.originalDescription,
     })
     .from(transactions)
-    .where(matchRows(userId, unsignedAmounts, range))
+    .where(matchRows(sql`array${selectPairableAmounts(db)}`))
     .orderBy(
       transactions.originalDate,
       sql`${transactions.originalDescription} collate "C"`,
       sql`${transactions.externalId} collate "C"`,
       transactions.id,
-    );
+    )
+    .prepare(UNNAMED_STATEMENT),
+);
 
+/** Orders the rows by their content, so that the order of their arrival never breaks a tie. */
+export async function loadCandidates(
+  tx: Queryable,
+  { userId, linkedSubAccounts }: { userId: string; linkedSubAccounts: LinkedSubAccount[] },
+  unsignedAmounts: number[],
+  range: DateRange,
+): Promise<Candidate[]> {
+  const records = await getCandidatesQuery(tx).execute({ userId, unsignedAmounts, ...range });
   const findAccount = memoize(
     (id: string | null) => linkedSubAccounts.find((account) => account.subAccountId === id) ?? null,
   );

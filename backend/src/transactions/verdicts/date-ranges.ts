@@ -1,4 +1,13 @@
 import { shiftDate, type DateRange } from "@tsuzuri/shared";
+import { between, sql } from "drizzle-orm";
+import { transactions } from "../tables";
+
+/** For a prepared query that is executed with the `from` and `to` of a DateRange. */
+export const IS_IN_DATE_RANGE = between(
+  transactions.originalDate,
+  sql.placeholder("from"),
+  sql.placeholder("to"),
+);
 
 export function getDateRange(rows: { date: string }[]): DateRange {
   const dates = rows.map((row) => row.date);

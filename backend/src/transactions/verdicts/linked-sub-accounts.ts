@@ -1,9 +1,9 @@
 import { foldText, type SubAccountKind } from "@tsuzuri/shared";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { accounts, subAccounts } from "../../accounts/tables";
 import { findInstitutionBrands } from "../../categories/categorizer/payment-brands";
 import { memoize } from "../../common/collections";
-import type { Queryable } from "../../common/database";
+import { definePreparedQuery, type Queryable } from "../../common/database";
 import { loadBuiltInInstitutions, type InstitutionRecord } from "../../institutions/catalog";
 import { getAccountType } from "../account-type";
 
@@ -37,11 +37,8 @@ const describeBuiltInInstitution = memoize((institutionId: string) => {
   return institution ? describeInstitution(institution) : null;
 });
 
-export async function loadLinkedSubAccounts(
-  tx: Queryable,
-  userId: string,
-): Promise<LinkedSubAccount[]> {
-  const records = await tx
+const getSubAccountsQuery = definePreparedQuery((db) =>
+  db
     .select({
       subAccountId: subAccounts.id,
       accountId: accounts.id,
@@ -52,7 +49,15 @@ export async function loadLinkedSubAccounts(
     })
     .from(accounts)
     .innerJoin(subAccounts, eq(subAccounts.accountId, accounts.id))
-    .where(eq(accounts.userId, userId));
+    .where(eq(accounts.userId, sql.placeholder("userId")))
+    .prepare("load_linked_sub_accounts"),
+);
+
+export async function loadLinkedSubAccounts(
+  tx: Queryable,
+  userId: string,
+): Promise<LinkedSubAccount[]> {
+  const records = await getSubAccountsQuery(tx).execute({ userId });
   return records.map(({ displayName, institutionType, ...record }) => ({
     ...record,
     type: getAccountType(institutionType, record.kind),

@@ -1,22 +1,15 @@
 import { getMonthRange, shiftDate, toMonth, type DateRange } from "@tsuzuri/shared";
-import { and, between, eq, inArray, isNull, lt, ne, or, sql } from "drizzle-orm";
-import type { Queryable } from "../../common/database";
+import { and, eq, isNull, lt, ne, or, sql } from "drizzle-orm";
+import { definePreparedQuery, UNNAMED_STATEMENT, type Queryable } from "../../common/database";
 import { updateTransactions } from "../bulk-writes";
 import { transactions } from "../tables";
 import { CATEGORY_COLUMNS, isCountedByUser } from "./candidates";
-import {
-  assignBillsToCards,
-  BILL_LOOKBACK_DAYS,
-  getBillingMonth,
-  type CardDay,
-} from "./card-bills";
+import { assignBillsToCards, BILL_LOOKBACK_DAYS, getBillingMonth } from "./card-bills";
+import { IS_IN_DATE_RANGE } from "./date-ranges";
 import type { LinkedSubAccount } from "./linked-sub-accounts";
 
-/** Loads all the bills of each billing month that `range` touches. */
-async function loadBills(tx: Queryable, userId: string, range: DateRange) {
-  const firstMonth = getBillingMonth(range.from);
-  const lastMonth = toMonth(range.to);
-  const bills = await tx
+const getBillsQuery = definePreparedQuery((db) =>
+  db
     .select({
       ...CATEGORY_COLUMNS,
       id: transactions.id,
@@ -30,18 +23,26 @@ async function loadBills(tx: Queryable, userId: string, range: DateRange) {
     .from(transactions)
     .where(
       and(
-        eq(transactions.userId, userId),
+        eq(transactions.userId, sql.placeholder("userId")),
         eq(transactions.autoCategoryId, "card_payment"),
-        between(
-          transactions.originalDate,
-          getMonthRange(firstMonth).from,
-          shiftDate(getMonthRange(lastMonth).to, 1),
-        ),
+        IS_IN_DATE_RANGE,
         lt(transactions.originalAmount, 0),
         isNull(transactions.hiddenAt),
       ),
     )
-    .orderBy(transactions.originalDate, transactions.originalAmount, transactions.externalId);
+    .orderBy(transactions.originalDate, transactions.originalAmount, transactions.externalId)
+    .prepare(UNNAMED_STATEMENT),
+);
+
+/** Loads all the bills of each billing month that `range` touches. */
+async function loadBills(tx: Queryable, userId: string, range: DateRange) {
+  const firstMonth = getBillingMonth(range.from);
+  const lastMonth = toMonth(range.to);
+  const bills = await getBillsQuery(tx).execute({
+    userId,
+    from: getMonthRange(firstMonth).from,
+    to: shiftDate(getMonthRange(lastMonth).to, 1),
+  });
   return bills
     .filter(({ date }) => getBillingMonth(date) >= firstMonth && getBillingMonth(date) <= lastMonth)
     .map((bill) => ({
@@ -50,14 +51,9 @@ async function loadBills(tx: Queryable, userId: string, range: DateRange) {
     }));
 }
 
-function loadCardDays(
-  tx: Queryable,
-  cards: LinkedSubAccount[],
-  range: DateRange,
-): Promise<CardDay[]> {
-  const accountIds = cards.map((card) => card.accountId);
+const getCardDaysQuery = definePreparedQuery((db) => {
   const isPurchase = lt(transactions.originalAmount, 0);
-  return tx
+  return db
     .select({
       subAccountId: transactions.subAccountId,
       date: transactions.originalDate,
@@ -67,14 +63,15 @@ function loadCardDays(
     .from(transactions)
     .where(
       and(
-        inArray(transactions.accountId, accountIds),
-        between(transactions.originalDate, range.from, range.to),
+        sql`${transactions.accountId} = any(${sql.placeholder("accountIds")}::uuid[])`,
+        IS_IN_DATE_RANGE,
         or(isPurchase, ne(transactions.autoCategoryId, "own_transfer")),
         isNull(transactions.hiddenAt),
       ),
     )
-    .groupBy(transactions.subAccountId, transactions.originalDate);
-}
+    .groupBy(transactions.subAccountId, transactions.originalDate)
+    .prepare(UNNAMED_STATEMENT);
+});
 
 /** Decides again every bill that a row dated within `changedRange` can affect. */
 export async function updateBillVerdicts(
@@ -90,7 +87,8 @@ export async function updateBillVerdicts(
   });
   const [firstBill, lastBill] = [bills[0], bills.at(-1)];
   if (!firstBill || !lastBill) return;
-  const cardDays = await loadCardDays(tx, cards, {
+  const cardDays = await getCardDaysQuery(tx).execute({
+    accountIds: cards.map((card) => card.accountId),
     from: shiftDate(firstBill.date, -BILL_LOOKBACK_DAYS),
     to: lastBill.date,
   });

@@ -5,7 +5,7 @@
 import type { Queryable } from "../../common/database";
 import { runInSlices } from "../../common/resumable";
 import { updateTransactions } from "../bulk-writes";
-import { findPairableAmounts, loadCandidates } from "./candidates";
+import { loadCandidates } from "./candidates";
 import { getDateRange, widenRange } from "./date-ranges";
 import { decidePairs, PAIRING_RADIUS_DAYS } from "./decide-pairs";
 import { updateItemizedBillVerdicts } from "./itemized-bills";
@@ -35,10 +35,9 @@ async function updatePairVerdicts(
   const affectedRange = widenRange(getDateRange(changes), PAIRING_RADIUS_DAYS);
   const contextRange = widenRange(affectedRange, PAIRING_RADIUS_DAYS);
   const changedAmounts = [...new Set(changes.map((change) => Math.abs(change.amount)))];
-  const amounts = await findPairableAmounts(tx, owner.userId, changedAmounts, contextRange);
-  if (amounts.length === 0) return [];
+  const candidates = await loadCandidates(tx, owner, changedAmounts, contextRange);
+  if (candidates.length === 0) return [];
 
-  const candidates = await loadCandidates(tx, owner, amounts, contextRange);
   const { verdicts, suggestions } = await runInSlices(decidePairs(candidates));
   const changedRows = candidates.filter(
     (row) =>
