@@ -1,5 +1,6 @@
 import express from "express";
 import { createServer } from "node:https";
+import { setTimeout as sleep } from "node:timers/promises";
 import { listenOnLoopback, LOOPBACK_ADDRESS, type StandInContext } from "../stand-in";
 import { createBankControls } from "./controls";
 import { createLoginStore } from "./logins";
@@ -26,6 +27,11 @@ export async function startBankStandIn({ clock, state, tls }: StandInContext) {
     secondary: `https://${LOOPBACK_ADDRESS}:${secondary.port}`,
   };
 
+  let replyDelayMs = 0;
+  app.use(async (_request, _response, next) => {
+    if (replyDelayMs > 0) await sleep(replyDelayMs);
+    next();
+  });
   app.use(express.text({ type: "application/x-www-form-urlencoded" }));
   app.use("/standard", createStandardSite(services));
   app.use("/komorebi", createKomorebiSite(services));
@@ -38,6 +44,10 @@ export async function startBankStandIn({ clock, state, tls }: StandInContext) {
     controls: createBankControls(logins, clock),
     /** Sessions that logged in and have not logged out. */
     countOpenSessions: (loginId: string) => sessions.countOpenSessions(loginId),
+    /** Delays every reply of every site. */
+    setReplyDelay(delayMs: number) {
+      replyDelayMs = delayMs;
+    },
     async stop() {
       await Promise.all([primary.stop(), secondary.stop()]);
     },
