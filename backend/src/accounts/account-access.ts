@@ -31,18 +31,23 @@ export async function loadOwnedAccount(
   return account;
 }
 
+const getAccountsBeyondLimitQuery = definePreparedQuery((db) =>
+  db
+    .select({ id: accounts.id })
+    .from(accounts)
+    .where(eq(accounts.userId, sql.placeholder("userId")))
+    .orderBy(desc(accounts.isPreferred), accounts.sequence)
+    .offset(sql.placeholder("linkLimit"))
+    .prepare("load_accounts_beyond_limit"),
+);
+
 /** The user's choices count towards `linkLimit` first, then the oldest links. */
 export async function loadAccountIdsBeyondLimit(
   db: Queryable,
   userId: string,
   linkLimit: number,
 ): Promise<string[]> {
-  const rows = await db
-    .select({ id: accounts.id })
-    .from(accounts)
-    .where(eq(accounts.userId, userId))
-    .orderBy(desc(accounts.isPreferred), accounts.sequence)
-    .offset(linkLimit);
+  const rows = await getAccountsBeyondLimitQuery(db).execute({ userId, linkLimit });
   return rows.map((row) => row.id);
 }
 

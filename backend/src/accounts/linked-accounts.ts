@@ -8,7 +8,7 @@ import {
 } from "@tsuzuri/shared";
 import { addSeconds } from "date-fns/addSeconds";
 import { desc, eq, sql } from "drizzle-orm";
-import type { Queryable } from "../common/database";
+import { definePreparedQuery } from "../common/database";
 import { NotFoundError } from "../common/http-error";
 import type { CoreServices } from "../common/services";
 import type { InstitutionCatalog } from "../institutions/catalog";
@@ -30,7 +30,17 @@ function getKnownBalances(items: SubAccount[]): number[] {
   return items.map((item) => item.balance).filter((balance) => balance !== null);
 }
 
-function loadSubAccountBalances(db: Queryable, userId: string) {
+const getAccountsQuery = definePreparedQuery((db) =>
+  db
+    .select({ account: accounts, storedLoginId: storedLogins.id })
+    .from(accounts)
+    .leftJoin(storedLogins, eq(storedLogins.accountId, accounts.id))
+    .where(eq(accounts.userId, sql.placeholder("userId")))
+    .orderBy(accounts.sequence)
+    .prepare("load_linked_accounts"),
+);
+
+const getSubAccountBalancesQuery = definePreparedQuery((db) => {
   const latest = db
     .select({ amount: balances.amount, date: balances.date })
     .from(balances)
@@ -50,23 +60,19 @@ function loadSubAccountBalances(db: Queryable, userId: string) {
     .from(subAccounts)
     .innerJoin(accounts, eq(accounts.id, subAccounts.accountId))
     .leftJoinLateral(latest, sql`true`)
-    .where(eq(accounts.userId, userId))
-    .orderBy(subAccounts.sequence);
-}
+    .where(eq(accounts.userId, sql.placeholder("userId")))
+    .orderBy(subAccounts.sequence)
+    .prepare("load_sub_account_balances");
+});
 
 export async function loadLinkedAccounts(
   { db, clock, catalog }: AccountServices,
   userId: string,
 ): Promise<LinkedAccount[]> {
   const now = clock.now();
-  const rows = await db
-    .select({ account: accounts, storedLoginId: storedLogins.id })
-    .from(accounts)
-    .leftJoin(storedLogins, eq(storedLogins.accountId, accounts.id))
-    .where(eq(accounts.userId, userId))
-    .orderBy(accounts.sequence);
+  const rows = await getAccountsQuery(db).execute({ userId });
   // Read after the accounts, so that a sync reported as finished comes with its balances.
-  const subAccountRows = await loadSubAccountBalances(db, userId);
+  const subAccountRows = await getSubAccountBalancesQuery(db).execute({ userId });
   const readOnlyIds = await loadReadOnlyAccountIds(db, userId, now);
 
   return rows.map(({ account, storedLoginId }) => {

@@ -1,6 +1,6 @@
-import { sql } from "drizzle-orm";
+import { count, sql } from "drizzle-orm";
 import type { z } from "zod";
-import type { Database, Queryable } from "./database";
+import { definePreparedQuery, type Database, type Queryable } from "./database";
 
 /** Each lane has its own job slots, so an outage behind one lane delays no other. */
 export const LANE_CONCURRENCY = { sync: 100, apns: 10, fcm: 10, mail: 10, stores: 5, general: 10 };
@@ -45,6 +45,17 @@ export function defineJob<Payload>(job: {
   return { name: job.name, lane: job.lane, run: (payload) => job.run(job.payload.parse(payload)) };
 }
 
+const getAddJobsQuery = definePreparedQuery((db) =>
+  db
+    .select({ jobCount: count() })
+    .from(
+      sql`graphile_worker.add_jobs(array(
+        select json_populate_recordset(null::graphile_worker.job_spec, ${sql.placeholder("specs")})
+      ))`,
+    )
+    .prepare("add_jobs"),
+);
+
 /**
  * Queues one job for each payload, in one query. In a transaction they start after its commit.
  * Within a lane, jobs with a lower `priority` start first.
@@ -62,10 +73,7 @@ export async function enqueueJobs(
     priority,
     max_attempts: MAX_JOB_ATTEMPTS,
   }));
-  await db.execute(sql`
-    select count(*) from graphile_worker.add_jobs(array(
-      select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)})
-    ))`);
+  await getAddJobsQuery(db).execute({ specs: JSON.stringify(specs) });
 }
 
 /** `claimDueRows` updates the due rows so that they are no longer due, and returns job payloads. */

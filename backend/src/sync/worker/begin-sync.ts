@@ -1,5 +1,5 @@
 import { toLedgerDate } from "@tsuzuri/shared";
-import { and, eq, getTableColumns, isNotNull, notExists } from "drizzle-orm";
+import { and, eq, getTableColumns, isNotNull, notExists, sql } from "drizzle-orm";
 import { loadReadOnlyAccountIds, updateAccount } from "../../accounts/account-access";
 import { findStoredLogin } from "../../accounts/stored-logins";
 import {
@@ -8,7 +8,7 @@ import {
   type AccountRecord,
   type StoredLoginRecord,
 } from "../../accounts/tables";
-import type { DatabaseTransaction } from "../../common/database";
+import { definePreparedQuery, type DatabaseTransaction } from "../../common/database";
 import type { CoreServices } from "../../common/services";
 import { computeScheduledSyncTime } from "../schedule";
 import { syncLeases } from "../tables";
@@ -19,22 +19,41 @@ export interface ActiveSync {
   storedLogin: StoredLoginRecord;
 }
 
-/** Returns undefined if the link is gone or no longer due, or if this sync has begun before. */
-async function lockLeasedAccount(tx: DatabaseTransaction, syncId: string) {
-  const [account] = await tx
+/** Returns no row if the link is gone or no longer due, or if this sync has begun before. */
+const getLockLeasedAccountQuery = definePreparedQuery((db) =>
+  db
     .select(getTableColumns(accounts))
     .from(accounts)
     .innerJoin(syncLeases, eq(syncLeases.accountId, accounts.id))
     .where(
       and(
-        eq(syncLeases.syncId, syncId),
+        eq(syncLeases.syncId, sql.placeholder("syncId")),
         isNotNull(accounts.nextSyncAt),
-        notExists(tx.select().from(loginUses).where(eq(loginUses.id, syncId))),
+        notExists(
+          db
+            .select()
+            .from(loginUses)
+            .where(eq(loginUses.id, sql.placeholder("syncId"))),
+        ),
       ),
     )
-    .for("no key update", { of: accounts });
-  return account;
-}
+    .for("no key update", { of: accounts })
+    .prepare("lock_leased_account"),
+);
+
+const getInsertLoginUseQuery = definePreparedQuery((db) =>
+  db
+    .insert(loginUses)
+    .values({
+      id: sql.placeholder("syncId"),
+      accountId: sql.placeholder("accountId"),
+      storedLoginId: sql.placeholder("storedLoginId"),
+      usedAt: sql.placeholder("now"),
+      trigger: sql.placeholder("trigger"),
+      outcome: "syncing",
+    })
+    .prepare("insert_login_use"),
+);
 
 /** The link keeps its schedule, because the end of a store outage resumes it without an event. */
 function pauseLink(tx: DatabaseTransaction, account: AccountRecord, now: Date): Promise<void> {
@@ -54,7 +73,7 @@ export function beginSync(
 ): Promise<ActiveSync | undefined> {
   return db.transaction(async (tx) => {
     const now = clock.now();
-    const account = await lockLeasedAccount(tx, syncId);
+    const [account] = await getLockLeasedAccountQuery(tx).execute({ syncId });
     // A query of its own, so that it sees a login that was replaced while the lock was awaited.
     const storedLogin = account && (await findStoredLogin(tx, account.id));
     if (!account || !storedLogin) return undefined;
@@ -69,13 +88,12 @@ export function beginSync(
       lastSyncStartedAt: account.syncState === "pending" ? account.lastSyncStartedAt : now,
       nextSyncAt: null,
     });
-    await tx.insert(loginUses).values({
-      id: syncId,
+    await getInsertLoginUseQuery(tx).execute({
+      syncId,
       accountId: account.id,
       storedLoginId: storedLogin.id,
-      usedAt: now,
       trigger: account.nextSyncTrigger,
-      outcome: "syncing",
+      now,
     });
     return { syncId, account, storedLogin };
   });

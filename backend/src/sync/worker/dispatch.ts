@@ -2,14 +2,50 @@
  * Turns due links into sync jobs. A job exists only with a lease, and an institution has a limited
  * number of leases, so a slow institution's backlog waits in `accounts` and takes no job slots.
  */
-import { and, eq, lte, notExists } from "drizzle-orm";
+import { eq, lte, sql } from "drizzle-orm";
 import { accounts } from "../../accounts/tables";
 import { acquireAdvisoryLock } from "../../common/advisory-lock";
+import { definePreparedQuery } from "../../common/database";
 import { enqueueJobs } from "../../common/jobs";
 import { syncLeases } from "../tables";
 import type { SyncServices } from "./services";
 
 export const SYNC_ACCOUNT_JOB = "sync_account";
+
+/** `skip locked` passes over a link that is being deleted. */
+const getAcquireLeasesQuery = definePreparedQuery((db) => {
+  const institutionId = sql.placeholder("institutionId");
+  const leaseCount = db.$count(syncLeases, eq(syncLeases.institutionId, institutionId));
+  return db
+    .insert(syncLeases)
+    .select(
+      sql`select gen_random_uuid(), id, institution_id, now() from ${accounts}
+        where institution_id = ${institutionId} and next_sync_at <= ${sql.placeholder("now")}
+          and not exists (select from ${syncLeases} where account_id = ${accounts.id})
+        order by next_sync_at
+        limit greatest(${sql.placeholder("sessionLimit")} - ${leaseCount}, 0)
+        for key share skip locked`,
+    )
+    .returning({ syncId: syncLeases.syncId })
+    .prepare("acquire_sync_leases");
+});
+
+const getLeasedUserQuery = definePreparedQuery((db) =>
+  db
+    .select({ userId: accounts.userId })
+    .from(syncLeases)
+    .innerJoin(accounts, eq(accounts.id, syncLeases.accountId))
+    .where(eq(syncLeases.syncId, sql.placeholder("syncId")))
+    .prepare("find_leased_user"),
+);
+
+const getDeleteLeaseQuery = definePreparedQuery((db) =>
+  db
+    .delete(syncLeases)
+    .where(eq(syncLeases.syncId, sql.placeholder("syncId")))
+    .returning({ institutionId: syncLeases.institutionId })
+    .prepare("delete_sync_lease"),
+);
 
 /** Leases the institution's due links up to its session limit. Returns the number leased. */
 export function dispatchSyncs(
@@ -18,30 +54,11 @@ export function dispatchSyncs(
 ): Promise<number> {
   return db.transaction(async (tx) => {
     await acquireAdvisoryLock(tx, institutionId);
-    const leaseCount = await tx.$count(syncLeases, eq(syncLeases.institutionId, institutionId));
-    const freeCount = connector.getSessionLimit(institutionId) - leaseCount;
-    if (freeCount <= 0) return 0;
-
-    const dueLinks = await tx
-      .select({ accountId: accounts.id, institutionId: accounts.institutionId })
-      .from(accounts)
-      .where(
-        and(
-          eq(accounts.institutionId, institutionId),
-          lte(accounts.nextSyncAt, clock.now()),
-          notExists(tx.select().from(syncLeases).where(eq(syncLeases.accountId, accounts.id))),
-        ),
-      )
-      .orderBy(accounts.nextSyncAt)
-      .limit(freeCount)
-      // Skips a link that is being deleted.
-      .for("key share", { skipLocked: true });
-    if (dueLinks.length === 0) return 0;
-
-    const leases = await tx
-      .insert(syncLeases)
-      .values(dueLinks)
-      .returning({ syncId: syncLeases.syncId });
+    const leases = await getAcquireLeasesQuery(tx).execute({
+      institutionId,
+      now: clock.now(),
+      sessionLimit: connector.getSessionLimit(institutionId),
+    });
     await enqueueJobs(tx, SYNC_ACCOUNT_JOB, leases);
     return leases.length;
   });
@@ -58,19 +75,12 @@ export async function dispatchAllDueSyncs(services: SyncServices, now: Date): Pr
 }
 
 export async function findLeasedUserId({ db }: SyncServices, syncId: string) {
-  const [account] = await db
-    .select({ userId: accounts.userId })
-    .from(syncLeases)
-    .innerJoin(accounts, eq(accounts.id, syncLeases.accountId))
-    .where(eq(syncLeases.syncId, syncId));
+  const [account] = await getLeasedUserQuery(db).execute({ syncId });
   return account?.userId;
 }
 
 /** Passes the lease to the institution's next due link, without waiting for the sweep. */
 export async function releaseLease(services: SyncServices, syncId: string): Promise<void> {
-  const [lease] = await services.db
-    .delete(syncLeases)
-    .where(eq(syncLeases.syncId, syncId))
-    .returning({ institutionId: syncLeases.institutionId });
+  const [lease] = await getDeleteLeaseQuery(services.db).execute({ syncId });
   if (lease) await dispatchSyncs(services, lease.institutionId);
 }

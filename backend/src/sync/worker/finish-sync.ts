@@ -1,8 +1,8 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { updateAccount } from "../../accounts/account-access";
 import { accounts, loginUses, storedLogins } from "../../accounts/tables";
 import { runWithUserLock, UserDeletedError } from "../../auth/user-lock";
-import type { DatabaseTransaction } from "../../common/database";
+import { definePreparedQuery, type DatabaseTransaction } from "../../common/database";
 import type { CoreServices } from "../../common/services";
 import { announceStoppedLink } from "../../notifications/announce";
 import { deleteAttempt, hasUnverifiedAttempt, isUnfinishedSync } from "./login-attempts";
@@ -14,24 +14,37 @@ import {
   type SyncResult,
 } from "./sync-result";
 
-async function applyResult(tx: DatabaseTransaction, syncId: string, result: SyncResult, now: Date) {
-  const [use] = await tx
+const getFinishLoginUseQuery = definePreparedQuery((db) =>
+  db
     .update(loginUses)
     .set({
-      outcome: result.outcome,
-      needsActionReason: result.outcome === "needs_action" ? result.reason : null,
+      outcome: sql`${sql.placeholder("outcome")}`,
+      needsActionReason: sql`${sql.placeholder("needsActionReason")}`,
     })
-    .where(isUnfinishedSync(syncId))
-    .returning();
-  // The link was deleted, or another worker took this one for dead and finished the sync.
-  if (!use) return;
+    .where(isUnfinishedSync(sql.placeholder("syncId")))
+    .returning()
+    .prepare("finish_login_use"),
+);
 
-  const isUsedLogin = eq(storedLogins.id, use.storedLoginId);
-  const [link] = await tx
+const getLinkQuery = definePreparedQuery((db) =>
+  db
     .select({ account: accounts, login: storedLogins })
     .from(storedLogins)
     .innerJoin(accounts, eq(accounts.id, storedLogins.accountId))
-    .where(isUsedLogin);
+    .where(eq(storedLogins.id, sql.placeholder("storedLoginId")))
+    .prepare("find_link_by_login"),
+);
+
+async function applyResult(tx: DatabaseTransaction, syncId: string, result: SyncResult, now: Date) {
+  const [use] = await getFinishLoginUseQuery(tx).execute({
+    syncId,
+    outcome: result.outcome,
+    needsActionReason: result.outcome === "needs_action" ? result.reason : null,
+  });
+  // The link was deleted, or another worker took this one for dead and finished the sync.
+  if (!use) return;
+
+  const [link] = await getLinkQuery(tx).execute({ storedLoginId: use.storedLoginId });
   // The login was replaced or removed, so the result no longer describes the link.
   if (!link) return;
 
@@ -45,7 +58,7 @@ async function applyResult(tx: DatabaseTransaction, syncId: string, result: Sync
   await tx
     .update(storedLogins)
     .set(computeLoginChanges(login, result, use.usedAt))
-    .where(isUsedLogin);
+    .where(eq(storedLogins.id, login.id));
 }
 
 /** Stores a sync's result, with its rows, balances and notices, in one transaction. */

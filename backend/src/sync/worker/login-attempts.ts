@@ -1,10 +1,10 @@
 /** Keeps Tsuzuri from locking a login, and from being used to guess someone else's password. */
 import { subHours } from "date-fns/subHours";
-import { and, eq, gt, lte, notInArray } from "drizzle-orm";
+import { and, eq, gt, lte, notInArray, sql, type Placeholder } from "drizzle-orm";
 import { setTimeout as sleep } from "node:timers/promises";
 import { loginUses, storedLogins } from "../../accounts/tables";
 import { acquireAdvisoryLock } from "../../common/advisory-lock";
-import type { Queryable } from "../../common/database";
+import { definePreparedQuery, type Queryable } from "../../common/database";
 import type { CoreServices } from "../../common/services";
 import { loginAttempts, syncLeases } from "../tables";
 
@@ -30,41 +30,69 @@ function isWithinLimit(attempt: LoginAttempt, rejections: { wasVerified: boolean
   return attempt.wasVerified && !rejections.some((rejection) => rejection.wasVerified);
 }
 
-export function isUnfinishedSync(syncId: string) {
+export function isUnfinishedSync(syncId: string | Placeholder) {
   return and(eq(loginUses.id, syncId), eq(loginUses.outcome, "syncing"));
 }
 
-/** False once the login is replaced or deleted, or another worker has ended the sync. */
-async function isSyncCurrent(db: Queryable, syncId: string): Promise<boolean> {
-  const rows = await db
+/** Returns no row once the login is replaced or deleted, or another worker has ended the sync. */
+const getCurrentSyncQuery = definePreparedQuery((db) =>
+  db
     .select({ id: loginUses.id })
     .from(loginUses)
     .innerJoin(storedLogins, eq(storedLogins.id, loginUses.storedLoginId))
-    .where(isUnfinishedSync(syncId));
-  return rows.length > 0;
-}
+    .where(isUnfinishedSync(sql.placeholder("syncId")))
+    .prepare("find_current_sync"),
+);
+
+const getRecentAttemptsQuery = definePreparedQuery((db) =>
+  db
+    .select({ wasVerified: loginAttempts.wasVerified, runningSyncId: syncLeases.syncId })
+    .from(loginAttempts)
+    .leftJoin(syncLeases, eq(syncLeases.syncId, loginAttempts.syncId))
+    .where(
+      and(
+        eq(loginAttempts.loginFingerprint, sql.placeholder("loginFingerprint")),
+        gt(loginAttempts.attemptedAt, sql.placeholder("windowStart")),
+      ),
+    )
+    .prepare("load_recent_login_attempts"),
+);
+
+const getInsertAttemptQuery = definePreparedQuery((db) =>
+  db
+    .insert(loginAttempts)
+    .values({
+      syncId: sql.placeholder("syncId"),
+      loginFingerprint: sql.placeholder("loginFingerprint"),
+      wasVerified: sql.placeholder("wasVerified"),
+      attemptedAt: sql.placeholder("now"),
+    })
+    .prepare("insert_login_attempt"),
+);
+
+const getDeleteAttemptQuery = definePreparedQuery((db) =>
+  db
+    .delete(loginAttempts)
+    .where(eq(loginAttempts.syncId, sql.placeholder("syncId")))
+    .prepare("delete_login_attempt"),
+);
 
 /** Returns false if the decision depends on attempts that are still in progress. */
 function tryRecordAttempt({ db, clock }: CoreServices, attempt: LoginAttempt): Promise<boolean> {
   const { syncId, loginFingerprint } = attempt;
   return db.transaction(async (tx) => {
     await acquireAdvisoryLock(tx, loginFingerprint);
-    if (!(await isSyncCurrent(tx, syncId))) throw new AttemptRefusedError("sync_canceled");
+    const [currentSync] = await getCurrentSyncQuery(tx).execute({ syncId });
+    if (!currentSync) throw new AttemptRefusedError("sync_canceled");
     const now = clock.now();
-    const earlierAttempts = await tx
-      .select({ wasVerified: loginAttempts.wasVerified, runningSyncId: syncLeases.syncId })
-      .from(loginAttempts)
-      .leftJoin(syncLeases, eq(syncLeases.syncId, loginAttempts.syncId))
-      .where(
-        and(
-          eq(loginAttempts.loginFingerprint, loginFingerprint),
-          gt(loginAttempts.attemptedAt, subHours(now, REJECTION_WINDOW_HOURS)),
-        ),
-      );
+    const earlierAttempts = await getRecentAttemptsQuery(tx).execute({
+      loginFingerprint,
+      windowStart: subHours(now, REJECTION_WINDOW_HOURS),
+    });
     const rejections = earlierAttempts.filter(({ runningSyncId }) => runningSyncId === null);
     if (!isWithinLimit(attempt, rejections)) throw new AttemptRefusedError("too_many_rejections");
     if (!isWithinLimit(attempt, earlierAttempts)) return false;
-    await tx.insert(loginAttempts).values({ ...attempt, attemptedAt: now });
+    await getInsertAttemptQuery(tx).execute({ ...attempt, now });
     return true;
   });
 }
@@ -75,7 +103,7 @@ export async function recordAttempt(services: CoreServices, attempt: LoginAttemp
 }
 
 export async function deleteAttempt(db: Queryable, syncId: string): Promise<void> {
-  await db.delete(loginAttempts).where(eq(loginAttempts.syncId, syncId));
+  await getDeleteAttemptQuery(db).execute({ syncId });
 }
 
 /** Whether the sync sent a password that has never been accepted. */

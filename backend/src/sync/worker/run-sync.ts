@@ -38,7 +38,8 @@ async function fetchWithStoredLogin(
   }
 }
 
-async function fetchAndStore(services: SyncServices, sync: ActiveSync): Promise<void> {
+/** Returns whether a result was stored. */
+async function fetchAndStore(services: SyncServices, sync: ActiveSync): Promise<boolean> {
   const { logger } = services;
   const { id: accountId, userId, institutionId } = sync.account;
   const startTime = performance.now();
@@ -55,9 +56,11 @@ async function fetchAndStore(services: SyncServices, sync: ActiveSync): Promise<
       errorCode: "cause" in result ? result.cause : undefined,
       durationMs: Math.round(performance.now() - startTime),
     });
+    return true;
   } catch (error) {
     if (error instanceof VaultError) logger.error(error.code, { accountId, keyId: error.keyId });
     else logger.error("sync_failed", { accountId, institutionId, ...describeError(error) });
+    return false;
   }
 }
 
@@ -73,6 +76,7 @@ export async function runSync(services: SyncServices, syncId: string): Promise<v
   const userId = await findLeasedUserId(services, syncId);
   if (userId) await checkDuePurchases(services, userId);
   const sync = await beginSync(services, syncId);
-  if (sync) await fetchAndStore(services, sync);
-  await closeSync(services, syncId);
+  const isFinished = sync !== undefined && (await fetchAndStore(services, sync));
+  if (isFinished) await releaseLease(services, syncId);
+  else await closeSync(services, syncId);
 }
