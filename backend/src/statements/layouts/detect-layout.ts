@@ -2,7 +2,7 @@ import { isAmount } from "../cells/amount-cell";
 import { findAmountScheme } from "./amount-columns";
 import { Header } from "./header";
 import { HEADERLESS_LAYOUTS } from "./headerless-layouts";
-import { LAYOUT_OVERRIDES, type LayoutOverride } from "./layout-overrides";
+import { LAYOUT_OVERRIDES, type LayoutOverride, OVERRIDABLE_ROLES } from "./layout-overrides";
 import {
   type Columns,
   type Layout,
@@ -12,6 +12,8 @@ import {
 } from "./layout";
 
 const DATE_WORD = /日|da(te|y)|time/i;
+/** Some banks start the header with this record type, and each transaction with 2. */
+const HEADER_RECORD_TYPE = "1";
 
 function findDateColumns(header: Header): number[] {
   const [date] = header.findByTerm("usageDate", "date");
@@ -25,14 +27,19 @@ function findDateColumns(header: Header): number[] {
   const [day] = header.findByTerm("day");
   if (day !== undefined) return [year, month, day].filter((index) => index !== undefined);
   const isTransactionTable =
-    header.findByTerm("description", "secondaryDescription", "inflow").length > 0;
+    header.findByTerm("description", "location", "secondaryDescription", "inflow").length > 0;
   return isTransactionTable ? header.findByTerm("secondaryDate").slice(0, 1) : [];
 }
 
 function findDescriptionColumns(header: Header): number[] {
+  if (header.findByTerm("description").length > 0) {
+    const hasBalance = header.findByTerm("balance").length > 0;
+    return hasBalance
+      ? header.findByTerm("description")
+      : header.findByTerm("location", "description");
+  }
   const candidates = [
-    header.findByTerm("description"),
-    header.findByTerm("secondaryDescription"),
+    header.findByTerm("location", "secondaryDescription"),
     header.findByTerm("note").slice(0, 1),
     header.findUnknown(/./).slice(0, 1),
   ];
@@ -41,11 +48,15 @@ function findDescriptionColumns(header: Header): number[] {
 
 function findOverriddenColumns(header: Header, override: LayoutOverride): Partial<Columns> {
   const columns: Partial<Columns> = {};
-  for (const role of ["description", "amount", "direction"] as const) {
+  for (const role of OVERRIDABLE_ROLES) {
     const names = override.columns?.[role];
     if (names) columns[role] = names.flatMap((name) => header.findByName(name));
   }
   columns.description?.sort((a, b) => a - b);
+  if (override.columns?.balance) {
+    [columns.balance] = header.findByName(override.columns.balance);
+    columns.inflow ??= header.findByTerm("inflow").filter((index) => index !== columns.balance);
+  }
   if (override.directionAndAmount) {
     columns.direction = header.findByName(override.directionAndAmount).slice(0, 1);
     columns.amount = columns.direction.map((index) => index + 1);
@@ -66,7 +77,8 @@ function isForeignTable(header: Header, columns: Columns): boolean {
 }
 
 function parseHeader(cells: string[]): Layout | null {
-  if (!cells.some((cell) => DATE_WORD.test(cell)) || cells.some(isAmount)) return null;
+  if (!cells.some((cell) => DATE_WORD.test(cell))) return null;
+  if (cells.some((cell) => cell !== HEADER_RECORD_TYPE && isAmount(cell))) return null;
   const header = new Header(cells);
   const date = findDateColumns(header);
   if (date.length === 0) return null;

@@ -8,7 +8,11 @@ const QUALIFIER = /[([【](?![年月日]\))[^()[\]【】]*[)\]】]/g;
 /** Hiragana in a column name are honorifics and inflections, which vary between institutions. */
 const INSIGNIFICANT_CHARACTER = /[^\p{L}\p{N}]|\p{Script=Hiragana}|(?<=.)(円|jpy)$/gu;
 const LOCAL_AMOUNT_NAME = /(現地|海外|外貨).*額|(foreign|original|local).*amount/;
-const YEN_UNIT = /[円¥￥\\]|jpy/i;
+/** `[円/現地通貨]` leaves the currency to another column. */
+const YEN_UNIT = /[円¥￥\\](?![/／])|jpy/i;
+/** The qualifier in `金額（支出）` or `受渡金額（受取）`. */
+const SIDE_QUALIFIER = /(?<=額[([【]).+?(?=[)\]】])/;
+const SIDE_TERMS = ["outflow", "inflow", "payment"];
 
 interface HeaderColumn {
   index: number;
@@ -31,9 +35,16 @@ const MEANINGS = new Map(
   ),
 );
 
+function findMeaning(text: string, name: string) {
+  const meaning = MEANINGS.get(name);
+  if (meaning?.term !== "amount") return meaning;
+  const side = MEANINGS.get(foldColumnName(SIDE_QUALIFIER.exec(foldWording(text))?.[0] ?? ""));
+  return side && SIDE_TERMS.includes(side.term) ? side : meaning;
+}
+
 function parseColumn(text: string, index: number): HeaderColumn {
   const name = foldColumnName(text);
-  const meaning = MEANINGS.get(name) ?? {
+  const meaning = findMeaning(text, name) ?? {
     term: NAME_PATTERNS.find(([pattern]) => pattern.test(name))?.[1],
     rank: Number.MAX_SAFE_INTEGER,
   };

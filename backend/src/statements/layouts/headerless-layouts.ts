@@ -17,6 +17,8 @@ const CARD_USER = /^ご?(本人|家族)/;
 const PAYMENT_TYPE = /払|回|リボ|分割/;
 /** `'26/12`, or what Excel makes of it. */
 const BILLING_MONTH = /\d[/年月-]|[a-z]-\d/;
+const AMOUNT_WITH_CURRENCY = /\d [A-Z]{3}$/;
+const ACCOUNT_NUMBER = /^['‘’]?\d{7,}['’]?$/;
 const ANY = /^/;
 
 export const HEADERLESS_LAYOUTS: HeaderlessLayout[] = [
@@ -53,6 +55,17 @@ export const HEADERLESS_LAYOUTS: HeaderlessLayout[] = [
       columnCount: 13,
       columns: { ...NO_COLUMNS, date: [0], description: [1], amount: [6, 7], price: 6 },
       rowShape: [ANY, ANY, CARD_USER],
+    },
+  },
+  {
+    name: "SMBC Trust (Prestia)",
+    signatures: [[DATE, ANY, AMOUNT_WITH_CURRENCY, ACCOUNT_NUMBER]],
+    layout: {
+      signConvention: "signed",
+      isNewestFirst: true,
+      columnCount: 4,
+      columns: { ...NO_COLUMNS, date: [0], description: [1], amount: [2], account: 3 },
+      rowShape: [ANY, ANY, AMOUNT_WITH_CURRENCY],
     },
   },
 ];

@@ -1,13 +1,23 @@
 /** Layouts that need more than the vocabulary. Most institutions need no entry here. */
 import type { LayoutTraits } from "./layout";
 
+export const OVERRIDABLE_ROLES = [
+  "date",
+  "description",
+  "amount",
+  "outflow",
+  "inflow",
+  "direction",
+  "fee",
+] as const;
+
 export interface LayoutOverride {
   name: string;
   /** The override applies to a header that has all of these column names. */
   signature: string[];
   traits?: Partial<LayoutTraits>;
   /** Column names that replace the vocabulary's choice for a role. */
-  columns?: { description?: string[]; amount?: string[]; direction?: string[] };
+  columns?: Partial<Record<(typeof OVERRIDABLE_ROLES)[number], string[]>> & { balance?: string };
   /** A heading that spans two cells: the direction, then the amount. */
   directionAndAmount?: string;
 }
@@ -54,6 +64,23 @@ export const LAYOUT_OVERRIDES: LayoutOverride[] = [
     columns: { amount: ["ご請求額", "ご利用額"] },
   },
   {
+    name: "Pocket Card",
+    signature: ["ご利用金額", "割引額", "ご請求金額", "入金"],
+    columns: { outflow: ["ご請求金額", "ご利用金額"] },
+  },
+  {
+    name: "JACCS",
+    signature: ["ご利用店名/現地通貨額"],
+    columns: { description: ["ご利用店名/現地通貨額"] },
+  },
+  {
+    name: "SBI Sumishin, debit card",
+    signature: ["お取引通貨", "お取引金額", "海外事務手数料"],
+    traits: { signConvention: "charge", isNewestFirst: true },
+    // ご利用金額 is in the merchant's currency.
+    columns: { amount: ["お取引金額"], fee: ["お取引手数料", "ATM手数料", "海外事務手数料"] },
+  },
+  {
     name: "American Express",
     signature: ["ご利用日", "データ処理日", "金額"],
     traits: { signConvention: "charge", isNewestFirst: true },
@@ -62,6 +89,24 @@ export const LAYOUT_OVERRIDES: LayoutOverride[] = [
     name: "PayPay",
     signature: ["取引先", "取引方法", "取引番号"],
     traits: { isNewestFirst: true },
+  },
+  {
+    name: "PayPal",
+    signature: ["名前", "タイプ", "正味"],
+    traits: { signConvention: "signed" },
+    columns: { description: ["名前", "タイプ"], amount: ["正味"] },
+  },
+  {
+    name: "Revolut",
+    signature: ["開始日", "完了日", "お取引", "金額", "手数料"],
+    traits: { signConvention: "signed" },
+    columns: { date: ["開始日"], description: ["お取引"], direction: [], fee: ["手数料"] },
+  },
+  {
+    name: "Revolut, English",
+    signature: ["Started Date", "Completed Date", "Amount", "Fee"],
+    traits: { signConvention: "signed" },
+    columns: { direction: [], fee: ["Fee"] },
   },
   {
     name: "Resona",
@@ -76,6 +121,13 @@ export const LAYOUT_OVERRIDES: LayoutOverride[] = [
     columns: { description: ["種別", "利用場所"], direction: [] },
   },
   {
+    name: "SFCard Viewer",
+    signature: ["入場駅/事業者名", "出場駅/降車場所"],
+    traits: { isNewestFirst: true },
+    // メモ is the kind of use, such as 物販, as read from the card.
+    columns: { description: ["入場駅/事業者名", "出場駅/降車場所", "メモ"] },
+  },
+  {
     name: "WAON",
     signature: ["利用店舗", "利用区分", "チャージ区分"],
     traits: { signConvention: "directed" },
@@ -86,6 +138,17 @@ export const LAYOUT_OVERRIDES: LayoutOverride[] = [
     signature: ["約定日", "銘柄", "取引", "受渡金額/決済損益"],
     traits: { signConvention: "directed" },
     columns: { description: ["銘柄", "取引"] },
+  },
+  {
+    name: "Rakuten Securities, settlements",
+    signature: ["受渡日", "対象証券名", "預り金"],
+    columns: { date: ["受渡日"], description: ["取引区分", "対象証券名"], balance: "預り金" },
+  },
+  {
+    name: "ANA Mileage Club",
+    signature: ["加算マイル", "ボーナス", "減算マイル", "合計"],
+    traits: { signConvention: "signed", isNewestFirst: true },
+    columns: { amount: ["合計"] },
   },
   {
     name: "Rakuten Point",

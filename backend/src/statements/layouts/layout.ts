@@ -13,6 +13,8 @@ export interface Columns {
   refund: number[];
   /** Columns whose words can give the direction of `amount`. */
   direction: number[];
+  /** Fees that leave the account in addition to a `signed` or `charge` amount. */
+  fee: number[];
   /** The `amount` column that holds the full price, before refunds and instalments. */
   price?: number;
   balance?: number;
@@ -55,6 +57,7 @@ export const NO_COLUMNS: Columns = {
   inflow: [],
   refund: [],
   direction: [],
+  fee: [],
 };
 
 export function matchesCellPatterns(cells: string[], patterns: CellPatterns): boolean {

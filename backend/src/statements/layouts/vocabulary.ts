@@ -60,13 +60,13 @@ export const VOCABULARY = {
     ...combineNames("payee merchant counterparty vendor beneficiary", ["", "name"]),
     ...listNames("details narrative narration particulars"),
   ],
+  /** A merchant, unless the header has a balance: on a bank statement it is the branch. */
+  location: listNames("店 店名 店舗 店舗名 場所"),
   /** Describes a row only if the header has no `description`. */
-  secondaryDescription: listNames(
-    "店 店名 店舗 店舗名 場所 サービス サービス名 項目 用途 名称 name item store",
-  ),
+  secondaryDescription: listNames("サービス サービス名 項目 用途 名称 name item store"),
   /** Users can edit these between exports, which would change a row's identity: the last resort. */
   note: listNames(
-    "備考 メモ コメント 参考情報 memo note notes remarks reference 費目 カテゴリ category",
+    "備考 メモ コメント 参考情報 memo note notes remarks reference 費目 カテゴリ category 商品",
   ),
 
   outflow: [
@@ -102,7 +102,7 @@ export const VOCABULARY = {
     "入出金 入金出金 出金入金 収支 入払 受払 増減 収入支出 debitcredit creditdebit drcr crdr",
   ),
   amount: [
-    ...combineNames("受渡 精算 取引 取扱 円貨", AMOUNT_SUFFIXES),
+    ...combineNames("受渡 精算 取引 取扱 円貨 明細", AMOUNT_SUFFIXES),
     ...listNames("受渡金額決済損益 金額 税込金額 amount transactionamount netamount amt"),
   ],
   balance: [
@@ -113,7 +113,7 @@ export const VOCABULARY = {
 
   /** Points count only in a table that has no money column. */
   pointOutflow: combineNames("利用 使用 減算 交換 失効", POINT_SUFFIXES),
-  pointInflow: combineNames("獲得 付与 加算 進呈 積算", POINT_SUFFIXES),
+  pointInflow: combineNames("獲得 付与 加算 進呈 積算 取得", POINT_SUFFIXES),
   pointAmount: [...POINT_SUFFIXES, "増減ポイント", "ポイント増減", "points"],
   pointBalance: ["ポイント残高", ...combineNames("残高 保有 残", POINT_SUFFIXES)],
 
@@ -132,10 +132,11 @@ export const VOCABULARY = {
   ),
   currency: listNames(
     "決済通貨 通貨 通貨コード 通貨名 通貨単位 通貨種類 取引通貨 currency currencycode ccy",
+    "受取通貨 受渡通貨 口座通貨 通貨区分 通貨種別 幣種",
   ),
   account: listNames("口座番号 accountnumber"),
   exchangeRate: listNames("為替レート 適用レート 適用相場 為替相場 exchangerate"),
-  installmentNumber: listNames("今回回数 何回目"),
+  installmentNumber: listNames("今回回数 何回目 今回何回目"),
 } satisfies Record<string, string[]>;
 
 export type Term = keyof typeof VOCABULARY;
@@ -146,6 +147,7 @@ export const NAME_PATTERNS: [RegExp, Term | null][] = [
     /合計|累計|手数料|税|繰越|可能|限度|リボ|(支払|請求|分割).*残高|番号|コード|名義|氏名|利用者|会員|支店|total|fee|limit|number/,
     null,
   ],
+  [/^口座$|数量|単価/, null],
   [/(日|日付|日時|date)$/, "secondaryDate"],
   [/入出金.*額$/, "signedAmount"],
   [/(出金|引出|引落|払出|支出).*額$|^(debit|withdrawal).*amount/, "outflow"],
@@ -153,5 +155,7 @@ export const NAME_PATTERNS: [RegExp, Term | null][] = [
   [/利用.*額$/, "charge"],
   [/(支払|請求).*額$/, "payment"],
   [/残高$/, "balance"],
+  [/^(利用|使用)\p{Script_Extensions=Katakana}*ポイント$/u, "pointOutflow"],
+  [/^(獲得|取得|付与)\p{Script_Extensions=Katakana}*ポイント$/u, "pointInflow"],
   [/摘要|内容|店名|先名?$|description|merchant|payee/, "secondaryDescription"],
 ];

@@ -1,4 +1,5 @@
 import type { StatementOmission } from "@tsuzuri/shared";
+import { negateYen } from "../cells/amount-cell";
 import { isYen } from "../cells/currency";
 import type { DateCell } from "../cells/date-cell";
 import { parseIdCell } from "../cells/id-cell";
@@ -13,7 +14,7 @@ import type { DraftRow } from "../draft";
 import { type Columns, type Layout, listAmountColumns } from "../layouts/layout";
 import { StatementError } from "../statement";
 import { getCell, type TableRecord } from "./record";
-import { readRowAmount, readRowBalance } from "./row-amount";
+import { readRowAmount, readRowBalance, readRowFees } from "./row-amount";
 
 /** A row, the reason for omitting it, or null if it only repeats other rows. */
 type RowResult = DraftRow | StatementOmission["reason"] | null;
@@ -86,7 +87,9 @@ export function readRow(record: TableRecord, dateCell: DateCell, layout: Layout)
   if (canBeSummary && showsOnlyBalance && isCarriedBalanceLabel(description)) {
     row.kind = "carried_balance";
   } else if (amount !== "blank") {
-    row.printedAmount = amount.printedAmount;
+    const fees = readRowFees(record, columns);
+    row.printedAmount =
+      amount.printedAmount + (layout.signConvention === "charge" ? fees : negateYen(fees));
     row.direction = amount.direction;
     if (amount.payee) row.description = `${description} ${amount.payee}`.trim();
   } else if (balance !== null) {

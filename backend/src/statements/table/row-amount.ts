@@ -100,6 +100,16 @@ export function readRowAmount(record: TableRecord, columns: Columns): RowAmountR
     : readTwoSidedAmount(record, columns);
 }
 
+export function readRowFees(record: TableRecord, columns: Columns): number {
+  let total = 0;
+  for (const columnIndex of columns.fee) {
+    const fee = parseAmountCell(getCell(record, columnIndex));
+    if (typeof fee === "number") total += fee;
+    else if (fee !== "blank") throw createAmountError(record, [columnIndex]);
+  }
+  return total;
+}
+
 export function readRowBalance(record: TableRecord, columns: Columns): number | "foreign" | null {
   if (columns.balance === undefined) return null;
   const text = getCell(record, columns.balance);

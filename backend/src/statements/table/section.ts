@@ -8,12 +8,12 @@ import { getCell, type TableRecord } from "./record";
 type SectionRule = (row: DraftRow) => DraftRow | null;
 
 const MAX_HEADING_LENGTH = 30;
-const HEADING_IN_ANY_COLUMN = /^■|^[^※]*明細$/;
+const HEADING_IN_ANY_COLUMN = /^■|^[^※]*(明細|内訳表)$/;
 /** In another column, such text is a remark on the row above and must not affect later rows. */
 const HEADING_IN_LEADING_COLUMN =
   /^[□◆◇●▼【≪《<[]|^ご?(利用)?(キャンセル|取消|返品)(など|分|一覧)?$/;
 const REFUND_HEADING = /キャンセル|取消|返品|返金/;
-const REPAYMENT_HEADING = /(キャッシング|リボ).*(返済|弁済)/;
+const REPAYMENT_HEADING = /(キャッシング|リボ).*(返済|弁済)|支払.*内訳表/;
 const INSTALLMENT_HEADING = /分割|ボーナス/;
 
 export const keepRow: SectionRule = (row) => row;

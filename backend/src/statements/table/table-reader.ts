@@ -113,8 +113,8 @@ export class TableReader {
     this.draft.hasStableIds = layout.hasStableIds ?? false;
     this.draft.isNewestFirst = layout.isNewestFirst ?? false;
 
-    const isTransaction = layout.rowShape && record.cells.slice(2).some(isAmount);
-    if (isTransaction && !this.addIfDated(record)) throw createDateError(record, layout);
+    if (!layout.rowShape || this.addIfDated(record)) return;
+    if (record.cells.slice(2).some(isAmount)) throw createDateError(record, layout);
   }
 
   private startSection(heading: string): void {
