@@ -36,6 +36,8 @@ export class StatementDraft {
   readonly omissionCounts = new Map<StatementOmission["reason"], number>();
   declaredPeriod: Partial<DateRange> = {};
   declaredBalance: { amount?: number; date?: string } = {};
+  /** The total that a card statement's title says is due. */
+  billedAmount: number | undefined;
   hasStableIds = false;
   /** The order to assume if neither dates nor balances show it. */
   isNewestFirst = false;

@@ -13,9 +13,10 @@ import type { Entry } from "./entry";
 import { orientOldestFirst, sortChronologically } from "./order";
 import { collectSignEvidence, confirmSigns, getSignedAmount } from "./signs";
 
-function createEntries({ rows }: StatementDraft, { today, accountType }: ReadOptions) {
+function createEntries(draft: StatementDraft, { today, accountType }: ReadOptions) {
+  const { rows } = draft;
   const fieldOrder = findFieldOrder(rows, today);
-  const signEvidence = collectSignEvidence(rows, accountType);
+  const signEvidence = collectSignEvidence(draft, accountType);
   return mapInSteps(rows, (row): Entry => {
     const { amount, signCertainty } = getSignedAmount(row, signEvidence);
     const date = getProvisionalDate(row, fieldOrder);

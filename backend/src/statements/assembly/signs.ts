@@ -1,9 +1,10 @@
 import type { InstitutionType } from "@tsuzuri/shared";
 import { negateYen } from "../cells/amount-cell";
-import { describesCardCredit, inferDirection } from "../cells/direction";
-import type { DraftRow, SignConvention } from "../draft";
+import { describesTopUp, inferDirection } from "../cells/direction";
+import type { DraftRow, SignConvention, StatementDraft } from "../draft";
 import { StatementError } from "../statement";
 import { type Entry, getBalanceChange } from "./entry";
+import { arePurchasesNegative } from "./purchase-sign";
 
 type SignedAmount = Pick<Entry, "amount" | "signCertainty">;
 
@@ -15,29 +16,32 @@ const PREPAID_ACCOUNT_TYPES: InstitutionType[] = ["emoney", "points"];
 interface SignEvidence {
   accountType: InstitutionType;
   negativeCount: number;
-  arePurchasesNegative: boolean;
-  negativeOutflowCount: number;
+  areOutflowsNegative: boolean;
   positiveOutflowCount: number;
 }
 
-/** Most rows of a card statement are purchases, and a row worded as a credit has the other sign. */
-function arePurchasesNegative(rows: DraftRow[]): boolean {
-  const purchaseSigns = rows
-    .filter((row) => row.signConvention === "usage" || row.signConvention === "unspecified")
-    .map((row) => Math.sign(row.printedAmount) * (describesCardCredit(row.description) ? -1 : 1));
-  return purchaseSigns.reduce((sum, sign) => sum + sign, 0) < 0;
+/** True for a neutral amount column in a statement of card charges. */
+function listsCharges(convention: SignConvention, accountType: InstitutionType): boolean {
+  if (convention === "usage") return !PREPAID_ACCOUNT_TYPES.includes(accountType);
+  return convention === "unspecified" && BILLING_ACCOUNT_TYPES.includes(accountType);
 }
 
-export function collectSignEvidence(rows: DraftRow[], accountType: InstitutionType): SignEvidence {
+export function collectSignEvidence(
+  { rows, billedAmount }: StatementDraft,
+  accountType: InstitutionType,
+): SignEvidence {
   const negativeRows = rows.filter((row) => row.printedAmount < 0);
-  const positiveRows = rows.filter((row) => row.printedAmount > 0);
   const isOutflow = (row: DraftRow) => row.direction === "outflow";
+  const negativeOutflowCount = negativeRows.filter(isOutflow).length;
+  const positiveOutflowCount = rows.filter((row) => row.printedAmount > 0 && isOutflow(row)).length;
+  const chargeRows = rows.filter((row) => listsCharges(row.signConvention, accountType));
   return {
     accountType,
     negativeCount: negativeRows.length,
-    arePurchasesNegative: arePurchasesNegative(rows),
-    negativeOutflowCount: negativeRows.filter(isOutflow).length,
-    positiveOutflowCount: positiveRows.filter(isOutflow).length,
+    areOutflowsNegative:
+      negativeOutflowCount > positiveOutflowCount ||
+      arePurchasesNegative(chargeRows, { accountType, billedAmount }),
+    positiveOutflowCount,
   };
 }
 
@@ -51,11 +55,8 @@ function resolveConvention(
     return negativeCount === 0 && positiveOutflowCount > 0 ? "directed" : "signed";
   }
 
-  if (evidence.negativeOutflowCount > positiveOutflowCount) return "signed";
-  const listsCharges =
-    BILLING_ACCOUNT_TYPES.includes(accountType) ||
-    (convention === "usage" && !PREPAID_ACCOUNT_TYPES.includes(accountType));
-  if (listsCharges) return evidence.arePurchasesNegative ? "signed" : "charge";
+  if (evidence.areOutflowsNegative) return "signed";
+  if (listsCharges(convention, accountType)) return "charge";
   return negativeCount > 0 && positiveOutflowCount === 0 ? "signed" : "directed";
 }
 
@@ -77,7 +78,10 @@ export function getSignedAmount(row: DraftRow, evidence: SignEvidence): SignedAm
   const convention = resolveConvention(row.signConvention, evidence);
   if (convention === "directed") return applyDirection(row, evidence);
   if (convention === "signed") return { amount: row.printedAmount, signCertainty: "stated" };
-  const isCredit = row.direction === "inflow" || row.direction === "reversal";
+  // A top-up is a purchase on a card, but a credit in the wallet.
+  const isTopUp =
+    evidence.accountType === "emoney" && row.direction === null && describesTopUp(row.description);
+  const isCredit = isTopUp || row.direction === "inflow" || row.direction === "reversal";
   const amount = isCredit ? Math.abs(row.printedAmount) : negateYen(row.printedAmount);
   return { amount, signCertainty: "assumed" };
 }

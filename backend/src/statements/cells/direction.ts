@@ -28,7 +28,11 @@ const DIRECTION_RULES: [RegExp, Direction][] = [
 /** Descriptions hold merchants' names, so only words that cannot be part of one count there. */
 const INFLOW_DESCRIPTION = /入金|預入|給与|給料|賞与|返金|配当|獲得|付与|salary|refund/;
 const OUTFLOW_DESCRIPTION = /出金|引き?[出落]|支払|手数料|口座振替|ポイント利用|withdrawal/;
-const CARD_CREDIT_DESCRIPTION = /返品|返金|取消|入金|キャッシュバック|refund/;
+const CARD_CREDIT_DESCRIPTION =
+  /返品|返金|取り?消|キャンセル(?!料)|払い?戻|値引|還元|入金|口座振替|キャッシュバック|refund|cashback|paymentreceived/;
+const TOP_UP_DESCRIPTION = /(^| )((オート|現金|クレジット)?チャージ|入金)( |$)/;
+/** 返金済み, in contrast, may mark the purchase that was refunded. */
+const REFUND_LABEL = /^返[品金]$/;
 
 export function parseDirectionCell(text: string): Direction | null {
   const wording = foldWording(text);
@@ -40,6 +44,14 @@ export function inferDirection(description: string): Direction | null {
   const isInflow = INFLOW_DESCRIPTION.test(wording);
   if (isInflow === OUTFLOW_DESCRIPTION.test(wording)) return null;
   return isInflow ? "inflow" : "outflow";
+}
+
+export function isRefundLabel(text: string): boolean {
+  return REFUND_LABEL.test(text);
+}
+
+export function describesTopUp(description: string): boolean {
+  return TOP_UP_DESCRIPTION.test(description.normalize("NFKC"));
 }
 
 export function describesCardCredit(description: string): boolean {

@@ -80,4 +80,5 @@ export function* readCsv(source: string, draft: StatementDraft): Resumable {
     yield;
   }
   tableReader.assertHeaderFound();
+  tableReader.assertNotTruncated();
 }

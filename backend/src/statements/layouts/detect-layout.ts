@@ -50,9 +50,11 @@ function findOverriddenColumns(header: Header, override: LayoutOverride): Partia
   const columns: Partial<Columns> = {};
   for (const role of OVERRIDABLE_ROLES) {
     const names = override.columns?.[role];
-    if (names) columns[role] = names.flatMap((name) => header.findByName(name));
+    if (!names) continue;
+    const indexes = names.flatMap((name) => header.findByName(name));
+    // Repeated names, such as a type and a station for each end of a journey, keep the file's order.
+    columns[role] = indexes.length > names.length ? indexes.sort((a, b) => a - b) : indexes;
   }
-  columns.description?.sort((a, b) => a - b);
   if (override.columns?.balance) {
     [columns.balance] = header.findByName(override.columns.balance);
     columns.inflow ??= header.findByTerm("inflow").filter((index) => index !== columns.balance);
@@ -67,13 +69,20 @@ function findOverriddenColumns(header: Header, override: LayoutOverride): Partia
 function isForeignTable(header: Header, columns: Columns): boolean {
   const amountIndexes = listAmountColumns(columns);
   if (amountIndexes.some((index) => header.isForeign(index))) return true;
-  if (columns.balance === undefined) return false;
-  // A deposit account has an exchange rate only if it is held in another currency.
-  const hasUnexplainedRate =
-    header.findByTerm("exchangeRate").length > 0 &&
+  if (columns.balance !== undefined && header.isForeign(columns.balance)) return true;
+
+  // A deposit account needs a conversion to yen only if it is held in another currency.
+  const isDepositAccount =
+    header.findByTerm("usageDate").length === 0 &&
+    (columns.balance !== undefined ||
+      header.findByTerm("outflow", "inflow", "signedAmount").length > 0);
+  const conversionIndexes = header.findConversions();
+  return (
+    isDepositAccount &&
+    conversionIndexes.length > 0 &&
     columns.currency === undefined &&
-    !header.impliesYen(amountIndexes);
-  return hasUnexplainedRate || header.isForeign(columns.balance);
+    !header.impliesYen(amountIndexes.filter((index) => !conversionIndexes.includes(index)))
+  );
 }
 
 function parseHeader(cells: string[]): Layout | null {
@@ -96,6 +105,8 @@ function parseHeader(cells: string[]): Layout | null {
     id: header.findByTerm("stableId", "exportId")[0],
     status: header.findByTerm("status")[0],
     account: header.findByTerm("account")[0],
+    accountKind: header.findByTerm("accountKind")[0],
+    paymentType: header.findByTerm("paymentType")[0],
     installmentNumber: header.findByTerm("installmentNumber")[0],
     ...scheme?.columns,
     ...(override && findOverriddenColumns(header, override)),

@@ -10,8 +10,9 @@ const INSIGNIFICANT_CHARACTER = /[^\p{L}\p{N}]|\p{Script=Hiragana}|(?<=.)(円|jp
 const LOCAL_AMOUNT_NAME = /(現地|海外|外貨).*額|(foreign|original|local).*amount/;
 /** `[円/現地通貨]` leaves the currency to another column. */
 const YEN_UNIT = /[円¥￥\\](?![/／])|jpy/i;
+const YEN_EQUIVALENT = /円貨?(換算|相当)/;
 /** The qualifier in `金額（支出）` or `受渡金額（受取）`. */
-const SIDE_QUALIFIER = /(?<=額[([【]).+?(?=[)\]】])/;
+const SIDE_QUALIFIER = /(?<=[([【]).{1,12}?(?=[)\]】])/;
 const SIDE_TERMS = ["outflow", "inflow", "payment"];
 
 interface HeaderColumn {
@@ -35,8 +36,15 @@ const MEANINGS = new Map(
   ),
 );
 
+/** Finds the meaning of a name such as `出金 Withdrawal`. In `明細No`, the second word is no translation. */
+function findBilingualMeaning(name: string) {
+  const englishTerm = MEANINGS.get(name.replace(/[^a-z]/g, ""))?.term;
+  if (englishTerm === undefined || englishTerm === "exportId") return undefined;
+  return MEANINGS.get(name.replace(/[a-z]/g, ""));
+}
+
 function findMeaning(text: string, name: string) {
-  const meaning = MEANINGS.get(name);
+  const meaning = MEANINGS.get(name) ?? findBilingualMeaning(name);
   if (meaning?.term !== "amount") return meaning;
   const side = MEANINGS.get(foldColumnName(SIDE_QUALIFIER.exec(foldWording(text))?.[0] ?? ""));
   return side && SIDE_TERMS.includes(side.term) ? side : meaning;
@@ -78,6 +86,13 @@ export class Header {
   findUnknown(namePattern: RegExp): number[] {
     return this.columns
       .filter(({ term, name }) => term === undefined && namePattern.test(name))
+      .map((column) => column.index);
+  }
+
+  /** Returns the columns that hold an exchange rate or an amount converted to yen. */
+  findConversions(): number[] {
+    return this.columns
+      .filter(({ term, text }) => term === "exchangeRate" || YEN_EQUIVALENT.test(text))
       .map((column) => column.index);
   }
 

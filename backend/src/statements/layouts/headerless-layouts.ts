@@ -17,7 +17,7 @@ const CARD_USER = /^ご?(本人|家族)/;
 const PAYMENT_TYPE = /払|回|リボ|分割/;
 /** `'26/12`, or what Excel makes of it. */
 const BILLING_MONTH = /\d[/年月-]|[a-z]-\d/;
-const AMOUNT_WITH_CURRENCY = /\d [A-Z]{3}$/;
+const AMOUNT_WITH_CURRENCY = /\d [a-z]{3}$/i;
 const ACCOUNT_NUMBER = /^['‘’]?\d{7,}['’]?$/;
 const ANY = /^/;
 

@@ -22,6 +22,8 @@ export interface Columns {
   status?: number;
   currency?: number;
   account?: number;
+  accountKind?: number;
+  paymentType?: number;
   installmentNumber?: number;
 }
 

@@ -55,7 +55,9 @@ export const VOCABULARY = {
     ...listNames(
       "利用店名商品名 利用店名及商品名 利用先等 利用場所 利用箇所 利用明細 取引明細 明細",
     ),
-    ...listNames("適用 振替文言 取引摘要 取引詳細 商品名 品名 品目 件名 ファンド名 ショップ名"),
+    ...listNames(
+      "適用 振替文言 取引摘要 取引詳細 商品名 品名 品目 件名 ファンド名 ショップ名 加盟店名称",
+    ),
     ...combineNames("transaction", ["description", "details"]),
     ...combineNames("payee merchant counterparty vendor beneficiary", ["", "name"]),
     ...listNames("details narrative narration particulars"),
@@ -70,14 +72,17 @@ export const VOCABULARY = {
   ),
 
   outflow: [
-    ...combineNames("出金 引出 払出 引落 支出 借方", OPTIONAL_AMOUNT_SUFFIXES),
+    ...combineNames("出金 引出 払出 引落 支出 借方 減少", OPTIONAL_AMOUNT_SUFFIXES),
     ...combineNames(
       "debit withdrawal outflow expense moneyout paidout out spent",
       ENGLISH_AMOUNT_SUFFIXES,
     ),
   ],
   inflow: [
-    ...combineNames("入金 預入 預 受入 受取 収入 貸方 チャージ 積増", OPTIONAL_AMOUNT_SUFFIXES),
+    ...combineNames(
+      "入金 預入 預 受入 受取 収入 貸方 チャージ 積増 増加",
+      OPTIONAL_AMOUNT_SUFFIXES,
+    ),
     ...combineNames(
       "credit deposit inflow income moneyin paidin in received",
       ENGLISH_AMOUNT_SUFFIXES,
@@ -85,7 +90,7 @@ export const VOCABULARY = {
   ],
   /** The price of a purchase. */
   charge: [
-    ...combineNames("利用 使用 購入 買上 決済 円換算 円貨利用", AMOUNT_SUFFIXES),
+    ...combineNames("利用 使用 購入 買上 決済 円換算 円貨利用 売上", AMOUNT_SUFFIXES),
     ...listNames("利用代金 利用料金 料金 代金"),
     ...combineNames("charge purchase", ENGLISH_AMOUNT_SUFFIXES),
   ],
@@ -103,7 +108,9 @@ export const VOCABULARY = {
   ),
   amount: [
     ...combineNames("受渡 精算 取引 取扱 円貨 明細", AMOUNT_SUFFIXES),
-    ...listNames("受渡金額決済損益 金額 税込金額 amount transactionamount netamount amt"),
+    ...listNames(
+      "受渡金額決済損益 受渡代金 精算代金 金額 税込金額 amount transactionamount netamount amt",
+    ),
   ],
   balance: [
     ...combineNames("差引 取引後 取扱後 利用後 口座 預金 現在 チャージ", ["残高"]),
@@ -112,13 +119,17 @@ export const VOCABULARY = {
   ],
 
   /** Points count only in a table that has no money column. */
-  pointOutflow: combineNames("利用 使用 減算 交換 失効", POINT_SUFFIXES),
-  pointInflow: combineNames("獲得 付与 加算 進呈 積算 取得", POINT_SUFFIXES),
+  pointOutflow: [...combineNames("利用 使用 減算 交換 失効", POINT_SUFFIXES), "利用", "減算"],
+  pointInflow: [...combineNames("獲得 付与 加算 進呈 積算 取得", POINT_SUFFIXES), "獲得", "加算"],
   pointAmount: [...POINT_SUFFIXES, "増減ポイント", "ポイント増減", "points"],
   pointBalance: ["ポイント残高", ...combineNames("残高 保有 残", POINT_SUFFIXES)],
 
   direction: [
-    ...combineNames("入出金 入払 受払 収支 貸借 売買 取引 利用 処理", ["区分", "種別", "種類"]),
+    ...combineNames("入出金 入払 受払 収支 貸借 売買 取引 利用 処理 売上", [
+      "区分",
+      "種別",
+      "種類",
+    ]),
     ...listNames("取引名 取引 売買 区分 種別 種類 訂正サイン transactiontype type direction"),
   ],
   /** Identifies a transaction in every export. */
@@ -135,7 +146,12 @@ export const VOCABULARY = {
     "受取通貨 受渡通貨 口座通貨 通貨区分 通貨種別 幣種",
   ),
   account: listNames("口座番号 accountnumber"),
-  exchangeRate: listNames("為替レート 適用レート 適用相場 為替相場 exchangerate"),
+  accountKind: listNames("口座種別 口座種類 預金種目 預金種別 預金種類 預金科目 照会口座"),
+  exchangeRate: [
+    ...combineNames("為替 適用 適用為替 換算 約定 取引", ["レート", "相場"]),
+    ...listNames("レート exchangerate fxrate"),
+  ],
+  paymentType: listNames("支払区分 支払区分名称"),
   installmentNumber: listNames("今回回数 何回目 今回何回目"),
 } satisfies Record<string, string[]>;
 

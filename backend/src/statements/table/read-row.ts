@@ -46,6 +46,13 @@ function isInstallmentWithoutPrice(record: TableRecord, columns: Columns): boole
   );
 }
 
+function isForeignRow(record: TableRecord, columns: Columns): boolean {
+  return (
+    !isYen(getCell(record, columns.currency)) ||
+    getCell(record, columns.accountKind).includes("外貨")
+  );
+}
+
 /** Dashes state that no money moved, whereas empty cells suggest a damaged row. */
 function assertAmountIsDashed(record: TableRecord, columns: Columns): void {
   if (listAmountColumns(columns).some((index) => getCell(record, index) !== "")) return;
@@ -60,7 +67,7 @@ export function readRow(record: TableRecord, dateCell: DateCell, layout: Layout)
   // Only a transaction has a status, whatever its description says.
   const canBeSummary = statusText === "";
   if (canBeSummary && (isTotalLabel(description) || isTotalLabel(getCell(record, 0)))) return null;
-  if (layout.isForeign || !isYen(getCell(record, columns.currency))) return "foreign_currency";
+  if (layout.isForeign || isForeignRow(record, columns)) return "foreign_currency";
   const status = parseStatusCell(statusText);
   if (status === "failed") return "not_completed";
   if (isInstallmentWithoutPrice(record, columns)) return null;

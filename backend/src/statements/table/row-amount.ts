@@ -1,5 +1,5 @@
 import { type AmountCell, parseAmountCell } from "../cells/amount-cell";
-import { type Direction, parseDirectionCell } from "../cells/direction";
+import { type Direction, isRefundLabel, parseDirectionCell } from "../cells/direction";
 import type { Columns } from "../layouts/layout";
 import { StatementError } from "../statement";
 import { getCell, type TableRecord } from "./record";
@@ -65,6 +65,10 @@ function readTwoSidedAmount(record: TableRecord, columns: Columns): RowAmountRes
 }
 
 function readDirection(record: TableRecord, columns: Columns): Direction | null {
+  const isRefund =
+    isRefundLabel(getCell(record, columns.status)) ||
+    isRefundLabel(getCell(record, columns.paymentType));
+  if (isRefund) return "inflow";
   for (const columnIndex of columns.direction) {
     const direction = parseDirectionCell(getCell(record, columnIndex));
     if (direction) return direction;

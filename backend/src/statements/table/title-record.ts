@@ -12,7 +12,9 @@ const PERIOD_LABEL = /^\P{L}*ご?(照会|対象|指定|表示|明細|取引)?期
 const EXPORT_DATE_LABEL = /^(出力|照会|作成|基準)日|現在\)?$|^as of/i;
 const BALANCE_TITLE =
   /^(?:現在の?残?高|(?:口座|最終|期末)?残高|(?:current |closing )?balance)(?:\(円\))?[:\s]+(\S+)/i;
-const FOREIGN_ACCOUNT = /外貨(普通|定期|貯蓄)|外貨.*明細|(科目|種[類別]).*外貨/;
+const FOREIGN_ACCOUNT = /外貨(普通|定期|貯蓄)|外貨.*(明細|履歴)|(科目|種[類別目]|口座).*外貨/;
+/** Yen have no subunit. */
+const FRACTIONAL_BALANCE = /(残高|現在高|balance)[:：\s]+[\d,]+\.(?!0+$)\d\d?$/i;
 const SENTENCE = /[。!！]|キャンペーン|レート|金利/;
 
 /** Records the period and the balance that a title row declares. Nothing else in it is kept. */
@@ -36,5 +38,7 @@ export function readTitleRecord({ cells }: TableRecord, draft: StatementDraft): 
 export function declaresForeignCurrency({ cells }: TableRecord): boolean {
   const text = cells.filter(Boolean).join(" ");
   if (text.length > MAX_TITLE_LENGTH || SENTENCE.test(text)) return false;
-  return FOREIGN_ACCOUNT.test(text) || mentionsForeignCurrency(text);
+  return (
+    FOREIGN_ACCOUNT.test(text) || FRACTIONAL_BALANCE.test(text) || mentionsForeignCurrency(text)
+  );
 }

@@ -70,6 +70,12 @@ describe("bank layouts without a sample", () => {
       "2026/11/05,給与,,500",
     ],
     [
+      "bilingual names",
+      "明細No.,取引日 Date,摘要 Description,出金/Withdrawal,入金/Deposit",
+      "1,2026/11/02,家賃,800,",
+      "2,2026/11/05,給与,,500",
+    ],
+    [
       "an English export",
       "Posted Date,Transaction Date,Payee,Amount (JPY)",
       "2026-11-03,2026-11-02,家賃,-800",

@@ -181,3 +181,11 @@ it("keeps the signs of a card statement that has more refunds than purchases", (
   ];
   expect(readAmounts(lines, CARD_OPTIONS)).toEqual([-800, 5200, 100]);
 });
+
+it.each(["売上種別", "支払区分", "ステータス"])(
+  "reads an unsigned amount as a refund if its %s is 返品",
+  (columnName) => {
+    const lines = [`利用日,利用店名,利用金額,${columnName}`, "2026/11/01,靴店,500,返品"];
+    expect(readAmounts(lines, CARD_OPTIONS)).toEqual([500]);
+  },
+);

@@ -1,3 +1,4 @@
+import Encoding from "encoding-japanese";
 import { describe, expect, it } from "vitest";
 import { readStatement } from "../read-statement";
 import { BANK_HEADER, DEFAULT_OPTIONS, readAmounts, readDates, readLines } from "./read-text";
@@ -117,6 +118,15 @@ describe("descriptions", () => {
       { description: expected, amount: -200 },
     ]);
   });
+});
+
+it.each([
+  ["SJIS", "Date,Description,Amount", "ｾﾌﾞﾝ ﾛｰｿﾝ"],
+  ["EUCJP", "日付,摘要,金額", "電気"],
+])("decodes %s under the header %s", (encoding, header, description) => {
+  const codeUnits = Encoding.stringToCode(`${header}\n2026/11/01,${description},-100\n`);
+  const bytes = Buffer.from(Encoding.convert(codeUnits, encoding, "UNICODE"));
+  expect(readStatement(bytes, DEFAULT_OPTIONS).rows).toMatchObject([{ description }]);
 });
 
 it("reads zero-padded amounts that have separators", () => {

@@ -71,3 +71,16 @@ it("reads a table of points earned and spent", () => {
   const lines = ["日付,内容,獲得ポイント,利用ポイント", "2026/11/01,A,30pt,", "2026/11/02,B,,20pt"];
   expect(readAmounts(lines)).toEqual([30, -20]);
 });
+
+it.each([
+  ["emoney", 3000],
+  ["credit_card", -3000],
+])("reads a top-up under 利用金額 in an account of type %s as %i", (accountType, expected) => {
+  const lines = ["利用日,取引内容,利用場所,利用金額", "2026/11/01,チャージ,若葉駅,3000"];
+  expect(readAmounts(lines, { accountType })).toEqual([expected]);
+});
+
+it("gives a trade the same description if the columns are reordered", () => {
+  const lines = ["受渡金額/決済損益,取引,銘柄,約定日", "25000,株式現物買,架空電機,2026/11/02"];
+  expect(readLines(lines).rows[0].description).toBe("架空電機 株式現物買");
+});
