@@ -51,3 +51,12 @@ export function toRomajiKey(textKey: string): string {
     romaji,
   );
 }
+
+/**
+ * Lists the other prefixes that a query's `romajiKey` can stand for. A doubled vowel may be a
+ * long-vowel mark (`sonii`), and keys omit an `i` before `y` (`meiji` in `meijiyasuda`).
+ */
+export function listRomajiVariants(romajiKey: string): string[] {
+  const variants = [romajiKey.replace(/([aie])\1/g, "$1"), romajiKey.replace(/i$/, "y")];
+  return variants.filter((variant) => variant !== romajiKey);
+}

@@ -1,4 +1,4 @@
-import { toRomajiKey, toTextKey } from "./search-keys";
+import { listRomajiVariants, toRomajiKey, toTextKey } from "./search-keys";
 
 /** Keys are stored between separators, so one `includes` tests for an exact or prefix match. */
 const SEPARATOR = "\n";
@@ -18,6 +18,10 @@ const JAPANESE_BY_ENGLISH_WORD = new Map([
   ["securities", "証券"],
   ["card", "カード"],
   ["debit", "デビット"],
+  ["credit", "クレジット"],
+  ["pay", "ペイ"],
+  ["coin", "コイン"],
+  ["money", "マネー"],
   ["point", "ポイント"],
   ["points", "ポイント"],
   ["mobile", "モバイル"],
@@ -41,6 +45,7 @@ function createSearchKeys(names: string[]): SearchKeys {
 
 function createTermScorer(term: string): (keys: SearchKeys) => number {
   const romaji = /^[a-z]+$/.test(term) ? toRomajiKey(term) : undefined;
+  const romajiVariants = romaji ? listRomajiVariants(romaji) : [];
   const translation = toTextKey(JAPANESE_BY_ENGLISH_WORD.get(term) ?? term);
 
   function scoreText(keys: string): number {
@@ -56,7 +61,13 @@ function createTermScorer(term: string): (keys: SearchKeys) => number {
     return term.length >= MIN_ROMAJI_SUBSTRING_LENGTH ? Score.romajiSubstring : Score.none;
   }
 
-  return (keys) => Math.max(scoreText(keys.text), scoreRomaji(keys.romaji));
+  function scoreRomajiVariants(keys: string): number {
+    const isPrefix = romajiVariants.some((variant) => keys.includes(SEPARATOR + variant));
+    return isPrefix ? Score.substring : Score.none;
+  }
+
+  return (keys) =>
+    Math.max(scoreText(keys.text), scoreRomaji(keys.romaji), scoreRomajiVariants(keys.romaji));
 }
 
 /** Matches the whole query, or every one of its words. An exact match of the whole ranks first. */

@@ -111,16 +111,19 @@ test.each(
     常陽銀行: ["joyo", "jouyou", "じょうよう"],
     山陰合同銀行: ["sanin godo", "san'in"],
     大分銀行: ["oita", "ooita"],
-    ソニー銀行: ["そにー", "ｿﾆｰ", "sony"],
+    ソニー銀行: ["そにー", "ｿﾆｰ", "sony", "sonii ginkou"],
     りそな銀行: ["risona", "resona"],
     ドコモSMTBネット銀行: ["住信SBI"],
     京都中央信用金庫: ["京都中央信金", "kyoto chuo"],
     中央労働金庫: ["中央ろうきん", "ちゅうおうろうきん"],
     横浜農業協同組合: ["JA横浜", "JAよこはま", "ja yokohama"],
-    楽天カード: ["楽天カード", "らくてんかーど", "rakuten card"],
+    楽天カード: ["楽天カード", "らくてんかーど", "rakuten card", "rakuten kaado"],
+    明治安田生命保険: ["meiji yasuda seimei"],
+    松井証券: ["matsui"],
     野村證券: ["野村証券", "nomura securities"],
     PayPay: ["PayPay"],
     PayPay銀行: ["PayPay銀行", "paypay bank"],
+    ハチペイ: ["hachi pay"],
     docomo: ["docomo"],
     Suica: ["すいか", "suica", "モバイルSuica"],
   }).flatMap(([expectedName, queries]) => queries.map((query) => [query, expectedName])),
@@ -137,6 +140,10 @@ test("a reading finds institutions of every type that share it", () => {
   expect(searchNames("らくてん")).toEqual(
     expect.arrayContaining(["楽天銀行", "楽天カード", "楽天証券", "楽天生命保険"]),
   );
+});
+
+test("romaji that ends in i matches a reading that continues with y", () => {
+  expect(searchNames("meiji")).toContain("明治安田生命保険");
 });
 
 test.each(["存在しない銀行", "%", ".*", "zzzz"])("%s matches nothing", (query) => {
