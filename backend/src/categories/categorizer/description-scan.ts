@@ -20,6 +20,9 @@ export interface DescriptionScan extends SegmentedText {
 /** Such as `VISA国内利用 VS` and `マスター国内利用 MZZ`, folded. */
 const CARD_NETWORK_PREFIX = /^(?:[a-z]+|マスター)? ?(?:国内|海外)利用 ?(?:vs|qp|m[a-z]{2} )?/;
 
+/** Rakuten Card ends the name of a Rakuten Ichiba shop with `(ラ`. */
+const RAKUTEN_ICHIBA_MARK = /\(ラ$/;
+
 /** Legal forms in full, and as banks abbreviate them next to a bracket: `カ)`, `(ユ`, `(株)`. */
 const LEGAL_FORM = "(?:[カユドイ株有同医]|ザイ|シヤ|ガク|フク|トクヒ)";
 const COMPANY_MARK = new RegExp(
@@ -95,10 +98,9 @@ function isPersonalName(
 
 /** Folds a description, finds its keywords in one automaton pass and locates the payee. */
 export function scanDescription(description: string): DescriptionScan {
-  const foldedWords = foldWords(description.slice(0, MAX_SCANNED_LENGTH)).replace(
-    CARD_NETWORK_PREFIX,
-    "",
-  );
+  const foldedWords = foldWords(description.slice(0, MAX_SCANNED_LENGTH))
+    .replace(CARD_NETWORK_PREFIX, "")
+    .replace(RAKUTEN_ICHIBA_MARK, " ラクテンイチバ");
   const unmarkedWords = foldedWords.replace(COMPANY_MARK, " ");
   const source = segmentText(unmarkedWords);
   const occurrences = findOccurrences(source.text);

@@ -7,6 +7,9 @@ import { isInsideLongerMatch } from "./word-boundaries";
 const MIN_NAME_LENGTH_IN_TRANSFER = 6;
 const MIN_WORD_LENGTH_IN_TRANSFER = 5;
 
+/** Marks the preceding trade word as a landmark, as in "ローソン 学校前店". */
+const LANDMARK_SUFFIX = /^(?:前|マエ|通リ|ドオリ|内店|ナイテン)/;
+
 /** A transfer without a company mark is usually to or from a person. */
 export function isPossiblyPerson(scan: DescriptionScan): boolean {
   return (scan.isTransfer || scan.isPersonalName) && !scan.hasCompanyMark;
@@ -36,12 +39,16 @@ export function isPayeeMatch(match: KeywordMatch, scan: DescriptionScan): boolea
 }
 
 /** In a Japanese compound the last noun is the head: イオン薬局 is a pharmacy. */
-function findCompoundHead(match: KeywordMatch, matches: KeywordMatch[]): KeywordMatch {
+function findCompoundHead(
+  match: KeywordMatch,
+  matches: KeywordMatch[],
+  text: string,
+): KeywordMatch {
   const nextWord = matches.find(
     ({ keyword, begin }) => keyword.role === "word" && begin === match.end,
   );
-  if (!nextWord) return match;
-  const head = findCompoundHead(nextWord, matches);
+  if (!nextWord || LANDMARK_SUFFIX.test(text.slice(nextWord.end))) return match;
+  const head = findCompoundHead(nextWord, matches, text);
   return head.keyword.category.categoryId === match.keyword.category.categoryId ? match : head;
 }
 
@@ -74,7 +81,7 @@ export function selectMatch(matches: KeywordMatch[], text: string): KeywordMatch
     const match =
       role === "override"
         ? selectOverride(outerMatches, text)
-        : findCompoundHead(leftmost, outerMatches);
+        : findCompoundHead(leftmost, outerMatches, text);
     if (match) return match;
   }
   return undefined;

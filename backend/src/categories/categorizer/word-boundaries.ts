@@ -46,6 +46,13 @@ function splitsSyllable({ end }: KeywordMatch, { text, boundaries }: SegmentedTe
   return text[end] === "ン" && !boundaries.includes(end);
 }
 
+/** True for ガスト in "ガス トウキヨウガス", where two words form a short keyword by chance. */
+function isShortMatchAcrossGap({ keyword, begin, end }: KeywordMatch, { gaps }: SegmentedText) {
+  return (
+    keyword.kanaLength <= MAX_SHORT_NAME_LENGTH && gaps.some((gap) => begin < gap && gap < end)
+  );
+}
+
 /** Checks a match against its keyword's boundary rule. A location or a prefix also ends a word. */
 export function isOnWordBoundaries(
   match: KeywordMatch,
@@ -53,7 +60,8 @@ export function isOnWordBoundaries(
   occurrences: KeywordMatch[],
 ): boolean {
   if (splitsSyllable(match, source) || isPartOfCompanyName(match, occurrences)) return false;
-  switch (match.keyword.boundaryRule) {
+  const boundaryRule = isShortMatchAcrossGap(match, source) ? "both" : match.keyword.boundaryRule;
+  switch (boundaryRule) {
     case "none":
       return true;
     case "start":

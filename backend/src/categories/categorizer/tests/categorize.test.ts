@@ -50,6 +50,14 @@ describe("word boundaries", () => {
     },
   );
 
+  it("does not match a short keyword that starts in one word and ends inside the next", () => {
+    expect(categorizeOutflow("ガス トウホウガス", "bank")).toBe("utilities");
+  });
+
+  it("does not match リヨウリ inside リヨウリヨウ", () => {
+    expect(categorizeOutflow("コモレビリヨウリヨウ")).toBe("uncategorised");
+  });
+
   it("does not take another company for a chain with the same short name", () => {
     expect(categorizeOutflow("マルナカコウギヨウ")).toBe("uncategorised");
   });
@@ -62,6 +70,7 @@ describe("competing keywords", () => {
     ["a merchant over its host store", "ダイソー イトーヨーカドー若葉店", "daily_goods"],
     ["a trade over the mall named before it", "ルミネ若葉 こもれび珈琲", "food"],
     ["a merchant over a landmark in its branch", "ローソン 中央駐車場前店", "food"],
+    ["a merchant over a trade word that starts its branch", "ローソン 学校前店", "food"],
     ["what was paid for over who was paid", "イオンモール若葉 駐車場", "car"],
     ["a fee over the service it is for", "ATM手数料", "fees"],
     ["a commuter pass over a top-up", "モバイルPASMO 定期券", "transport"],
@@ -90,6 +99,12 @@ describe("prefixes", () => {
   );
 });
 
+describe("suffixes", () => {
+  it("reads a trailing (ラ as a Rakuten Ichiba order", () => {
+    expect(categorizeOutflow("ｺﾓﾚﾋﾞﾄﾞｳ (ﾗ")).toBe("shopping");
+  });
+});
+
 describe("truncation", () => {
   it.each([
     ["a name", "ﾆﾎﾝｶﾞｸｾｲｼｴ", "education"],
@@ -99,6 +114,13 @@ describe("truncation", () => {
   ])("completes %s", (_name, description, expected) => {
     expect(categorizeOutflow(description, "bank")).toBe(expected);
   });
+
+  it.each(["コモレビリヨウキン", "コモレビクミアイ"])(
+    "does not extend the complete last word of %s",
+    (description) => {
+      expect(categorizeOutflow(description)).toBe("uncategorised");
+    },
+  );
 
   it("reads only the first 200 characters", () => {
     expect(categorizeOutflow(`${"x".repeat(200)} ローソン`)).toBe("uncategorised");
