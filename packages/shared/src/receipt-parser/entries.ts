@@ -3,7 +3,7 @@ import { findAmounts, type PrintedAmount } from "./amounts";
 import { classifyLabel, type LabelKind } from "./labels";
 import { countLetters, isMetadataRow } from "./patterns";
 
-export interface Entry extends Pick<PrintedAmount, "readings" | "hasYenSign"> {
+export interface Entry extends Pick<PrintedAmount, "readings" | "hasYenSign" | "isNegative"> {
   kind: LabelKind | "item" | "unlabeled";
   label: string;
   rowIndex: number;

@@ -4,6 +4,7 @@ import { joinContinuationRows } from "./continuation-rows";
 import { findDate } from "./date";
 import { readEntries } from "./entries";
 import { findItems } from "./items";
+import { isRefundSlip } from "./refund";
 import { buildRows } from "./rows";
 import { findStore } from "./store";
 import { findTotal, TOTAL_CONFIDENCES } from "./total";
@@ -21,14 +22,18 @@ const MAX_RECOGNIZED_LINE_LENGTH = 200;
 
 const MISSING_FIELD_CONFIDENCE = 0.55;
 const MISSING_TOTAL_CONFIDENCE = 0.25;
+/** Below RECEIPT_REVIEW_THRESHOLD, so that every refund is reviewed. */
+const REFUND_CONFIDENCE = 0.5;
 
 export interface ParsedReceipt {
   storeName: string | null;
   date: string | null;
   /** The bill before points or vouchers are tendered. */
   total: number | null;
+  /** True if `total` was paid back to the customer. */
+  isRefund: boolean;
   lines: ReceiptLine[];
-  /** 0 to 1. The product of the confidences in the store, the date and the total. */
+  /** 0 to 1. The product of the confidences in the store, the date, the total and `isRefund`. */
   confidence: number;
 }
 
@@ -50,15 +55,18 @@ export function parseReceipt(
   const pairedTotal = findTotal(entries);
   const isConfirmed = pairedTotal?.confidence === TOTAL_CONFIDENCES.confirmed;
   const total = isConfirmed ? pairedTotal : (findUnpairedTotal(printedRows) ?? pairedTotal);
+  const isRefund = isRefundSlip(rows, entries, total?.value);
   const confidence =
     (store?.confidence ?? MISSING_FIELD_CONFIDENCE) *
     (date?.confidence ?? MISSING_FIELD_CONFIDENCE) *
-    (total?.confidence ?? MISSING_TOTAL_CONFIDENCE);
+    (total?.confidence ?? MISSING_TOTAL_CONFIDENCE) *
+    (isRefund ? REFUND_CONFIDENCE : 1);
 
   return {
     storeName: store?.value ?? null,
     date: date?.value ?? null,
     total: total?.value ?? null,
+    isRefund,
     lines: findItems(entries, total?.value ?? null),
     confidence: Math.round(confidence * 100) / 100,
   };

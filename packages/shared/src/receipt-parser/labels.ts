@@ -6,6 +6,8 @@ export type LabelKind =
   | "total"
   /** The total only when nothing better is printed, such as 金額 or 運賃. */
   | "weakTotal"
+  /** What the shop paid back, such as 返金額. */
+  | "refundTotal"
   | "subtotal"
   | "taxBase"
   | "includedTax"
@@ -25,6 +27,8 @@ const MISREADINGS: [RegExp, string][] = [
   [/^お[頂頭予領]か?り/, "お預り"],
   [/^お[的鈎約鉤均]/, "お釣"],
   [/消.税/, "消費税"],
+  [/金[領頼頷]$/, "金額"],
+  [/[質貫員]上/, "買上"],
 ];
 
 const PAYMENT_METHOD =
@@ -36,7 +40,7 @@ const PAYMENT_METHOD =
 const LABEL_RULES: [LabelKind, RegExp][] = [
   [
     "ignored",
-    /残高|残額|点数|数量|累計|チャージ[金額]|入金額|獲得|付与|医療費|診療費[総合]|保険.*[総合][額計]|未収|前回/,
+    /残高|残額|点数|数量|累計|チャージ[金額]|(?<!投)入金額|獲得|付与|医療費|診療費[総合]|保険.*[総合][額計]|未収|前回/,
   ],
   ["payment", /ポイント.*(?:利用|使用|支払|充当|値引)(?!可)|(?:利用|使用)ポイント/],
   ["ignored", /ポイント(?:$|[合計対数])/],
@@ -45,6 +49,7 @@ const LABEL_RULES: [LabelKind, RegExp][] = [
     "cash",
     /^(?:現金)?お?預か?り?(?:現?金|金?額|合?計)?$|^現金(?:お?支払い?|計|売上)?額?$|^投入金?額$|^CASH$/,
   ],
+  ["refundTotal", /^(?:現金|ご)?(?:返金|払い?戻し?|返品(?=.))(?:合?計)?金?額?$/],
   ["discount", /値引|割引|値下|^半額$|クーポン|[円割]引き?$|^(?:引き?|OFF|DISCOUNT)$/],
   ["subtotal", /^小計|^(?:商品|税抜き?|本体)(?:代金|[金価][額格]|合?計)+額?$|^合計税抜|^SUBTOTAL$/],
   [

@@ -12,6 +12,7 @@ import {
   removeSpaces,
   TIME,
 } from "./patterns";
+import { isRefundTitle } from "./refund";
 
 const MAX_NAME_LENGTH = 40;
 const COMPANY_FORM =
@@ -25,7 +26,7 @@ const TRADE_SUFFIX =
   /(?:[書商酒飯茶米花肉魚薬売]|珈琲|百貨|料理|菓子|青果|果物|金物|[文家寝]具|[陶楽]器|呉服|写真|酒販|うどん|そば|寿司|弁当|電[器気]|時計|眼鏡|洋品|雑貨|理[容髪]|豆腐|専門|自転車|パン|コーヒー|クリーニング|ラーメン)店$/;
 const BRANCH_SUFFIX = /(?:店|SS|給油所|営業所|料金所|売場)$/;
 const SENTENCE =
-  /ありがと|有難|いらっしゃ|ようこそ|ござい|(?:[まで]す|ました|ませ)$|くださ|下さ|[こご]ちら|毎度|またの|[!?。、]|thank|welcome|https?:|www\.|^但|^上記|として$|代金?$|印紙|^内訳/i;
+  /ありがと|有難|いらっしゃ|ようこそ|ござい|(?:[まで]す|ました|ませ)$|くださ|下さ|[こご]ちら|毎度|またの|[!?。、]|thank|welcome|https?:|www\.|^但|^上記|として$|代金?$|印紙|^内訳|コールセンター|問い?合わ?せ/i;
 const ADVERTISEMENT =
   /セール|キャンペーン|募集|[催施売付]中|ポイント|クーポン|お買い?得|お得|特売|毎[週月日]|限定|感謝|アプリ|半額|\d+(?:[%倍]|円(?!ショップ|均一)|時間)|の日$|フェア$|祭$|会員|入会/;
 const FORM_FIELD =
@@ -86,6 +87,7 @@ function canBeName(name: string): boolean {
     countLetters(name) >= 2 &&
     name.length <= MAX_NAME_LENGTH &&
     !isMetadataRow(name) &&
+    !isRefundTitle(name) &&
     classifyLabel(name) === null &&
     ![SENTENCE, ADVERTISEMENT, FORM_FIELD].some((pattern) => pattern.test(removeSpaces(name)))
   );

@@ -4,6 +4,7 @@ import { sumAmounts } from "../yen";
 import {
   createChecks,
   deriveTotals,
+  isIncludedTax,
   listAdjustments,
   listSums,
   MAX_TOTAL_COUNT,
@@ -14,6 +15,7 @@ const LABEL_WEIGHTS: Partial<Record<Entry["kind"], number>> = {
   billed: 4.5,
   total: 3,
   weakTotal: 1.5,
+  refundTotal: 1,
   unlabeled: 1,
 };
 const CHECK_WEIGHTS = [
@@ -61,12 +63,15 @@ function listPrintedTotals(entries: Entry[]): Entry[] {
   const isItemized = filterByKind(entries, "item").length > 1;
   // After the subtotal, an amount without a label is the total if the arithmetic leads to it.
   const followsSubtotal = createChecks(entries).subtotal;
+  const subtotals = filterByKind(entries, "subtotal").flatMap(({ readings }) => readings);
+  const isSubtotalWithTax = (value: number) =>
+    subtotals.some((subtotal) => isIncludedTax(value - subtotal, value));
   const unlabeledTotals = filterByKind(entries, "unlabeled").filter(({ readings }) =>
-    readings.some(followsSubtotal),
+    readings.some((value) => followsSubtotal(value) || isSubtotalWithTax(value)),
   );
   return [
     ...unlabeledTotals,
-    ...filterByKind(entries, "billed", "total", "weakTotal"),
+    ...filterByKind(entries, "billed", "total", "weakTotal", "refundTotal"),
     ...(firstYenAmount?.kind === "unlabeled" && !isItemized ? [firstYenAmount] : []),
   ];
 }

@@ -45,9 +45,19 @@ test.each([
 test.each([
   ["the payment and the change", "お預り ¥1,000\nお釣り ¥460"],
   ["the subtotal and the tax", "小計 ¥500\n外税 ¥40"],
+  ["the subtotal and an unlabelled amount 8% above it", "小計 ¥500\n40\n540"],
   ["the amount that includes tax", "(8%対象 ¥540)\n(内消費税 ¥40)"],
 ])("an illegible total is derived from %s", (_name, body) => {
   expect(parseReceipt(HEADER + body).total).toBe(540);
+});
+
+test("買上金額 with two misread characters still labels the total", () => {
+  expect(parseReceipt(`${HEADER}質上金領 640`).total).toBe(640);
+});
+
+test("a call centre above a phone number is not the store", () => {
+  const text = "こもれび家具\nこもれびコールセンター\nTEL 0120-000-123";
+  expect(parseReceipt(text).storeName).toBe("こもれび家具");
 });
 
 test("a total that the arithmetic confirms has full confidence", () => {
