@@ -4,6 +4,7 @@ import { expect, test } from "./support/fixtures";
 import { chooseOption, getLedgerRows } from "./support/ledger";
 import { getDraftField, openDraft, openReceiptCapture } from "./support/receipts";
 
+const REFUND_SAMPLE = "Refund slip";
 const TAXI_SAMPLE = "Taxi, issuer at the bottom";
 const TORN_SAMPLE = "Torn before the total";
 
@@ -52,6 +53,24 @@ test("the printed date and the suggested category are saved", async ({ page, use
   await expect
     .poll(() => listRows(user))
     .toMatchObject([{ date: "2027-01-05", categoryId: "transport" }]);
+});
+
+test("a refund slip is saved as an inflow in the shop's category", async ({ page, user }) => {
+  await openDraft(page, REFUND_SAMPLE);
+  await expect(page.getByRole("button", { name: "Category: Daily goods" })).toBeVisible();
+  await saveEntry(page);
+
+  await expect
+    .poll(() => listRows(user))
+    .toMatchObject([{ amount: 2980, categoryId: "daily_goods" }]);
+});
+
+test("turning the refund switch off saves an outflow", async ({ page, user }) => {
+  await openDraft(page, REFUND_SAMPLE);
+  await page.getByRole("switch", { name: "Save as a refund" }).uncheck();
+  await saveEntry(page);
+
+  await expect.poll(() => listRows(user)).toMatchObject([{ amount: -2980 }]);
 });
 
 test("a chosen category replaces the suggestion", async ({ page, user }) => {

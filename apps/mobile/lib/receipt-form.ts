@@ -21,6 +21,7 @@ const lineSchema = lineTextSchema
 
 export const receiptFormSchema = z.object({
   total: amountTextSchema,
+  isRefund: z.boolean(),
   storeName: description.unwrap().trim(),
   date,
   /** Null until the user chooses one, which leaves the suggestion in effect. */
@@ -34,6 +35,7 @@ export type ReceiptFields = z.output<typeof receiptFormSchema>;
 export function toReceiptFormValues(receipt: ParsedReceipt, today: string): ReceiptFormValues {
   return {
     total: receipt.total === null ? "" : groupDigits(receipt.total),
+    isRefund: receipt.isRefund,
     storeName: receipt.storeName ?? "",
     date: receipt.date ?? today,
     categoryId: null,

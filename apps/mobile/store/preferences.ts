@@ -29,8 +29,9 @@ export const preferencesSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(entryQueued, (state, { payload: { entry } }) => {
-        if (entry.amount > 0) state.lastInflowCategoryId = entry.categoryId;
-        else state.lastOutflowCategoryId = entry.categoryId;
+        if (entry.amount < 0) state.lastOutflowCategoryId = entry.categoryId;
+        // A refund slip has an expense category, which must not be preselected for income.
+        else if (!entry.receipt) state.lastInflowCategoryId = entry.categoryId;
       })
       .addCase(signedOut, () => initialState),
 });

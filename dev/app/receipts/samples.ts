@@ -40,5 +40,9 @@ export function listSampleReceipts(today: string): SampleReceipt[] {
       title: "Torn before the total",
       rows: ["スーパーななくさ", "緑町店", `${formatDay(0)} 11:37`, "キャベツ|※198", "鶏もも肉|※612", "ヨーグルト|※168"],
     },
+    {
+      title: "Refund slip",
+      rows: ["ドラッグあさぎ", "港北店", `${formatDay(0)} 12:10`, "【返品】", "ドライヤー|-¥2,980", "合計|-¥2,980", "ご返金額|¥2,980"],
+    },
   ];
 }

@@ -9,7 +9,16 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CategoryField } from "@/components/entry/CategoryField";
 import { LedgerDateField } from "@/components/transactions/LedgerDateField";
-import { Banner, Card, FormTextField, Screen, SubmitButton, Text } from "@/components/ui";
+import {
+  Banner,
+  Card,
+  FormTextField,
+  ListCard,
+  Screen,
+  SubmitButton,
+  SwitchRow,
+  Text,
+} from "@/components/ui";
 import { spacing, typography } from "@/constants/theme";
 import { ReceiptLineFields } from "./ReceiptLineFields";
 import { ReceiptPhoto } from "./ReceiptPhoto";
@@ -25,9 +34,10 @@ interface ReceiptDraftScreenProps {
 export function ReceiptDraftScreen({ scan, onRetake }: ReceiptDraftScreenProps) {
   const { t } = useTranslation();
   const { form, categoryId, discardDialog, submission } = useReceiptForm(scan);
-  const { total, date, confidence } = scan.receipt;
+  const { total, date, isRefund, confidence } = scan.receipt;
   const needsReview = confidence < RECEIPT_REVIEW_THRESHOLD;
   const reviewHint = needsReview ? t("receipts.draft.checkField") : undefined;
+  const reviewMessageKey = isRefund ? "receipts.draft.reviewRefund" : "receipts.draft.review";
 
   return (
     <Screen
@@ -38,7 +48,7 @@ export function ReceiptDraftScreen({ scan, onRetake }: ReceiptDraftScreenProps) 
       {needsReview && (
         <Banner
           tone="warning"
-          message={t(total === null ? "receipts.draft.noTotal" : "receipts.draft.review")}
+          message={t(total === null ? "receipts.draft.noTotal" : reviewMessageKey)}
         />
       )}
       <Card>
@@ -69,6 +79,21 @@ export function ReceiptDraftScreen({ scan, onRetake }: ReceiptDraftScreenProps) 
           {t("receipts.draft.photoNote")}
         </Text>
       </Card>
+      {isRefund && (
+        <ListCard>
+          <Controller
+            control={form.control}
+            name="isRefund"
+            render={({ field }) => (
+              <SwitchRow
+                title={t("receipts.draft.saveAsRefund")}
+                isOn={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </ListCard>
+      )}
       <FormTextField
         control={form.control}
         name="storeName"

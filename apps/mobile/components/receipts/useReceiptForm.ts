@@ -35,12 +35,13 @@ export function useReceiptForm({ photoUri, receipt }: ReceiptScan) {
   const suggestedCategoryId = useSuggestedCategoryId(storeName, receipt.lines);
   const categoryId = chosenCategoryId ?? suggestedCategoryId;
 
-  async function saveFields({ total, storeName: description, date, lines }: ReceiptFields) {
+  async function saveFields(fields: ReceiptFields) {
+    const { total, isRefund, storeName: description, date, lines } = fields;
     if (userId === undefined) return;
     await saveEntry({
       id,
       date,
-      amount: -total,
+      amount: isRefund ? total : -total,
       categoryId,
       description,
       receipt: { lines, ocrConfidence: receipt.confidence },

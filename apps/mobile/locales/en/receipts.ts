@@ -26,6 +26,8 @@ export const receipts: Translation<typeof source> = {
   draft: {
     title: "Check the receipt",
     review: "This receipt was hard to read. Compare the highlighted fields with it.",
+    reviewRefund: "This looks like a refund slip. Compare the highlighted fields with it.",
+    saveAsRefund: "Save as a refund",
     noTotal: "We couldn’t find the total. Type it in, or retake the photo.",
     checkField: "Please check",
     noDate: "No date was found, so this is today’s",
