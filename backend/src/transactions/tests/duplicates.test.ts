@@ -3,7 +3,7 @@ import { startFileBackend } from "@test/file-backend";
 import { addEntry, editRow, findRow, getSpending } from "@test/ledger";
 import { signUpUser } from "@test/users";
 import { beforeEach, describe, expect, test } from "vitest";
-import { createPostedRow, SMBC_BANK } from "./fixtures";
+import { createPostedRow, MIZUHO_BANK, SMBC_BANK } from "./fixtures";
 
 const backend = await startFileBackend();
 let user;
@@ -126,6 +126,39 @@ describe("a purchase in two accounts", () => {
     await linkRows(SMBC_BANK, [createPostedRow("2027-01-05", -1100, "V123456")]);
 
     expect(await getSpending(user)).toMatchObject({ total: 1100 });
+  });
+});
+
+describe("an uncategorised bank row with the date and amount of a debit card's purchase", () => {
+  async function linkCardAndBank(bankId, description = "ｶ)ﾏﾙﾔﾏｼﾖｳｼﾞ") {
+    await linkRows("smbc-debit", [createPostedRow("2027-01-04", -1100, "ダイソー")]);
+    await linkRows(bankId, [createPostedRow("2027-01-04", -1100, description, "bank-row")]);
+  }
+
+  test("is a duplicate at the card's issuing bank", async () => {
+    await linkCardAndBank(SMBC_BANK);
+
+    expect(await getSpending(user)).toMatchObject({ total: 1100 });
+  });
+
+  test("is a duplicate at another bank when it has debit-card wording", async () => {
+    await linkCardAndBank(MIZUHO_BANK, "デビット 123456");
+
+    expect(await getSpending(user)).toMatchObject({ total: 1100 });
+  });
+
+  test("stays counted at another bank", async () => {
+    await linkCardAndBank(MIZUHO_BANK);
+
+    expect(await getSpending(user)).toMatchObject({ total: 2200 });
+  });
+
+  test("is suggested as a duplicate at another bank", async () => {
+    await linkCardAndBank(MIZUHO_BANK);
+
+    expect((await user.api.listSuggestedPairs()).items).toMatchObject([
+      { kind: "duplicate", transaction: { externalId: "bank-row" } },
+    ]);
   });
 });
 

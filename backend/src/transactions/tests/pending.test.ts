@@ -133,6 +133,24 @@ describe("a pending row that arrives after a posted row", () => {
   });
 });
 
+describe("a pending row that is listed beside a posted row of another id", () => {
+  const POSTED = createPostedRow("2027-01-01", -5000, "ENEOS", "posted");
+
+  test("is dropped when both are new and agree in merchant and amount", async () => {
+    await linkCard([HOLD, POSTED]);
+
+    expect(await listRows(user)).toMatchObject([{ externalId: "posted" }]);
+  });
+
+  test("stays a separate payment when it was stored first", async () => {
+    const card = await linkCard([HOLD]);
+
+    await card.syncAgain({ transactions: [HOLD, POSTED] });
+
+    expect(await listRows(user)).toMatchObject([{ externalId: "posted" }, { externalId: "hold" }]);
+  });
+});
+
 describe("a pending row that a sync no longer lists", () => {
   test("leaves the list and the total", async () => {
     const card = await linkCard([HOLD]);

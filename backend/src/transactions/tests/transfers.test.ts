@@ -199,3 +199,11 @@ test("a transfer's separate fee is the only spending", async () => {
 
   expect((await getSpending(user)).categories).toEqual([{ categoryId: "fees", total: 220 }]);
 });
+
+test("legs that differ by a fee both count, so the balance of the month includes the fee", async () => {
+  await linkRows(MUFG_BANK, [createPostedRow("2027-01-04", -30_220, OWNER)]);
+
+  await linkRows(MIZUHO_BANK, [createPostedRow("2027-01-04", 30_000, OWNER)]);
+
+  expect(await getSpending(user)).toMatchObject({ total: 30_220, income: 30_000 });
+});

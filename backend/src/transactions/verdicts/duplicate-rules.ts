@@ -19,6 +19,16 @@ function mayFundPurchase(row: Candidate): boolean {
   return isOn(row, "bank", "credit_card", "debit_card", "mobile") && isPurchaseOrRefund(row);
 }
 
+/** A debit card's name starts with a name of its bank, as in みずほJCBデビット. */
+function isAtIssuingBank(row: Candidate, purchase: Candidate): boolean {
+  const [bankNames = [], cardNames = []] = [row.account?.names, purchase.account?.names];
+  return cardNames.some((cardName) => bankNames.some((name) => cardName.startsWith(name)));
+}
+
+function hasUnknownPayee(row: Candidate): boolean {
+  return row.categoryId === "uncategorised" && !row.getWording().isRemittance;
+}
+
 export function createDuplicateRules({ isSameMerchant, mayBeSameMerchant }: MerchantComparer) {
   const debitCard: PairRule = {
     verdict: "duplicate",
@@ -29,9 +39,7 @@ export function createDuplicateRules({ isSameMerchant, mayBeSameMerchant }: Merc
       isSameMerchant,
       (row, purchase) => row.getWording().isDebitCardUse && mayBeSameMerchant(row, purchase),
       (row, purchase) =>
-        row.day === purchase.day &&
-        row.categoryId === "uncategorised" &&
-        !row.getWording().isRemittance,
+        row.day === purchase.day && hasUnknownPayee(row) && isAtIssuingBank(row, purchase),
     ],
   };
 
@@ -66,6 +74,12 @@ export function createDuplicateRules({ isSameMerchant, mayBeSameMerchant }: Merc
     conditions: [isSameMerchant],
   };
 
+  const debitCardSuggestion: PairRule = {
+    ...debitCard,
+    window: { daysBefore: 0, daysAfter: 0 },
+    conditions: [hasUnknownPayee],
+  };
+
   const entrySuggestion: PairRule = {
     verdict: "duplicate",
     selectRow: (row) => row.account === null && !hasTransferCategory(row),
@@ -74,5 +88,6 @@ export function createDuplicateRules({ isSameMerchant, mayBeSameMerchant }: Merc
     conditions: [(entry, row) => entry.categoryId === row.categoryId, () => true],
   };
 
-  return { debitCard, wallet, carrier, suggestions: [entrySuggestion, walletSuggestion] };
+  const suggestions = [entrySuggestion, walletSuggestion, debitCardSuggestion];
+  return { debitCard, wallet, carrier, suggestions };
 }
