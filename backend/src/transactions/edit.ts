@@ -5,7 +5,7 @@ import { learnCategory } from "../categories/learning";
 import type { Queryable } from "../common/database";
 import { assertEntryDate, toEntryColumns } from "./manual-entries";
 import { loadOwnRow, loadVisibleRow, type LedgerCaller } from "./queries";
-import { applyLearnedCategory, findSimilarRows } from "./recategorize";
+import { applyCategoryToSimilarRows, countSimilarRows } from "./recategorize";
 import { serializeTransaction } from "./serialize";
 import { transactions, type LedgerRow } from "./tables";
 import { updateVerdicts } from "./verdicts/update-verdicts";
@@ -67,9 +67,8 @@ async function learnFromEdit(
     includesMerchant,
   });
   if (!includesMerchant) return undefined;
-  const similarRows = await findSimilarRows(tx, row, choice);
-  if (!edit.applyToPast) return similarRows.length;
-  await applyLearnedCategory(tx, caller, similarRows, choice);
+  if (!edit.applyToPast) return countSimilarRows(tx, row, choice);
+  await applyCategoryToSimilarRows(tx, row, choice, caller.now);
   return 0;
 }
 

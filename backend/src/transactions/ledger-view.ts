@@ -43,6 +43,7 @@ export const ledger = pgView("ledger", {
   forceCounted: boolean().notNull(),
   merchantKey: text().notNull(),
   searchText: text().notNull(),
+  userSearchText: text().notNull(),
   verdict: text().$type<Verdict>(),
   counterpartId: uuid(),
   counterpartAccountName: text(),
@@ -76,7 +77,7 @@ export const ledger = pgView("ledger", {
     t.auto_category_id = 'uncategorised' and t.user_category_id is null
       and not t.is_category_learned and t.verdict is null and not t.excluded as needs_review,
     t.user_category_id is not null as is_category_edited,
-    t.search_text || ' ' || t.user_search_text as search_text,
+    t.search_text, t.user_search_text,
     (select display_name from accounts where id = t.account_id) as account_name,
     case when t.counterpart_sub_account_id is not null then (
       select display_name from accounts

@@ -42,6 +42,7 @@ function matchSearchWords(query: string): SQL | undefined {
     const amount = parseTypedYen(word);
     return or(
       sql`strpos(${ledger.searchText}, ${foldedWord}) > 0`,
+      sql`strpos(${ledger.userSearchText}, ${foldedWord}) > 0`,
       amount === null ? undefined : sql`abs(${ledger.amount}) = ${Math.abs(amount)}`,
     );
   });

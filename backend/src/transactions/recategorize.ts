@@ -1,5 +1,5 @@
 /** Changes the category of many stored rows at once. The caller holds the user's lock. */
-import { and, eq, gt, isNull, lt, ne, not, or, sql } from "drizzle-orm";
+import { and, eq, gt, isNotNull, isNull, lt, ne, not, or, sql } from "drizzle-orm";
 import { accounts, subAccounts } from "../accounts/tables";
 import type { CategoryChoice } from "../categories/category-choice";
 import { loadLearnedRules } from "../categories/learning";
@@ -8,43 +8,45 @@ import type { Queryable } from "../common/database";
 import { getAccountType } from "./account-type";
 import { categorizeRow } from "./bank-columns";
 import { hasAnyId, updateTransactions } from "./bulk-writes";
-import { ledger, transactions, type LedgerRow } from "./tables";
-import { NO_VERDICT, updateVerdicts, type LedgerChange } from "./verdicts/update-verdicts";
+import { ledger, toMerchantKeyPrefix, transactions, type LedgerRow } from "./tables";
+import { NO_VERDICT, updateVerdicts } from "./verdicts/update-verdicts";
 
-type SimilarRow = LedgerChange & { id: string };
+/** Matches the merchant's synced rows that the user has not categorised and that differ from `choice`. */
+function matchSimilarRows(row: LedgerRow, choice: CategoryChoice) {
+  const isRefund = choice.kind === "expense" ? eq(ledger.kind, "expense") : undefined;
+  return and(
+    eq(ledger.userId, row.userId),
+    eq(toMerchantKeyPrefix(ledger.merchantKey), toMerchantKeyPrefix(row.merchantKey)),
+    eq(ledger.merchantKey, row.merchantKey),
+    row.originalAmount > 0
+      ? gt(ledger.originalAmount, 0)
+      : or(lt(ledger.originalAmount, 0), isRefund),
+    not(ledger.isCategoryEdited),
+    isNull(ledger.verdict),
+    ne(ledger.accountType, "points"),
+    sql`(${ledger.categoryId}, ${ledger.subcategoryId})
+      is distinct from (${choice.categoryId}, ${choice.subcategoryId})`,
+  );
+}
 
-/** Finds the merchant's synced rows that the user has not categorised and that differ from `choice`. */
-export function findSimilarRows(
+export function countSimilarRows(
   tx: Queryable,
   row: LedgerRow,
   choice: CategoryChoice,
-): Promise<SimilarRow[]> {
-  const isRefund = choice.kind === "expense" ? eq(ledger.kind, "expense") : undefined;
-  return tx
-    .select({ id: ledger.id, date: ledger.originalDate, amount: ledger.originalAmount })
-    .from(ledger)
-    .where(
-      and(
-        eq(ledger.userId, row.userId),
-        eq(ledger.merchantKey, row.merchantKey),
-        row.originalAmount > 0
-          ? gt(ledger.originalAmount, 0)
-          : or(lt(ledger.originalAmount, 0), isRefund),
-        not(ledger.isCategoryEdited),
-        isNull(ledger.verdict),
-        ne(ledger.accountType, "points"),
-        sql`(${ledger.categoryId}, ${ledger.subcategoryId})
-          is distinct from (${choice.categoryId}, ${choice.subcategoryId})`,
-      ),
-    );
+): Promise<number> {
+  return tx.$count(ledger, matchSimilarRows(row, choice));
 }
 
-export async function applyLearnedCategory(
+export async function applyCategoryToSimilarRows(
   tx: Queryable,
-  { userId, now }: { userId: string; now: Date },
-  rows: SimilarRow[],
+  row: LedgerRow,
   choice: CategoryChoice,
+  now: Date,
 ): Promise<void> {
+  const similarRows = await tx
+    .select({ id: ledger.id, date: ledger.originalDate, amount: ledger.originalAmount })
+    .from(ledger)
+    .where(matchSimilarRows(row, choice));
   await tx
     .update(transactions)
     .set({
@@ -53,24 +55,29 @@ export async function applyLearnedCategory(
       isCategoryLearned: true,
       updatedAt: now,
     })
-    .where(hasAnyId(rows));
-  await updateVerdicts(tx, userId, rows);
+    .where(hasAnyId(similarRows));
+  await updateVerdicts(tx, row.userId, similarRows);
 }
 
 /** Rows of a deleted subcategory keep its parent. Rows of a deleted category are categorised anew. */
 export const removeCategoryFromRows: CategoryCleanup = async (tx, userId, categoryId) => {
-  const isOwnRow = eq(transactions.userId, userId);
+  // Repeats the predicate of transactions_chosen_category_index, so that the planner can use it.
+  const hasChosenCategory = or(
+    isNotNull(transactions.userCategoryId),
+    transactions.isCategoryLearned,
+  );
+  const isCandidate = and(eq(transactions.userId, userId), hasChosenCategory);
   const bankValues = { date: transactions.originalDate, amount: transactions.originalAmount };
   for (const field of ["userSubcategoryId", "autoSubcategoryId"] as const) {
     await tx
       .update(transactions)
       .set({ [field]: null })
-      .where(and(isOwnRow, eq(transactions[field], categoryId)));
+      .where(and(isCandidate, eq(transactions[field], categoryId)));
   }
   const editedRows = await tx
     .update(transactions)
     .set({ userCategoryId: null, userSubcategoryId: null })
-    .where(and(isOwnRow, eq(transactions.userCategoryId, categoryId)))
+    .where(and(isCandidate, eq(transactions.userCategoryId, categoryId)))
     .returning(bankValues);
 
   const learnedRows = await tx
@@ -84,7 +91,7 @@ export const removeCategoryFromRows: CategoryCleanup = async (tx, userId, catego
     .from(transactions)
     .innerJoin(accounts, eq(accounts.id, transactions.accountId))
     .innerJoin(subAccounts, eq(subAccounts.id, transactions.subAccountId))
-    .where(and(isOwnRow, eq(transactions.autoCategoryId, categoryId)));
+    .where(and(isCandidate, eq(transactions.autoCategoryId, categoryId)));
   const rules = await loadLearnedRules(tx, userId);
   await updateTransactions(
     tx,

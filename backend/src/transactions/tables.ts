@@ -1,5 +1,5 @@
 import type { InstitutionType, Transaction, Verdict } from "@tsuzuri/shared";
-import { sql } from "drizzle-orm";
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { boolean, date, index, jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 import { accounts, uploads } from "../accounts/tables";
 import { userIdColumn } from "../auth/tables";
@@ -9,6 +9,11 @@ import type { StatementRow } from "../statements/statement";
 /** The bank's values before an upload revised them, and the upload that had written those. */
 export interface PreviousVersion extends StatementRow {
   uploadId: string | null;
+}
+
+/** The indexed part of a merchant key. A whole key can exceed the size of an index entry. */
+export function toMerchantKeyPrefix(merchantKey: SQLWrapper | string): SQL {
+  return sql`(left(${merchantKey}, 16) collate "C")`;
 }
 
 export const transactions = pgTable(
@@ -80,6 +85,17 @@ export const transactions = pgTable(
       table.userId,
       table.originalDate,
     ),
+    index("transactions_merchant_index").on(toMerchantKeyPrefix(table.merchantKey), table.userId),
+    // Only these rows can have a user-defined category.
+    index("transactions_chosen_category_index")
+      .on(
+        table.userId,
+        table.userCategoryId,
+        table.userSubcategoryId,
+        table.autoCategoryId,
+        table.autoSubcategoryId,
+      )
+      .where(sql`${table.userCategoryId} is not null or ${table.isCategoryLearned}`),
     index("transactions_pending_index")
       .on(table.accountId)
       .where(sql`${table.pending}`),

@@ -81,6 +81,13 @@ describe("apply to similar", () => {
     expect(await findRow(user, { amount: -100 })).toMatchObject({ categoryId: "food" });
   });
 
+  test("does not count another merchant whose name has the same long prefix", async () => {
+    await uploadRow("ミナトノホシゾラカンサツケンキユウカイヌヌヌ", -100);
+    const row = await uploadRow("ミナトノホシゾラカンサツケンキユウカイネネネ", -200);
+
+    expect(await editRow(user, row, EDIT)).toMatchObject({ similarCount: 0 });
+  });
+
   test("changes only unedited past rows when asked to", async () => {
     await uploadRow("ローソン 新宿店", -100);
     await editRow(user, await uploadRow("ローソン 池袋店", -200), { categoryId: "hobby" });
@@ -173,6 +180,16 @@ describe("a user-defined category", () => {
     await deleteCategory(category);
 
     expect(await findRow(user, { amount: 100_000 })).toMatchObject({ categoryId: "own_transfer" });
+  });
+
+  test("leaves rows that learned it in the parent when it is a deleted subcategory", async () => {
+    const subcategory = await createCategory({ name: "おやつ", parentId: "food" });
+    await editRow(user, await uploadRow("ローソン", -100), { subcategoryId: subcategory.id });
+    const { id } = await uploadRow("ローソン", -200);
+
+    await deleteCategory(subcategory);
+
+    expect(await findRow(user, { id })).toMatchObject({ categoryId: "food", subcategoryId: null });
   });
 
   test("leaves its rows in the parent when it is a deleted subcategory", async () => {
