@@ -1,3 +1,4 @@
+import { memoize } from "../../common/collections";
 import { mapInSteps, type Resumable } from "../../common/resumable";
 import type { StatementDraft } from "../draft";
 import { getEnclosingRange } from "../period";
@@ -29,8 +30,21 @@ function getDeclaredEnd({ declaredPeriod }: StatementDraft, today: string): stri
   return declaredPeriod.to && declaredPeriod.to > today ? today : declaredPeriod.to;
 }
 
-function toStatementRow({ row, date, amount }: Entry): StatementRow {
-  return { rawId: row.rawId, date, amount, description: row.description, pending: row.pending };
+/** In V8 a substring refers to its source, so one cell would retain the text of the whole file. */
+function copyText(text: string): string {
+  return Buffer.from(text, "utf16le").toString("utf16le");
+}
+
+function createStatementRows(entries: Entry[]): Resumable<StatementRow[]> {
+  const copyDescription = memoize(copyText);
+  const transactions = entries.filter(({ row }) => row.kind === "transaction");
+  return mapInSteps(transactions, ({ row, date, amount }) => ({
+    rawId: row.rawId && copyText(row.rawId),
+    date,
+    amount,
+    description: copyDescription(row.description),
+    pending: row.pending,
+  }));
 }
 
 /** Decides what depends on the file as a whole: field order, years, signs, row order and balances. */
@@ -71,7 +85,7 @@ export function* assembleStatement(
     });
   }
   return {
-    rows: entries.filter(({ row }) => row.kind === "transaction").map(toStatementRow),
+    rows: yield* createStatementRows(entries),
     hasStableIds: draft.hasStableIds,
     period,
     balances,

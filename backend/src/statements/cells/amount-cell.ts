@@ -6,6 +6,7 @@ export type AmountCell = number | "blank" | "foreign" | "invalid";
 
 const MAX_YEN = 999_999_999_999;
 const MAX_CELL_LENGTH = 60;
+const DIGITS_ONLY = /^\d{1,12}$/;
 const COMMON_FORM = /^-?\\?(\d{1,12}|\d{1,3}(,\d{3}){1,3})円?$/;
 /** A passbook pads amounts with asterisks. */
 const DECORATION = /[\s¥\\円"=]|^['*]+|jpy|yen|ポイント|pts?$|p$/gi;
@@ -29,6 +30,7 @@ function parseMagnitude(text: string): number | null {
 
 /** Parses a trimmed cell. A fraction is invalid, because yen have no subunit. */
 export function parseAmountCell(text: string): AmountCell {
+  if (DIGITS_ONLY.test(text)) return Number(text);
   if (isBlank(text)) return "blank";
   // Adding 0 turns -0 into 0.
   if (COMMON_FORM.test(text)) return Number(text.replace(/[\\,円]/g, "")) + 0;

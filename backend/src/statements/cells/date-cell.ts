@@ -118,7 +118,7 @@ export function parseDateCell(cell: string): DateCell | null {
 export function createCachedDateParser(): (cell: string) => DateCell | null {
   const cache = new Map<string, DateCell>();
   return (cell) => {
-    const text = cell.replace(/ \d\d?:\d\d(:\d\d)?$/, "");
+    const text = cell.includes(":") ? cell.replace(/ \d\d?:\d\d(:\d\d)?$/, "") : cell;
     const cachedCell = cache.get(text);
     if (cachedCell) return cachedCell;
     const dateCell = parseDateCell(text);
