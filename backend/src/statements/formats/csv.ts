@@ -80,5 +80,4 @@ export function* readCsv(source: string, draft: StatementDraft): Resumable {
     yield;
   }
   tableReader.assertHeaderFound();
-  tableReader.assertNotTruncated();
 }

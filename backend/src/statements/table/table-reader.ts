@@ -5,7 +5,6 @@ import { detectLayout } from "../layouts/detect-layout";
 import type { Layout } from "../layouts/layout";
 import { StatementError } from "../statement";
 import { alignRecord } from "./align-record";
-import { ControlTotals } from "./control-totals";
 import { readRow } from "./read-row";
 import { getCell, type TableRecord } from "./record";
 import { RecordLimits } from "./record-limits";
@@ -33,7 +32,6 @@ export class TableReader {
   private narrowestWidth = 0;
   private readonly parseDate = createCachedDateParser();
   private readonly limits = new RecordLimits();
-  private readonly controlTotals = new ControlTotals();
 
   constructor(private readonly draft: StatementDraft) {}
 
@@ -59,10 +57,6 @@ export class TableReader {
 
   assertHeaderFound(): void {
     if (!this.layout) throw createLayoutError(this.unreadLineNumbers[0] ?? 1);
-  }
-
-  assertNotTruncated(): void {
-    this.controlTotals.assertNotTruncated();
   }
 
   private addIfDated(record: TableRecord): boolean {
@@ -92,7 +86,6 @@ export class TableReader {
   }
 
   private addRow(record: TableRecord, dateCell: DateCell, layout: Layout): void {
-    this.controlTotals.addRow(record, layout);
     this.section.hasRecords = true;
     if (this.section.rule === skipRow) return;
     const result = readRow(record, dateCell, layout);
@@ -135,8 +128,6 @@ export class TableReader {
     this.hasForeignTitle ||= declaresForeignCurrency(record);
     readTitleRecord(record, this.draft);
     if (this.layout) return;
-    this.controlTotals.addTitle(record);
-    this.draft.billedAmount = this.controlTotals.billedAmount;
     if (resemblesTransaction(record)) this.unreadLineNumbers.push(record.lineNumber);
     this.titleRecordCount += 1;
     if (this.titleRecordCount > MAX_TITLE_RECORD_COUNT) this.assertHeaderFound();
@@ -144,7 +135,6 @@ export class TableReader {
 
   private addUndatedRecord(record: TableRecord): void {
     const { layout, position } = this;
-    this.controlTotals.addFooter();
     const heading = layout && parseSectionHeading(record, layout);
     if (heading) {
       this.hasForeignTitle = declaresForeignCurrency(record);

@@ -12,12 +12,14 @@ const PERIOD_LABEL = /^\P{L}*ご?(照会|対象|指定|表示|明細|取引)?期
 const EXPORT_DATE_LABEL = /^(出力|照会|作成|基準)日|現在\)?$|^as of/i;
 const BALANCE_TITLE =
   /^(?:現在の?残?高|(?:口座|最終|期末)?残高|(?:current |closing )?balance)(?:\(円\))?[:\s]+(\S+)/i;
+const BILL_TITLE =
+  /^(?:今回|今月|当月)?の?[おご]?(?:請求|支払い?)(?:合計)?金?額(?:合計)?(?:\(円\))?[:\s]+(\S+)/;
 const FOREIGN_ACCOUNT = /外貨(普通|定期|貯蓄)|外貨.*(明細|履歴)|(科目|種[類別目]|口座).*外貨/;
 /** Yen have no subunit. */
 const FRACTIONAL_BALANCE = /(残高|現在高|balance)[:：\s]+[\d,]+\.(?!0+$)\d\d?$/i;
 const SENTENCE = /[。!！]|キャンペーン|レート|金利/;
 
-/** Records the period and the balance that a title row declares. Nothing else in it is kept. */
+/** Records the period, balance and bill that a title row declares. Nothing else in it is kept. */
 export function readTitleRecord({ cells }: TableRecord, draft: StatementDraft): void {
   const text = cells.filter(Boolean).join(" ").normalize("NFKC");
   if (text.length > MAX_TITLE_LENGTH) return;
@@ -33,6 +35,8 @@ export function readTitleRecord({ cells }: TableRecord, draft: StatementDraft): 
   if (firstDate && EXPORT_DATE_LABEL.test(text)) draft.declaredBalance.date = firstDate;
   const balance = parseAmountCell(BALANCE_TITLE.exec(text)?.[1] ?? "");
   if (typeof balance === "number") draft.declaredBalance.amount = balance;
+  const billedAmount = parseAmountCell(BILL_TITLE.exec(text)?.[1] ?? "");
+  if (typeof billedAmount === "number") draft.billedAmount ??= billedAmount;
 }
 
 export function declaresForeignCurrency({ cells }: TableRecord): boolean {
