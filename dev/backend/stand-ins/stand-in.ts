@@ -43,5 +43,7 @@ export async function createLoopbackTlsIdentity(): Promise<TlsIdentity> {
 }
 
 export function listenOnLoopback(server: Server, port = 0) {
+  // After an event-loop stall, an idle timeout would close a connection that a client has reused.
+  server.keepAliveTimeout = 0;
   return startHttpServer(server, { host: LOOPBACK_ADDRESS, port, drainTimeoutMs: 0 });
 }

@@ -20,7 +20,7 @@ export async function startBankStandIn({ clock, state, tls }: StandInContext) {
 
   const app = express();
   // The client closes idle connections. If the server did, a busy event loop could lose a request.
-  const startListener = () => listenOnLoopback(createServer({ ...tls, keepAliveTimeout: 0 }, app));
+  const startListener = () => listenOnLoopback(createServer(tls, app));
   const [primary, secondary] = await Promise.all([startListener(), startListener()]);
   const origins: BankOrigins = {
     primary: `https://${LOOPBACK_ADDRESS}:${primary.port}`,

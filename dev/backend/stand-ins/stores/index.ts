@@ -94,7 +94,8 @@ export function createDevStoreClients(
 ) {
   const fetchFromStandIn: typeof fetch = (input, init) => {
     const { hostname } = new URL(input instanceof Request ? input.url : input);
-    return createStandInFetch(`${origin}/${hostname}`)(input, init);
+    // The stand-in always answers, so the client's timeout could only report an event-loop stall.
+    return createStandInFetch(`${origin}/${hostname}`)(input, { ...init, signal: null });
   };
   return createStoreClients(settings, { clock, fetch: fetchFromStandIn, appleRootFingerprint });
 }
