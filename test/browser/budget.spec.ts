@@ -84,6 +84,17 @@ test("leaving with unsaved amounts asks first", async ({ page }) => {
   await expect(page.getByText("Discard your changes?")).toBeVisible();
 });
 
+test("a typed amount is kept while the user looks at the category's rows", async ({ page }) => {
+  await page.goto("/budget");
+  await getBudgetRow(page, "Food").click();
+  await getBudgetField(page, "Monthly budget").fill("40000");
+
+  await page.getByRole("button", { name: "See transactions" }).click();
+  await page.getByRole("tab", { name: "Budget" }).click();
+
+  await expect(getBudgetField(page, "Monthly budget")).toHaveValue("40000");
+});
+
 test("Home names the spending that its budget leaves out", async ({ page, user }) => {
   await addEntry(user, { amount: -98_000, categoryId: "housing" });
 

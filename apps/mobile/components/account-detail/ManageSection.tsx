@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ListCard, ListRow, Section } from "@/components/ui";
 import { BalanceEntrySheet } from "@/components/uploads/BalanceEntrySheet";
 import { needsTypedBalance } from "@/lib/account-status";
-import { RenameDialog } from "./RenameDialog";
+import { RenameSheet } from "./RenameSheet";
 
 export function ManageSection({ account }: { account: LinkedAccount }) {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ export function ManageSection({ account }: { account: LinkedAccount }) {
           />
         )}
       </ListCard>
-      {openForm === "name" && <RenameDialog account={account} onClose={closeForm} />}
+      {openForm === "name" && <RenameSheet account={account} onClose={closeForm} />}
       {openForm === "balance" && <BalanceEntrySheet account={account} onClose={closeForm} />}
     </Section>
   );

@@ -54,7 +54,8 @@ export function CategoryBudgetSheet({ categoryId, comparison, onClose }: Categor
   });
 
   function openRows() {
-    onClose();
+    // With unsaved input the sheet stays open, and shows again when the user returns to the tab.
+    if (!form.formState.isDirty) onClose();
     openTransactions({ month, categoryId });
   }
 
@@ -63,6 +64,7 @@ export function CategoryBudgetSheet({ categoryId, comparison, onClose }: Categor
       isVisible
       title={getCategoryName(categoryId)}
       onClose={onClose}
+      hasUnsavedInput={form.formState.isDirty}
       footer={<SubmitButton label={t("common.save")} submission={submission} />}
     >
       <FormTextField

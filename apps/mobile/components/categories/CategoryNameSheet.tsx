@@ -42,6 +42,7 @@ export function CategoryNameSheet({
       isVisible
       title={title}
       onClose={onClose}
+      hasUnsavedInput={form.formState.isDirty}
       footer={<SubmitButton label={t("common.save")} submission={submission} />}
     >
       {children}

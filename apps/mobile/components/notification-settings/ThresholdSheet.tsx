@@ -39,6 +39,7 @@ export function ThresholdSheet({ threshold, onClose }: ThresholdSheetProps) {
       isVisible
       title={t("notifications.threshold.title")}
       onClose={onClose}
+      hasUnsavedInput={form.formState.isDirty}
       footer={<SubmitButton label={t("common.save")} submission={submission} />}
     >
       <FormTextField

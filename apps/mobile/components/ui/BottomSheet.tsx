@@ -1,10 +1,11 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, spacing } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 import { Divider } from "./Card";
+import { DiscardDialog } from "./DiscardDialog";
 import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
@@ -15,6 +16,8 @@ interface BottomSheetProps extends PropsWithChildren {
   isVisible: boolean;
   title: string;
   onClose: () => void;
+  /** Asks before the user closes the sheet. */
+  hasUnsavedInput?: boolean;
   /** Stays below the scrolling content. */
   footer?: ReactNode;
   /** Turn off for edge-to-edge rows. */
@@ -26,6 +29,7 @@ export function BottomSheet({
   isVisible,
   title,
   onClose,
+  hasUnsavedInput = false,
   footer,
   isPadded = true,
   children,
@@ -33,8 +37,26 @@ export function BottomSheet({
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose() {
+    if (hasUnsavedInput) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  function discardInput() {
+    setIsConfirmingDiscard(false);
+    onClose();
+  }
+
+  // The dialog replaces the sheet, because iOS cannot dismiss two nested modals at once.
+  if (isConfirmingDiscard) {
+    return (
+      <DiscardDialog onConfirm={discardInput} onCancel={() => setIsConfirmingDiscard(false)} />
+    );
+  }
   return (
-    <Overlay isVisible={isVisible} label={title} alignment="flex-end" onClose={onClose}>
+    <Overlay isVisible={isVisible} label={title} alignment="flex-end" onClose={requestClose}>
       <SlideIn
         style={[
           styles.sheet,
@@ -45,7 +67,12 @@ export function BottomSheet({
           <Text role="heading" variant="heading" style={styles.title}>
             {title}
           </Text>
-          <IconButton icon="close" label={t("common.close")} color="textMuted" onPress={onClose} />
+          <IconButton
+            icon="close"
+            label={t("common.close")}
+            color="textMuted"
+            onPress={requestClose}
+          />
         </View>
         <Divider />
         <FormScrollView contentContainerStyle={isPadded && styles.paddedContent}>

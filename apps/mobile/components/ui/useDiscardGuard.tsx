@@ -1,17 +1,15 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
 import { useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { useLeaveScreen } from "@/hooks/useLeaveScreen";
-import { ConfirmDialog } from "./ConfirmDialog";
+import { DiscardDialog } from "./DiscardDialog";
 
 /**
  * Asks before the user leaves a screen with unsaved input. Render `discardDialog` in the screen,
  * and call `leaveScreen` after a save, which leaves without asking.
  */
 export function useDiscardGuard(hasUnsavedInput: boolean) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const leaveIfFocused = useLeaveScreen();
   const isLeaveAllowed = useRef(false);
@@ -29,13 +27,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean) {
   }
 
   const discardDialog = blockedAction && (
-    <ConfirmDialog
-      isVisible
-      isDestructive
-      title={t("common.discard.title")}
-      message={t("common.discard.message")}
-      confirmLabel={t("common.discard.confirm")}
-      cancelLabel={t("common.discard.cancel")}
+    <DiscardDialog
       onCancel={() => setBlockedAction(null)}
       onConfirm={() => {
         setBlockedAction(null);

@@ -67,6 +67,7 @@ export function BalanceEntrySheet({
       isVisible
       title={t("uploads.balance.title")}
       onClose={onClose}
+      hasUnsavedInput={form.formState.dirtyFields.amount}
       footer={<SubmitButton label={t("uploads.balance.save")} submission={submission} />}
     >
       <SubAccountField

@@ -3,17 +3,11 @@ import { MAX_ACCOUNT_NAME_LENGTH, routes, type LinkedAccount } from "@tsuzuri/sh
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useAccountUpdate } from "@/components/accounts/useAccountUpdate";
-import { ConfirmDialog, FormTextField } from "@/components/ui";
+import { BottomSheet, FormTextField, SubmitButton } from "@/components/ui";
 import { useApi } from "@/context/runtime";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 
-export function RenameDialog({
-  account,
-  onClose,
-}: {
-  account: LinkedAccount;
-  onClose: () => void;
-}) {
+export function RenameSheet({ account, onClose }: { account: LinkedAccount; onClose: () => void }) {
   const { t } = useTranslation();
   const api = useApi();
   const form = useForm({
@@ -29,14 +23,12 @@ export function RenameDialog({
   const submission = useFormSubmit(form, ({ displayName }) => rename.mutateAsync(displayName));
 
   return (
-    <ConfirmDialog
+    <BottomSheet
       isVisible
       title={t("accountDetail.rename.title")}
-      confirmLabel={t("common.save")}
-      isLoading={submission.isSubmitting}
-      error={submission.error}
-      onConfirm={submission.submitForm}
-      onCancel={onClose}
+      onClose={onClose}
+      hasUnsavedInput={form.formState.isDirty}
+      footer={<SubmitButton label={t("common.save")} submission={submission} />}
     >
       <FormTextField
         control={form.control}
@@ -48,6 +40,6 @@ export function RenameDialog({
         returnKeyType="done"
         onSubmitEditing={submission.submitForm}
       />
-    </ConfirmDialog>
+    </BottomSheet>
   );
 }
