@@ -1,5 +1,6 @@
 import { listRows } from "../support/ledger";
 import { signUpUser } from "../support/users";
+import { getVisibleText } from "./support/accounts";
 import { openSignOutDialog, submitSignIn } from "./support/auth";
 import {
   enterExpense,
@@ -45,6 +46,12 @@ test("an entry whose reply is lost is stored once", async ({ page, backend, user
 
   await expect(getUnsentEntries(page)).toHaveCount(0);
   expect(await listRows(user)).toMatchObject([{ amount: -1200 }]);
+});
+
+test("the month's totals say that they leave out an unsent entry", async ({ page }) => {
+  await enterExpenseOffline(page, "1200");
+
+  await expect(getVisibleText(page, "Leaves out 1 unsent entry")).toBeVisible();
 });
 
 test("an unsent entry survives a restart", async ({ page, backend, user, allowConsoleError }) => {

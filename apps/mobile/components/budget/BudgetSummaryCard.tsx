@@ -1,6 +1,7 @@
 import { formatYen, toMonth } from "@tsuzuri/shared";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { UnsentEntriesNote } from "@/components/entry/UnsentEntriesNote";
 import { Amount, Card, FigureRow, Text } from "@/components/ui";
 import { useToday } from "@/hooks/useToday";
 import { computeDailyAllowance, type BudgetComparison } from "@/lib/budget-comparison";
@@ -32,6 +33,7 @@ export function BudgetSummaryCard({ comparison }: { comparison: BudgetComparison
             })}
           </Text>
         )}
+        <UnsentEntriesNote month={spending.month} />
       </View>
       <BudgetBar usage={usage} />
       <FigureRow

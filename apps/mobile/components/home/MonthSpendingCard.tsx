@@ -1,5 +1,6 @@
 import { toMonth } from "@tsuzuri/shared";
 import { useTranslation } from "react-i18next";
+import { UnsentEntriesNote } from "@/components/entry/UnsentEntriesNote";
 import { openTransactions } from "@/components/transactions/open-transactions";
 import { Amount, QueryContent } from "@/components/ui";
 import { useBudgetComparison } from "@/hooks/useBudgets";
@@ -28,7 +29,9 @@ export function MonthSpendingCard() {
           ]}
           onPress={() => openTransactions({ month })}
           footer={comparison && <BudgetRow comparison={comparison} />}
-        />
+        >
+          <UnsentEntriesNote month={month} />
+        </SummaryCard>
       )}
     </QueryContent>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { UnsentEntriesNote } from "@/components/entry/UnsentEntriesNote";
 import { Amount, Skeleton, Text } from "@/components/ui";
 import { spacing, typography, type ColorName } from "@/constants/theme";
 import { useCategories } from "@/hooks/useCategories";
@@ -53,11 +54,14 @@ export function MonthTotals({ categoryId, ...scope }: LedgerFilters & { month: s
 
   if (isLocked) return null;
   return (
-    <View testID="month-totals" style={styles.row}>
-      {renderTotal({ label: t("ledger.income"), value: spending?.income, color: "inflow" })}
-      {renderTotal({ label: t("ledger.spending"), value: spending?.total, color: "outflow" })}
-      {renderTotal(getLastTotal())}
-    </View>
+    <>
+      <View testID="month-totals" style={styles.row}>
+        {renderTotal({ label: t("ledger.income"), value: spending?.income, color: "inflow" })}
+        {renderTotal({ label: t("ledger.spending"), value: spending?.total, color: "outflow" })}
+        {renderTotal(getLastTotal())}
+      </View>
+      <UnsentEntriesNote month={scope.month} align="center" />
+    </>
   );
 }
 

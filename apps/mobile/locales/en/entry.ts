@@ -17,6 +17,8 @@ export const entry: Translation<typeof source> = {
     title: "Not sent yet",
     pending: "Pending sync",
     rejected: "Needs fixing",
+    omitted: "Leaves out {{count}} unsent entries",
+    omitted_one: "Leaves out 1 unsent entry",
     editTitle: "Edit unsent entry",
     signOutWarning: "{{count}} entries haven’t been sent. They will be lost if you sign out.",
     signOutWarning_one: "1 entry hasn’t been sent. It will be lost if you sign out.",

@@ -14,6 +14,7 @@ export const entry = {
     title: "未送信の入力",
     pending: "送信待ち",
     rejected: "修正が必要",
+    omitted: "未送信の入力{{count}}件を除く",
     editTitle: "未送信の入力を編集",
     signOutWarning: "未送信の入力が{{count}}件あります。ログアウトすると失われます。",
     signOutAnyway: "破棄してログアウト",
