@@ -37,7 +37,7 @@ export const accountDetail = {
     done: "口座を削除しました",
   },
   loginUses: {
-    title: "ログインの利用履歴",
+    title: "ログイン情報の利用履歴",
     intro:
       "つづりが「{{name}}」のログイン情報を使った記録です。金融機関から届くログイン通知と照らし合わせられます。",
     empty: "まだ使われていません",

@@ -1,7 +1,7 @@
 export const auth = {
   genericOperatorName: "運営会社",
   genericPartnerBankName: "提携銀行",
-  operatorNotice: "つづりは、{{partnerBankName}}ではなく{{operatorName}}が運営しています。",
+  operatorNotice: "つづりは{{partnerBankName}}ではなく、{{operatorName}}が運営しています。",
   noMergeNotice:
     "{{operatorName}}の一般向け家計簿サービスのアカウントは、閲覧・移行・統合できません。新しく登録してください。",
   welcome: {
@@ -12,7 +12,7 @@ export const auth = {
       description: "銀行・カード・電子マネーの明細を取り込み、自動で分類します。",
     },
     countedOnce: {
-      title: "同じお金を二度数えない",
+      title: "二重計上を自動で防ぐ",
       description: "カードの引き落としや口座間の振替を見分けて集計します。",
     },
     secure: {

@@ -2,7 +2,7 @@ export const dataExport = {
   title: "データの書き出し",
   ledger: {
     title: "入出金の明細",
-    description: "Excel などの表計算ソフトで開けるCSVファイルを作ります。",
+    description: "Excelなどの表計算ソフトで開けるCSVファイルを作ります。",
     period: "期間",
     allTime: "すべての期間",
     since: "{{date}}以降すべて",

@@ -2,7 +2,7 @@ export const dataSharing = {
   title: "データ提供",
   on: "提供中",
   off: "停止中",
-  activeTitle: "{{partnerBankName}}に提供する情報のすべて",
+  activeTitle: "{{partnerBankName}}に提供するのは以下の情報だけです",
   activeMessage:
     "ご案内を選ぶために使われます。メールアドレス、ログイン情報、残高、個々の明細は提供しません。",
   profile: "プロフィール",

@@ -32,7 +32,7 @@ export const ledger = {
     noRows: "入出金があると、ここに表示されます。",
     showMonth: "{{month}}を見る",
     noMatchTitle: "該当する明細がありません",
-    noSearchMatch: "言葉を短くするか、カタカナで検索してみてください。",
+    noSearchMatch: "キーワードを短くするか、カタカナで検索してみてください。",
     noFilterMatch: "月や絞り込みの条件を変えてみてください。",
   },
   history: {

@@ -32,7 +32,7 @@ export const linking = {
     newAccount: "別の口座として追加",
   },
   duplicate: {
-    title: "このログインは連携済みです",
+    title: "このログインIDは連携済みです",
     healthy: "「{{name}}」として登録されています。",
     broken: "「{{name}}」として登録されていますが、更新が止まっています。",
     open: "口座を開く",
@@ -70,6 +70,6 @@ export const linking = {
     invalid_login_id: "ログインIDの形式が正しくありません。",
     login_not_supported: "この金融機関は自動連携に対応していません。明細ファイルをお使いください。",
     unknown_institution: "この金融機関は見つかりませんでした。",
-    login_already_linked: "このログインは、別の口座としてすでに連携されています。",
+    login_already_linked: "このログインIDは、別の口座としてすでに連携されています。",
   },
 };

@@ -5,7 +5,7 @@ export const premium = {
   benefits: {
     push: {
       title: "入出金をプッシュ通知",
-      description: "口座を約6時間ごとに確認し、新しい入金・出金をお知らせします。",
+      description: "口座を約6時間ごとに確認し、新しい入金・出金があればお知らせします。",
     },
     mail: {
       title: "大きな入出金をメールで",

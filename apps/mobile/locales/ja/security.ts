@@ -36,7 +36,7 @@ export const security = {
     title: "アカウントの削除",
     billingTitle: "ストアの請求は止まりません",
     billingMessage:
-      "プレミアムをご利用中の場合は、先に App Store または Google Play で解約してください。解約するまで請求が続きます。",
+      "プレミアムをご利用中の場合は、先にApp StoreまたはGoogle Playで解約してください。解約するまで請求が続きます。",
     scopeTitle: "削除されるもの",
     scopeNote: "削除したデータは元に戻せません。金融機関の口座そのものには影響しません。",
     logins: "連携口座とログイン情報",

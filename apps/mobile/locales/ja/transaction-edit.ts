@@ -28,14 +28,14 @@ export const transactionEdit = {
     otherRecord: "別の記録",
     reasons: {
       card_bill:
-        "{{account}}の利用明細を1件ずつ数えています。この引き落としも含めると二重になります。",
+        "{{account}}の利用明細を1件ずつ集計しています。この引き落としも含めると二重になります。",
       card_repayment: "{{account}}からのカード代金の支払いです。収入ではありません。",
-      top_up: "{{account}}との間のチャージです。使ったときに支出として数えます。",
+      top_up: "{{account}}との間のチャージです。使ったときに支出として集計します。",
       transfer: "{{account}}との間で、ご自身のお金を移した記録です。",
-      duplicate: "同じ支払いを{{account}}で数えています。",
+      duplicate: "同じ支払いを{{account}}で集計しています。",
       transfer_category: "振替・現金の引き出し・投資は、ご自身のお金の移動として扱います。",
       excluded: "計算の対象外に設定されています。",
-      points: "ポイントは資産にだけ含め、支出や収入には数えません。",
+      points: "ポイントは資産にだけ含め、支出や収入には含めません。",
     },
     count: "収支に含める",
     forced: "ご自身の設定で、収支に含めています。",
