@@ -1,5 +1,7 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
+import { suppressNativeDriverWarning } from "./console-filter";
 import { DevRoot } from "./DevRoot";
 
+suppressNativeDriverWarning();
 registerRootComponent(DevRoot);
