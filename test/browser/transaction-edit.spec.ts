@@ -55,6 +55,12 @@ test.describe("a synced row", () => {
     await expect(page.getByTestId("month-totals")).toContainText("Spending¥0");
   });
 
+  test("is excluded by a tap on the label of the switch", async ({ page }) => {
+    // The row's touch target covers the label, so Playwright's hit test would refuse the click.
+    await page.getByText("Exclude from budget").click({ force: true });
+    await expect(page.getByRole("switch", { name: "Exclude from budget" })).toBeChecked();
+  });
+
   test("can be restored to the statement's values", async ({ page, user }) => {
     await editRow(user, await findRow(user, {}), { amount: 500, description: "Snacks" });
     await openTransaction(page, "Snacks");

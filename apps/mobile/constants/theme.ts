@@ -94,4 +94,7 @@ export const typography = {
   smallBold: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 18 },
 } as const;
 
+/** Limits of the system's text size. `control` is for text in a box that cannot grow. */
+export const maxFontScales = { content: 2, control: 1.3 } as const;
+
 export type TextVariant = keyof typeof typography;

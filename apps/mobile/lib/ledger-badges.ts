@@ -28,5 +28,7 @@ export function listLedgerBadges(transaction: Transaction): LedgerBadge[] {
   if (transaction.pending) badges.push("pending");
   if (transaction.notCounted) badges.push(NOT_COUNTED_BADGES[transaction.notCounted.reason]);
   else if (transaction.kind === "expense" && transaction.amount > 0) badges.push("refund");
-  return badges;
+  // The name of this category already says "transfer".
+  const isOwnTransfer = transaction.categoryId === "own_transfer";
+  return isOwnTransfer ? badges.filter((badge) => badge !== "transfer") : badges;
 }

@@ -9,6 +9,9 @@ const UNNAMED_CONTROL = new RegExp(`^ *- (${CONTROL_ROLES.join("|")})\\b(?! ").*
 /** A dotted identifier such as `home.latest.title`, unless it is the domain of an address. */
 const TRANSLATION_KEY = /(?<![\w@.])[a-z]\w+(\.\w+)+/g;
 const UNFILLED_PLACEHOLDER = /\{\{\w+\}\}/g;
+/** Every `Pressable` has a tabindex. A switch's target is its row, which is a `Pressable`. */
+const TOUCH_TARGET_SELECTOR = ":is([tabindex], textarea, input:not([role=switch]))";
+const MIN_TOUCH_TARGET_SIZE = 44;
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
@@ -41,12 +44,26 @@ function findOverflowingElements(page: Page): Promise<string[]> {
   });
 }
 
+/** The app sets no `hitSlop`, so a control's box is also its touch target on a phone. */
+function findSmallTouchTargets(page: Page): Promise<string[]> {
+  return page.locator(`${APP_SELECTOR} ${TOUCH_TARGET_SELECTOR}:visible`).evaluateAll(
+    (elements, minSize) =>
+      elements.flatMap((element) => {
+        const { width, height } = element.getBoundingClientRect();
+        const name = element.ariaLabel ?? element.textContent;
+        return Math.round(Math.min(width, height)) < minSize ? [`${name} ${width}×${height}`] : [];
+      }),
+    MIN_TOUCH_TARGET_SIZE,
+  );
+}
+
 /** Returns a description of each accessibility, layout or translation defect on the screen. */
 export async function findScreenDefects(page: Page): Promise<string[]> {
   const ariaSnapshot = await page.locator(APP_SELECTOR).ariaSnapshot();
   const defectsByKind = {
     "axe violation": await findSeriousViolations(page),
     "horizontal overflow": await findOverflowingElements(page),
+    "small touch target": await findSmallTouchTargets(page),
     "control without a name": ariaSnapshot.match(UNNAMED_CONTROL) ?? [],
     "translation key": ariaSnapshot.match(TRANSLATION_KEY) ?? [],
     "unfilled placeholder": ariaSnapshot.match(UNFILLED_PLACEHOLDER) ?? [],

@@ -7,6 +7,7 @@ import { GroupFilterChip } from "@/components/groups/GroupFilterChip";
 import { TabScreen } from "@/components/navigation/TabScreen";
 import { SegmentedControl } from "@/components/ui";
 import { spacing } from "@/constants/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useLedgerFilters } from "@/hooks/useLedgerFilters";
 import { useRefreshLedger } from "@/hooks/useRefreshLedger";
 import { useToday } from "@/hooks/useToday";
@@ -18,14 +19,15 @@ const viewSchema = z.enum(["spending", "assets"]);
 export function AnalysisScreen() {
   const { t } = useTranslation();
   const today = useToday();
+  const isTextLarge = useIsTextLarge();
   const refreshLedger = useRefreshLedger();
   const { month = toMonth(today), groupId } = useLedgerFilters();
   const view = viewSchema.catch("spending").parse(useLocalSearchParams().view);
 
   return (
     <TabScreen title={t("common.tabs.analysis")} onRefresh={refreshLedger}>
-      <View style={styles.controls}>
-        <View style={styles.views}>
+      <View style={[styles.controls, !isTextLarge && styles.row]}>
+        <View style={!isTextLarge && styles.views}>
           <SegmentedControl
             label={t("analysis.view")}
             options={viewSchema.options.map((value) => ({
@@ -36,7 +38,7 @@ export function AnalysisScreen() {
             onChange={(selectedView) => router.setParams({ view: selectedView })}
           />
         </View>
-        <View style={styles.groupFilter}>
+        <View style={!isTextLarge && styles.groupFilter}>
           <GroupFilterChip value={groupId} onChange={(id) => router.setParams({ groupId: id })} />
         </View>
       </View>
@@ -53,7 +55,8 @@ export function AnalysisScreen() {
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  controls: { gap: spacing.sm },
+  row: { flexDirection: "row", alignItems: "center" },
   views: { flex: 1 },
   groupFilter: { maxWidth: "36%" },
 });

@@ -5,7 +5,7 @@ import { CategoryIcon } from "@/components/categories/CategoryIcon";
 import { DonutChart } from "@/components/charts/DonutChart";
 import { openTransactions } from "@/components/transactions/open-transactions";
 import { Amount, EmptyState, ListCard, ListRow, Section, Text } from "@/components/ui";
-import { spacing } from "@/constants/theme";
+import { maxFontScales, spacing } from "@/constants/theme";
 import { useCategories } from "@/hooks/useCategories";
 import { useCategoryColor } from "@/hooks/useCategoryColor";
 import { getCategoryAppearance } from "@/lib/category-appearance";
@@ -55,10 +55,21 @@ export function CategorySection({ scope, spending }: { scope: MonthScope; spendi
               slices={slices}
               onPressSlice={openCategory}
             >
-              <Text variant="small" color="textMuted" align="center">
+              <Text
+                variant="small"
+                color="textMuted"
+                align="center"
+                maxFontSizeMultiplier={maxFontScales.control}
+              >
                 {t("analysis.categories.total")}
               </Text>
-              <Amount value={spending.total} variant={totalVariant} color="text" align="center" />
+              <Amount
+                value={spending.total}
+                variant={totalVariant}
+                color="text"
+                align="center"
+                allowFontScaling={false}
+              />
             </DonutChart>
           </View>
         )}
@@ -67,13 +78,11 @@ export function CategorySection({ scope, spending }: { scope: MonthScope; spendi
             key={categoryId}
             testID="category-total"
             leading={<CategoryIcon categoryId={categoryId} size={32} />}
-            titleLineCount={1}
             title={getCategoryName(categoryId)}
             subtitle={
               total > 0 ? formatShare(total, sliceTotal) : t("analysis.categories.refunded")
             }
             trailing={<Amount value={total} color="text" />}
-            hasChevron
             onPress={() => openCategory(categoryId)}
           />
         ))}

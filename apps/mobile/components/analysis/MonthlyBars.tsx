@@ -48,7 +48,7 @@ export function MonthlyBars({ scope, onSelectMonth }: MonthlyBarsProps) {
   if (isEmpty || isUnavailableOffline || isHistoryLocked(totalsQuery.error)) return null;
   return (
     <View style={styles.frame}>
-      <Text role="heading" variant="label" color="textMuted">
+      <Text role="heading" variant="label" color="textMuted" style={styles.heading}>
         {t("analysis.monthlySpending")}
       </Text>
       <QueryContent query={totalsQuery} skeleton={<Skeleton height={BAR_CHART_HEIGHT} />}>
@@ -63,4 +63,7 @@ export function MonthlyBars({ scope, onSelectMonth }: MonthlyBarsProps) {
   );
 }
 
-const styles = StyleSheet.create({ frame: { gap: spacing.xs, padding: spacing.md } });
+const styles = StyleSheet.create({
+  frame: { paddingVertical: spacing.md },
+  heading: { paddingHorizontal: spacing.md },
+});

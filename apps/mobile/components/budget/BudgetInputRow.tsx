@@ -7,6 +7,7 @@ import { InputBox, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useCategories } from "@/hooks/useCategories";
 import { useDateFormatter } from "@/hooks/useDateFormatter";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { useCategoryTotal } from "./useCategoryTotal";
 
 export interface BudgetField {
@@ -30,6 +31,7 @@ export function BudgetInputRow({ control, field, month }: BudgetInputRowProps) {
   const { categoryId, currentAmount, warning } = field;
   const { t } = useTranslation();
   const { formatShortMonth } = useDateFormatter();
+  const isTextLarge = useIsTextLarge();
   const name = useCategories().getCategoryName(categoryId);
   const previousMonth = shiftMonth(month, -1);
   const previousTotal = useCategoryTotal(categoryId, previousMonth) ?? 0;
@@ -40,10 +42,10 @@ export function BudgetInputRow({ control, field, month }: BudgetInputRowProps) {
 
   return (
     <View style={styles.row}>
-      <View style={styles.line}>
+      <View style={[styles.line, isTextLarge && styles.wrappedLine]}>
         <CategoryIcon categoryId={categoryId} size={28} />
         <View style={styles.texts}>
-          <Text numberOfLines={2}>{name}</Text>
+          <Text>{name}</Text>
           {previousTotal !== 0 && (
             <Text variant="small" color="textMuted">
               {t("budget.form.previousTotal", {
@@ -53,7 +55,7 @@ export function BudgetInputRow({ control, field, month }: BudgetInputRowProps) {
             </Text>
           )}
         </View>
-        <View style={styles.inputFrame}>
+        <View style={isTextLarge ? styles.fullWidth : styles.inputFrame}>
           <InputBox
             ref={ref}
             aria-label={name}
@@ -92,7 +94,9 @@ export function BudgetInputRow({ control, field, month }: BudgetInputRowProps) {
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  wrappedLine: { flexWrap: "wrap" },
   texts: { flex: 1 },
   inputFrame: { width: "39%" },
+  fullWidth: { width: "100%" },
   input: { paddingLeft: spacing.xs, textAlign: "right" },
 });

@@ -79,7 +79,6 @@ export function BudgetOverview({ month, comparison }: BudgetOverviewProps) {
                 {...getRowProps(categoryId)}
                 testID="unbudgeted-row"
                 trailing={<Amount value={total} color="text" />}
-                hasChevron
               />
             ))}
           </ListCard>

@@ -1,14 +1,13 @@
 import { Pressable, StyleSheet, View } from "react-native";
 import { G } from "react-native-svg";
 import { Bar, VictoryBar } from "victory-native";
-import { Icon, Text } from "@/components/ui";
+import { Divider, Icon, Text } from "@/components/ui";
 import { opacities, radius, spacing } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 import { useLanguage } from "@/hooks/useLanguage";
-import { estimateAxisWidth, ValueAxis, type PlotLayout } from "./axes";
 import { ChartFrame } from "./ChartFrame";
-import { ChartPath } from "./primitives";
-import { computeYenAxis } from "./ticks";
+import { ChartPath, TickLabel } from "./primitives";
+import { formatCompactYen } from "./ticks";
 
 export const BAR_CHART_HEIGHT = 124;
 const LABEL_HEIGHT = 24;
@@ -22,47 +21,40 @@ interface BarItem {
   onPress: () => void;
 }
 
-/** Each bar's whole column is a button. */
+/** Each bar's whole column is a button. Labels replace an axis, which would narrow the columns. */
 export function BarChart({ label, bars }: { label: string; bars: BarItem[] }) {
   const colors = useColors();
   const language = useLanguage();
-  const data = bars.map(({ value }, index) => ({ x: index, y: value ?? 0 }));
+  // A negative value has a label and no bar.
+  const data = bars.map(({ value }, index) => ({ x: index, y: Math.max(value ?? 0, 0) }));
   const selectedIndex = bars.findIndex(({ isSelected }) => isSelected);
-  const yenAxis = computeYenAxis([0, ...data.map(({ y }) => y)], language);
-  const padding = {
-    top: 10,
-    right: 0,
-    bottom: LABEL_HEIGHT,
-    left: estimateAxisWidth(yenAxis.ticks),
-  };
+  const values = data.map(({ y }) => y);
+  const valueLabels = bars.map(({ value }) =>
+    value === null ? "" : formatCompactYen(value, language),
+  );
 
   function renderPlot(width: number) {
-    const domain: PlotLayout["domain"] = { x: [-0.5, bars.length - 0.5], y: yenAxis.domain };
-    const layout: PlotLayout = {
-      standalone: false,
-      width,
-      height: BAR_CHART_HEIGHT,
-      padding,
-      domain,
-    };
     return (
-      <>
-        <ValueAxis layout={layout} ticks={yenAxis.ticks} />
-        <VictoryBar
-          {...layout}
-          data={data}
-          barWidth={spacing.xl}
-          cornerRadius={{ top: radius.badge }}
-          groupComponent={<G />}
-          dataComponent={<Bar pathComponent={<ChartPath />} />}
-          style={{
-            data: {
-              fill: ({ index }) => (index === selectedIndex ? colors.primary : colors.primaryMuted),
-              strokeWidth: 0,
-            },
-          }}
-        />
-      </>
+      <VictoryBar
+        standalone={false}
+        width={width}
+        height={BAR_CHART_HEIGHT}
+        padding={{ top: LABEL_HEIGHT, bottom: LABEL_HEIGHT }}
+        domain={{ x: [-0.5, bars.length - 0.5], y: [0, Math.max(...values, 1)] }}
+        labels={valueLabels}
+        labelComponent={<TickLabel dy={-spacing.xs} textAnchor="middle" />}
+        data={data}
+        barWidth={spacing.xl}
+        cornerRadius={{ top: radius.badge }}
+        groupComponent={<G />}
+        dataComponent={<Bar pathComponent={<ChartPath />} />}
+        style={{
+          data: {
+            fill: ({ index }) => (index === selectedIndex ? colors.primary : colors.primaryMuted),
+            strokeWidth: 0,
+          },
+        }}
+      />
     );
   }
 
@@ -71,7 +63,10 @@ export function BarChart({ label, bars }: { label: string; bars: BarItem[] }) {
       <ChartFrame label={label} height={BAR_CHART_HEIGHT}>
         {renderPlot}
       </ChartFrame>
-      <View style={[StyleSheet.absoluteFill, styles.columns, { left: padding.left }]}>
+      <View style={styles.baseline}>
+        <Divider />
+      </View>
+      <View style={[StyleSheet.absoluteFill, styles.columns]}>
         {bars.map((bar) => (
           <Pressable
             key={bar.label}
@@ -101,6 +96,12 @@ export function BarChart({ label, bars }: { label: string; bars: BarItem[] }) {
 }
 
 const styles = StyleSheet.create({
+  baseline: {
+    position: "absolute",
+    top: BAR_CHART_HEIGHT - LABEL_HEIGHT,
+    left: spacing.sm,
+    right: spacing.sm,
+  },
   columns: { flexDirection: "row" },
   column: {
     flex: 1,

@@ -15,6 +15,11 @@ export interface AxisTick {
   label: string;
 }
 
+interface YenUnit {
+  size: number;
+  suffix: string;
+}
+
 const MAX_INTERVAL_COUNT = 4;
 const MAX_DATE_TICK_COUNT = 3;
 /** A longer range is labelled by month. */
@@ -22,7 +27,7 @@ const MAX_DAILY_RANGE_DAYS = 100;
 
 const DATE_PATTERNS = { ja: { day: "M/d", month: "y/M" }, en: { day: "d MMM", month: "MMM y" } };
 
-const YEN_UNITS: Record<Language, { size: number; suffix: string }[]> = {
+const YEN_UNITS: Record<Language, YenUnit[]> = {
   ja: [
     { size: 1e8, suffix: "億" },
     { size: 1e4, suffix: "万" },
@@ -33,6 +38,20 @@ const YEN_UNITS: Record<Language, { size: number; suffix: string }[]> = {
     { size: 1e3, suffix: "k" },
   ],
 };
+
+function formatInUnit(value: number, unit: YenUnit | undefined): string {
+  const magnitude = Math.abs(value);
+  const digits =
+    unit && value !== 0 ? groupDigits(magnitude / unit.size) + unit.suffix : groupDigits(magnitude);
+  return value < 0 ? `−${digits}` : digits;
+}
+
+/** Formats `amount` to three significant digits, such as `32.5万` or `325k`. */
+export function formatCompactYen(amount: number, language: Language): string {
+  const magnitude = Number(Math.abs(amount).toPrecision(3));
+  const unit = YEN_UNITS[language].find(({ size }) => magnitude >= size);
+  return formatInUnit(unit ? Math.sign(amount) * magnitude : amount, unit);
+}
 
 /** Rounds up to 1, 2 or 5 times a power of ten. */
 function roundStepUp(step: number): number {
@@ -52,18 +71,9 @@ export function computeYenAxis(values: number[], language: Language) {
     ({ size }) => Math.max(last, -first) >= size && step * 100 >= size,
   );
 
-  function formatTick(value: number): string {
-    const magnitude = Math.abs(value);
-    const digits =
-      unit && value !== 0
-        ? groupDigits(magnitude / unit.size) + unit.suffix
-        : groupDigits(magnitude);
-    return value < 0 ? `−${digits}` : digits;
-  }
-
   const ticks: AxisTick[] = [];
   for (let value = first; value <= last; value += step) {
-    ticks.push({ value, label: formatTick(value) });
+    ticks.push({ value, label: formatInUnit(value, unit) });
   }
   const domain: [number, number] = [first, last];
   return { ticks, domain };

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { Icon, Text } from "@/components/ui";
-import { radius, sizes, spacing } from "@/constants/theme";
+import { maxFontScales, radius, sizes, spacing } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 
 const BACKSPACE = "backspace";
@@ -39,7 +39,7 @@ export function Keypad({ text, onChangeText }: KeypadProps) {
         {isBackspace ? (
           <Icon name="backspace-outline" size={24} color="text" />
         ) : (
-          <Text variant="title" maxFontSizeMultiplier={1.3}>
+          <Text variant="title" maxFontSizeMultiplier={maxFontScales.control}>
             {key}
           </Text>
         )}

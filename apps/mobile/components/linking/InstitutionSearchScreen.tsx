@@ -46,20 +46,17 @@ export function InstitutionSearchScreen() {
           value={searchText}
           onChangeText={setSearchText}
         />
-        <View style={styles.types}>
-          <ChipRow>
-            {[undefined, ...INSTITUTION_TYPES].map((type) => (
-              <Chip
-                key={type ?? "all"}
-                role="radio"
-                label={type ? t(`accounts.types.${type}`) : t("linking.search.allTypes")}
-                isSelected={type === selectedType}
-                onPress={() => setSelectedType(type)}
-              />
-            ))}
-            <View style={styles.typesEnd} />
-          </ChipRow>
-        </View>
+        <ChipRow>
+          {[undefined, ...INSTITUTION_TYPES].map((type) => (
+            <Chip
+              key={type ?? "all"}
+              role="radio"
+              label={type ? t(`accounts.types.${type}`) : t("linking.search.allTypes")}
+              isSelected={type === selectedType}
+              onPress={() => setSelectedType(type)}
+            />
+          ))}
+        </ChipRow>
       </View>
       <QueryContent
         query={searchQuery}
@@ -104,9 +101,6 @@ export function InstitutionSearchScreen() {
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-  // The chips run to the edge of the screen, which shows that they scroll.
-  types: { marginRight: -spacing.lg },
-  typesEnd: { width: spacing.sm },
   count: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   fallback: { padding: spacing.lg },
 });

@@ -19,7 +19,7 @@ function ManageRow({ store }: Pick<Subscription, "store">) {
       subtitle={t(`premium.settings.${openManagementPage ? "manageHere" : "manageElsewhere"}`, {
         storeName,
       })}
-      trailing={openManagementPage && <Icon name="open-outline" size={16} />}
+      accessory={openManagementPage && <Icon name="open-outline" size={16} />}
       onPress={openManagementPage}
     />
   );

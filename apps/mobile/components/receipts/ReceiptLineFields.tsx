@@ -2,9 +2,9 @@ import { MAX_RECEIPT_LINE_COUNT, MAX_RECEIPT_LINE_NAME_LENGTH } from "@tsuzuri/s
 import { Controller, useFieldArray, useFormState, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
-import { Button, IconButton, Section, Text } from "@/components/ui";
-import { InputBox } from "@/components/ui/InputBox";
+import { Button, IconButton, InputBox, Section, Text } from "@/components/ui";
 import { spacing } from "@/constants/theme";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import type { ReceiptFields, ReceiptFormValues } from "@/lib/receipt-form";
 
 /** A discount is negative, and the digit keypad has no minus key. */
@@ -16,13 +16,14 @@ interface ReceiptLineFieldsProps {
 
 export function ReceiptLineFields({ control }: ReceiptLineFieldsProps) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const { fields, append, remove } = useFieldArray({ control, name: "lines" });
   const { errors } = useFormState({ control, name: "lines" });
 
   function renderInput(index: number, column: "name" | "amount") {
     const isAmount = column === "amount";
     return (
-      <View style={styles[column]}>
+      <View style={isTextLarge && !isAmount ? styles.stackedName : styles[column]}>
         <Controller
           control={control}
           name={`lines.${index}.${column}`}
@@ -47,8 +48,9 @@ export function ReceiptLineFields({ control }: ReceiptLineFieldsProps) {
     <Section title={t("receipts.lines.title")} footnote={t("receipts.lines.footnote")}>
       {fields.map(({ id }, index) => (
         <View key={id}>
+          {isTextLarge && renderInput(index, "name")}
           <View style={styles.row}>
-            {renderInput(index, "name")}
+            {!isTextLarge && renderInput(index, "name")}
             {renderInput(index, "amount")}
             <IconButton
               icon="remove-circle-outline"
@@ -78,6 +80,7 @@ export function ReceiptLineFields({ control }: ReceiptLineFieldsProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", marginRight: -spacing.sm },
   name: { flex: 2, marginRight: spacing.sm },
+  stackedName: { marginTop: spacing.sm, marginBottom: spacing.xs },
   amount: { flex: 1 },
   amountText: { textAlign: "right" },
 });

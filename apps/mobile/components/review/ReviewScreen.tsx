@@ -36,6 +36,4 @@ export function ReviewScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  selector: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-});
+const styles = StyleSheet.create({ selector: { padding: spacing.lg } });

@@ -16,7 +16,7 @@ export function PageRow({ pageName, icon }: PageRowProps) {
     <ListRow
       icon={icon}
       title={t(`support.pages.${pageName}`)}
-      trailing={<Icon name="open-outline" size={16} />}
+      accessory={<Icon name="open-outline" size={16} />}
       onPress={() => openPage(pageName)}
     />
   );

@@ -28,7 +28,6 @@ export function OriginalValues({ original }: { original: NonNullable<Transaction
         <ListRow
           testID="original-values"
           title={original.description}
-          titleLineCount={0}
           subtitle={formatDate(original.date)}
           value={formatSignedYen(original.amount)}
         />

@@ -8,6 +8,7 @@ import { spacing } from "@/constants/theme";
 import { useCategories } from "@/hooks/useCategories";
 import { useColors } from "@/hooks/useColors";
 import { useDateFormatter } from "@/hooks/useDateFormatter";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { LedgerBadges } from "./LedgerBadges";
 
 interface LedgerRowProps {
@@ -21,6 +22,7 @@ function LedgerRowContent({ transaction, hasDate = false, hasAccountName = true 
   const { t } = useTranslation();
   const { getCategoryName } = useCategories();
   const { formatShortDate } = useDateFormatter();
+  const isTextLarge = useIsTextLarge();
   const { categoryId, subcategoryId, memo } = transaction;
   const categoryName = getCategoryName(categoryId);
   const categoryPath = subcategoryId
@@ -31,26 +33,31 @@ function LedgerRowContent({ transaction, hasDate = false, hasAccountName = true 
     <View style={styles.row}>
       <CategoryIcon categoryId={categoryId} />
       <View style={styles.lines}>
-        <View style={styles.line}>
-          <Text numberOfLines={1} style={styles.fill}>
+        <View style={!isTextLarge && styles.line}>
+          <Text numberOfLines={1} style={!isTextLarge && styles.fill}>
             {formatDescription(transaction.description) || categoryName}
           </Text>
           <Amount
             kind="movement"
             value={transaction.amount}
             color={transaction.notCounted ? "textMuted" : undefined}
-            style={styles.amount}
+            style={!isTextLarge && styles.amount}
           />
         </View>
-        <View style={styles.details}>
-          <View style={styles.categoryAndBadges}>
+        <View style={!isTextLarge && styles.details}>
+          <View style={[styles.categoryAndBadges, !isTextLarge && styles.fill]}>
             <Text variant="small" color="textMuted" numberOfLines={1}>
               {hasDate ? `${formatShortDate(transaction.date)} · ${categoryName}` : categoryPath}
             </Text>
             <LedgerBadges transaction={transaction} />
           </View>
           {hasAccountName && (
-            <Text variant="small" color="textMuted" numberOfLines={1} style={styles.accountName}>
+            <Text
+              variant="small"
+              color="textMuted"
+              numberOfLines={1}
+              style={!isTextLarge && styles.accountName}
+            >
               {transaction.accountName ?? t(`ledger.sources.${transaction.source}`)}
             </Text>
           )}
@@ -94,7 +101,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   details: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
   categoryAndBadges: {
-    flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

@@ -40,7 +40,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "flex-start",
     paddingTop: spacing.md,
-    paddingLeft: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
   },
   field: { flex: 1, gap: spacing.xs },
 });

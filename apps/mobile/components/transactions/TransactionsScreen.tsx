@@ -63,7 +63,7 @@ export function TransactionsScreen() {
     <EmptyState
       icon="search-outline"
       title={t("ledger.empty.noMatchTitle")}
-      message={t("ledger.empty.noSearchMatch")}
+      message={searchQuery && t("ledger.empty.noSearchMatch")}
     />
   ) : (
     <EmptyLedger filters={filters} onChange={changeFilters} />

@@ -30,7 +30,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     maxWidth: "100%",
     paddingHorizontal: 6,
-    paddingVertical: 1,
     borderRadius: radius.badge,
   },
   label: { flexShrink: 1 },

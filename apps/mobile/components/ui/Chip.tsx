@@ -57,7 +57,7 @@ export function Chip({
   );
 }
 
-/** A single line of chips that scrolls horizontally. */
+/** A single line of chips that scrolls horizontally, across the screen's padding. */
 export function ChipRow({ children }: PropsWithChildren) {
   return (
     <ScrollView
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   touchTarget: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: 240,
+    maxWidth: "100%",
     justifyContent: "center",
   },
   chip: {
@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   label: { flexShrink: 1 },
-  row: { flexGrow: 0, flexShrink: 0 },
-  rowContent: { gap: spacing.sm },
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -1,8 +1,7 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
-import { fonts, radius, sizes, spacing } from "@/constants/theme";
+import { fonts, maxFontScales, radius, sizes, spacing } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
-import { MAX_FONT_SCALE } from "./Text";
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -40,7 +39,7 @@ export function InputBox({
     >
       {leading !== undefined && <View style={styles.leading}>{leading}</View>}
       <TextInput
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScales.content}
         placeholderTextColor={colors.textMuted}
         // Blurring before the next input is focused would close and reopen the keyboard.
         submitBehavior={props.returnKeyType === "next" ? "submit" : undefined}

@@ -2,12 +2,14 @@ import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { opacities, sizes, spacing, type ColorName } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
+import { useIsTextLarge } from "@/hooks/useIsTextLarge";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
 interface ListRowProps {
   title: string;
   titleColor?: ColorName;
+  /** Unlimited by default. */
   titleLineCount?: number;
   subtitle?: string;
   /** Shown under the subtitle, such as badges. */
@@ -16,9 +18,12 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Muted text at the end of the row, such as the current value of a setting. */
   value?: string;
+  /** An amount, a badge or a button. With large text, it and `value` move under the title. */
   trailing?: ReactNode;
+  /** An icon or a switch, which stays at the end of the row at every text size. */
+  accessory?: ReactNode;
   onPress?: () => void;
-  /** Defaults to true for a pressable row without `trailing`. */
+  /** Defaults to true for a pressable row without `trailing` or `accessory`. */
   hasChevron?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
@@ -28,20 +33,32 @@ interface ListRowProps {
 export function ListRow({
   title,
   titleColor,
-  titleLineCount = 2,
+  titleLineCount,
   subtitle,
   children,
   icon,
   leading,
   value,
   trailing,
+  accessory,
   onPress,
-  hasChevron = onPress !== undefined && trailing === undefined,
+  hasChevron = onPress !== undefined && trailing === undefined && accessory === undefined,
   isDisabled = false,
   accessibilityLabel,
   testID,
 }: ListRowProps) {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
+  const details = (
+    <>
+      {value !== undefined && (
+        <Text variant="caption" color="textMuted" style={!isTextLarge && styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} color={titleColor} />}
@@ -56,13 +73,10 @@ export function ListRow({
           </Text>
         )}
         {children}
+        {isTextLarge && <View style={styles.stackedDetails}>{details}</View>}
       </View>
-      {value !== undefined && (
-        <Text variant="caption" color="textMuted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
-      {trailing}
+      {!isTextLarge && details}
+      {accessory}
       {hasChevron && <Icon name="chevron-forward" size={16} />}
     </>
   );
@@ -101,5 +115,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
-  value: { maxWidth: "50%" },
+  value: { maxWidth: "50%", textAlign: "right" },
+  stackedDetails: { alignItems: "flex-start" },
 });

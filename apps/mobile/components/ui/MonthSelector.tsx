@@ -2,7 +2,7 @@ import { listMonths, shiftMonth, toMonth } from "@tsuzuri/shared";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
-import { opacities, sizes, spacing } from "@/constants/theme";
+import { maxFontScales, opacities, sizes, spacing } from "@/constants/theme";
 import { useDateFormatter } from "@/hooks/useDateFormatter";
 import { useToday } from "@/hooks/useToday";
 import { Icon } from "./Icon";
@@ -45,7 +45,13 @@ export function MonthSelector({ month, onChange, maximumMonth }: MonthSelectorPr
         onPress={() => setIsOpen(true)}
         style={({ pressed }) => [styles.month, pressed && { opacity: opacities.pressed }]}
       >
-        <Text variant="heading" align="center" aria-live="polite" style={styles.label}>
+        <Text
+          variant="heading"
+          align="center"
+          aria-live="polite"
+          maxFontSizeMultiplier={maxFontScales.control}
+          style={styles.label}
+        >
           {formatMonth(month)}
         </Text>
         <Icon name="caret-down" size={12} />

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { sizes, spacing } from "@/constants/theme";
+import { maxFontScales, sizes, spacing } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 import { goBack } from "@/lib/navigation";
 import { IconButton } from "./IconButton";
@@ -38,8 +38,8 @@ export function ScreenHeader({
         <Text
           role="heading"
           variant={hasBackButton ? "heading" : "title"}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          numberOfLines={2}
+          maxFontSizeMultiplier={hasBackButton ? maxFontScales.control : 1}
           style={[styles.title, !hasBackButton && styles.tabTitle]}
         >
           {title}

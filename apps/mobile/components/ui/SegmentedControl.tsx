@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet, View } from "react-native";
-import { opacities, radius, sizes, spacing } from "@/constants/theme";
+import { maxFontScales, opacities, radius, sizes, spacing } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 import { Text } from "./Text";
 
@@ -39,7 +39,12 @@ export function SegmentedControl<Value extends string>({
               pressed && { opacity: opacities.pressed },
             ]}
           >
-            <Text variant="label" color={isSelected ? "primary" : "textMuted"} align="center">
+            <Text
+              variant="label"
+              color={isSelected ? "primary" : "textMuted"}
+              align="center"
+              maxFontSizeMultiplier={maxFontScales.control}
+            >
               {option.label}
             </Text>
           </Pressable>
@@ -55,7 +60,7 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: "center",
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xxs,
     borderWidth: 3,
     borderRadius: radius.card,
   },

@@ -1,8 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
-import { typography, type ColorName, type TextVariant } from "@/constants/theme";
+import { maxFontScales, typography, type ColorName, type TextVariant } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
-
-export const MAX_FONT_SCALE = 2;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -14,7 +12,7 @@ export function Text({ variant = "body", color = "text", align, style, ...props 
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScales.content}
       style={[styles.text, typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { computeDateTicks, computeYenAxis } from "../ticks";
+import { computeDateTicks, computeYenAxis, formatCompactYen } from "../ticks";
 
 const getLabels = (ticks) => ticks.map(({ label }) => label);
 
@@ -12,6 +12,17 @@ test.each([
   [[0, 0], "en", ["0", "1"]],
 ])("the yen axis of %j in %s is %j", (values, language, expectedLabels) => {
   expect(getLabels(computeYenAxis(values, language).ticks)).toEqual(expectedLabels);
+});
+
+test.each([
+  [325_121, "ja", "32.5万"],
+  [325_121, "en", "325k"],
+  [999_600, "en", "1M"],
+  [9_876, "ja", "9,876"],
+  [-12_340, "ja", "−1.23万"],
+  [0, "en", "0"],
+])("the compact form of %i in %s is %s", (amount, language, expectedText) => {
+  expect(formatCompactYen(amount, language)).toBe(expectedText);
 });
 
 test("a short range is labelled by day", () => {
