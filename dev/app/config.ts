@@ -2,6 +2,8 @@ interface DevConfig {
   apiUrl: string;
   /** The address of the stand-in controls. */
   controlUrl: string;
+  /** Turns off the timeout of notification banners, so that a slow test cannot miss one. */
+  hasPersistentBanners?: boolean;
 }
 
 declare global {

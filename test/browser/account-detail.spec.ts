@@ -2,6 +2,7 @@ import { linkAccount } from "../support/accounts";
 import { BANK_TRANSACTIONS, getButton, getVisibleText } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import { getLedgerRows } from "./support/ledger";
+import { expectToast } from "./support/toasts";
 
 test.beforeEach(async ({ page, backend, user }) => {
   await linkAccount(backend, user, {
@@ -36,7 +37,7 @@ test("a new name shows in the account list", async ({ page }) => {
 test("a sync within five minutes says when the next is possible", async ({ page }) => {
   await getButton(page, "Sync now").click();
 
-  await expect(page.getByRole("status")).toContainText(/sync again in [45] min/);
+  await expectToast(page, /sync again in [45] min/);
 });
 
 test("login activity says when the login was used, why and how it went", async ({ page }) => {

@@ -2,6 +2,7 @@ import { MIN_SYNC_INTERVAL_SECONDS } from "@tsuzuri/shared";
 import { linkAccount } from "../support/accounts";
 import { getButton } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
+import { expectToast } from "./support/toasts";
 
 const STATES = [
   ["maintenance", "The next try is around", "Try now"],
@@ -45,7 +46,7 @@ test("Upload instead can turn a blocked link into a file account", async ({
   await getButton(page, /^Remove login, keep history/).click();
   await getButton(page, "Remove login").click();
 
-  await expect(page.getByText("Login removed")).toBeVisible();
+  await expectToast(page, "Login removed");
   expect(await link.getAccount()).toMatchObject({ linkMethod: "file", syncState: "ok" });
 });
 
@@ -64,5 +65,5 @@ test("a 429 after a sync from another device says when to try again", async ({
 
   await getButton(page, "Sync all").click();
 
-  await expect(page.getByRole("status")).toContainText("You can sync again in 5 min.");
+  await expectToast(page, "You can sync again in 5 min.");
 });

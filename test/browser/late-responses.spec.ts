@@ -1,5 +1,6 @@
 import { getButton } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
+import { expectToast } from "./support/toasts";
 
 /** Delays each POST to `url` until the returned function is called. */
 async function pausePosts(page, url) {
@@ -44,6 +45,6 @@ test("feedback that is confirmed after the user left closes no screen", async ({
 
   resumePosts();
 
-  await expect(page.getByText("Sent. Thank you.")).toBeVisible();
+  await expectToast(page, "Sent. Thank you.");
   await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
 });

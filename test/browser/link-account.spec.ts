@@ -41,12 +41,16 @@ test("a slow first sync shows its progress and then the first rows", async ({
   backend,
   user: _user,
 }) => {
-  const bank = createBankLogin(backend, { transactions: BANK_TRANSACTIONS, delayMs: 3_000 });
+  const bank = createBankLogin(backend, { transactions: BANK_TRANSACTIONS });
   await page.goto(LINK_PATH);
 
-  await submitBankLogin(page, bank.credentials);
+  // The sync cannot store its rows until this transaction ends.
+  await backend.db.transaction(async (tx) => {
+    await tx.execute("lock table transactions in share mode");
+    await submitBankLogin(page, bank.credentials);
+    await expect(page.getByText("Linking your account")).toBeVisible();
+  });
 
-  await expect(page.getByText("Linking your account")).toBeVisible();
   await expect(getLedgerRows(page)).toHaveText(EXPECTED_ROWS);
 });
 

@@ -9,6 +9,7 @@ import {
   openWithPushOn,
   waitForDeviceRegistration,
 } from "./support/notifications";
+import { expectToast } from "./support/toasts";
 
 const PATH = "/settings/notifications";
 
@@ -112,7 +113,7 @@ test("a switch that cannot be saved moves back and says why", async ({
 
   await getSwitch(page, "New transactions").click();
 
-  await expect(page.getByText("Can’t reach the server")).toBeVisible();
+  await expectToast(page, "Can’t reach the server");
   await expect(getSwitch(page, "New transactions")).toBeChecked();
 });
 

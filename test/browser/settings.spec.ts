@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { chooseOption } from "./support/ledger";
+import { expectToast } from "./support/toasts";
 
 async function chooseJapanese(page) {
   await page.getByRole("button", { name: "Language" }).click();
@@ -31,7 +32,7 @@ test("the profile saves the answers that were given", async ({ page, user }) => 
 
   await page.getByRole("button", { name: "Save" }).click();
 
-  await expect(page.getByText("Profile saved")).toBeVisible();
+  await expectToast(page, "Profile saved");
   expect(await user.api.getMe()).toMatchObject({
     householdSize: 2,
     region: "kanto",

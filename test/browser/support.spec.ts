@@ -1,5 +1,6 @@
 import { readMail } from "../support/users";
 import { expect, test } from "./support/fixtures";
+import { expectToast } from "./support/toasts";
 
 async function openPopup(page, buttonName) {
   const popupEvent = page.context().waitForEvent("page");
@@ -15,7 +16,7 @@ test("a bug report reaches support", async ({ page, backend, user }) => {
 
   await page.getByRole("button", { name: "Send", exact: true }).click();
 
-  await expect(page.getByText("Sent. Thank you.")).toBeVisible();
+  await expectToast(page, "Sent. Thank you.");
   const inbox = await readMail(backend, backend.endpoints.supportEmail);
   expect(inbox.filter(({ text }) => text.includes(user.id))).toMatchObject([
     {

@@ -9,6 +9,7 @@ import {
 } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
 import { getLedgerRows } from "./support/ledger";
+import { expectToast } from "./support/toasts";
 
 const SAMPLE_DIRECTORY = new URL(
   "../../backend/src/statements/tests/fixtures/mufg/",
@@ -78,7 +79,7 @@ test.describe("a bank's file account", () => {
     await getButton(page, /^Undo the upload for/).click();
     await getButton(page, "Undo upload").click();
 
-    await expect(page.getByText("Upload undone")).toBeVisible();
+    await expectToast(page, "Upload undone");
     expect((await user.api.listTransactions({ query: {} })).items).toEqual([]);
   });
 

@@ -3,6 +3,7 @@ import type { TestBackend } from "../../support/backend";
 import { signUpUser, type TestUser } from "../../support/users";
 import { createBackendPool } from "./backend-pool";
 import { storeBackendUrls, storeSession } from "./session";
+import { recordToasts } from "./toasts";
 
 interface TestFixtures {
   /** The real API, worker and stand-ins. The date is 2027-01-07 there and in the app. */
@@ -37,6 +38,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   context: async ({ context, backend }, use) => {
     await storeBackendUrls(context, backend);
+    await recordToasts(context);
     await use(context);
   },
 

@@ -14,7 +14,7 @@ export async function storeBackendUrls(context: BrowserContext, backend: TestBac
   const { apiUrl, controlUrl } = backend;
   await context.addInitScript(
     (tsuzuriDevConfig) => Object.assign(globalThis, { tsuzuriDevConfig }),
-    { apiUrl, controlUrl },
+    { apiUrl, controlUrl, hasPersistentBanners: true },
   );
 }
 

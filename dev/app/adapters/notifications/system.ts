@@ -2,6 +2,7 @@
 import type { PushText } from "@tsuzuri/shared";
 import { useSyncExternalStore } from "react";
 import type { NotificationCenter, NotificationPermission } from "@/lib/notification-services";
+import { devConfig } from "../../config";
 
 const PERMISSION_KEY = "tsuzuri.dev.notificationPermission";
 const LAUNCH_TAP_KEY = "tsuzuri.dev.launchTap";
@@ -69,7 +70,7 @@ export function showBanner(banner: SystemNotification): void {
   if (state.permission !== "granted") return;
   const otherBanners = state.banners.filter(({ id }) => id !== banner.id);
   updateState({ banners: [banner, ...otherBanners].slice(0, MAX_BANNER_COUNT) });
-  setTimeout(() => dismissBanner(banner), BANNER_DURATION_MS);
+  if (!devConfig.hasPersistentBanners) setTimeout(() => dismissBanner(banner), BANNER_DURATION_MS);
 }
 
 export function tapNotification(data: unknown): void {
