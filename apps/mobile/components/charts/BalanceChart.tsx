@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
+    columnGap: spacing.sm,
     paddingBottom: spacing.xs,
   },
 });
