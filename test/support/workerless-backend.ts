@@ -42,7 +42,7 @@ export async function startWorkerlessBackend() {
       clockOffsetMs,
     };
     const child = fork(new URL("service-process.ts", import.meta.url), [JSON.stringify(options)], {
-      execArgv: ["--import", "tsx"],
+      execArgv: ["--heap-growing-percent=50", "--import", "tsx"],
       silent: true,
     });
     let outputTail = "";
