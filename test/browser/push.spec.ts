@@ -41,6 +41,7 @@ test("a tap that launches the app opens the transaction, with Home beneath it", 
   allowConsoleError(MISSING_DEMO_ERROR);
   const { syncNewRows } = await openWithPushOn({ page, backend, user }, "/accounts");
   await syncNewRows(ROW);
+  await getButton(page, "Dismiss notification").click();
 
   await getButton(page, "Dev panel").click();
   await getButton(page, "Tap with the app closed").click();
