@@ -55,9 +55,8 @@ test.describe("a synced row", () => {
     await expect(page.getByTestId("month-totals")).toContainText("Spending¥0");
   });
 
-  test("is excluded by a tap on the label of the switch", async ({ page }) => {
-    // The row's touch target covers the label, so Playwright's hit test would refuse the click.
-    await page.getByText("Exclude from budget").click({ force: true });
+  test("is excluded by a tap on the switch's row", async ({ page }) => {
+    await page.getByTestId("switch-row").click();
     await expect(page.getByRole("switch", { name: "Exclude from budget" })).toBeChecked();
   });
 

@@ -25,6 +25,7 @@ export function SwitchRow({ isOn, onChange, isDisabled = false, ...rowProps }: S
         <>
           <Pressable
             aria-hidden
+            testID="switch-row"
             tabIndex={-1}
             disabled={isDisabled}
             onPress={() => onChange(!isOn)}
