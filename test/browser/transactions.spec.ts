@@ -59,6 +59,13 @@ test("badges pending, new, transfer and excluded rows", async ({ page, backend, 
   await expect(getLedgerRows(page, "¥1,200")).toContainText("Excluded");
 });
 
+test("badges a move between own accounts", async ({ page, user }) => {
+  await addEntry(user, { amount: -5000, categoryId: "own_transfer" });
+  await page.goto("/transactions");
+
+  await expect(getLedgerRows(page).getByText("Transfer", { exact: true })).toBeVisible();
+});
+
 test("moves to the previous month", async ({ page, user }) => {
   await addEntry(user, { description: "New year lunch" });
   await addEntry(user, { date: "2026-12-24", description: "Cake" });

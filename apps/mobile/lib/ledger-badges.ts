@@ -28,7 +28,5 @@ export function listLedgerBadges(transaction: Transaction): LedgerBadge[] {
   if (transaction.pending) badges.push("pending");
   if (transaction.notCounted) badges.push(NOT_COUNTED_BADGES[transaction.notCounted.reason]);
   else if (transaction.kind === "expense" && transaction.amount > 0) badges.push("refund");
-  // The name of this category already says "transfer".
-  const isOwnTransfer = transaction.categoryId === "own_transfer";
-  return isOwnTransfer ? badges.filter((badge) => badge !== "transfer") : badges;
+  return badges;
 }
