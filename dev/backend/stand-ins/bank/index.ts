@@ -19,7 +19,6 @@ export async function startBankStandIn({ clock, state, tls }: StandInContext) {
   const services = createSiteServices(logins, sessions, clock);
 
   const app = express();
-  // The client closes idle connections. If the server did, a busy event loop could lose a request.
   const startListener = () => listenOnLoopback(createServer(tls, app));
   const [primary, secondary] = await Promise.all([startListener(), startListener()]);
   const origins: BankOrigins = {
