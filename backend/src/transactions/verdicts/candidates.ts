@@ -103,7 +103,10 @@ const getCandidatesQuery = definePreparedQuery((db) =>
     .prepare(UNNAMED_STATEMENT),
 );
 
-/** Orders the rows by their content, so that the order of their arrival never breaks a tie. */
+/**
+ * Loads the rows of those `unsignedAmounts` that can form a pair. They are ordered by content, so
+ * that the order of their arrival never breaks a tie.
+ */
 export async function loadCandidates(
   tx: Queryable,
   { userId, linkedSubAccounts }: { userId: string; linkedSubAccounts: LinkedSubAccount[] },
